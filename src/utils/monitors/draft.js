@@ -1,0 +1,41 @@
+import { DEFAULT_PORT, FIELDS, formReader } from "@/src/utils/monitors/fields";
+
+const PORT = FIELDS.port(DEFAULT_PORT);
+
+const readFields = formReader({
+  name: FIELDS.name,
+  host: FIELDS.address,
+  port: PORT,
+  mac: FIELDS.mac,
+  group: FIELDS.label,
+  deviceId: FIELDS.deviceId,
+  wakeAddress: FIELDS.optionalAddress,
+});
+
+/**
+ * Reads a monitor's fields from text, whether typed, imported or linked. A field that
+ * is left out counts as blank. Gives `{ values }`, or `{ errors }` by field.
+ */
+export function readDraft(draft) {
+  const [, host, suffix] = /^([^:]*):([\s\d]*)$/.exec(draft.host ?? "") ?? [];
+  if (!suffix?.trim())
+    return readFields({ ...draft, host: host ?? draft.host });
+
+  // "address:port" overrules the prefilled port, but not one that was chosen.
+  const result = readFields({ ...draft, host, port: suffix });
+  const chosen = PORT.safeParse(draft.port).data;
+  const differs =
+    result.values && ![DEFAULT_PORT, result.values.port].includes(chosen);
+  return differs ? { errors: { port: "twoPorts" } } : result;
+}
+
+/** The editor's text for a monitor, or for a new one. */
+export const draftOf = (monitor = {}) => ({
+  name: monitor.name ?? "",
+  host: monitor.host ?? "",
+  port: String(monitor.port ?? DEFAULT_PORT),
+  mac: monitor.mac ?? "",
+  group: monitor.group ?? "",
+  deviceId: String(monitor.deviceId ?? 0),
+  wakeAddress: monitor.wakeAddress ?? "",
+});

@@ -1,0 +1,86 @@
+import * as z from "zod/mini";
+
+import {
+  EMPTY_MAC,
+  parseAddress,
+  parseMac,
+  squeeze,
+} from "@/src/utils/network/address";
+
+export const NAME_LIMIT = 40;
+export const DEFAULT_PORT = 23;
+
+/** One line of text, without stray spaces or control characters. */
+export const tidy = (text) =>
+  text
+    .normalize("NFC")
+    .replace(/[\s\u0000-\u001F\u007F\u200B]+/g, " ")
+    .trim();
+
+/** Names are the same when their keys are. */
+export const nameKey = (name) => tidy(name).toLowerCase();
+
+/**
+ * A field that is typed as text. `read` gives the clean value, or calls `fail` with
+ * a key of `invalid` in the locales.
+ */
+const typed = (read) =>
+  z.pipe(
+    z.prefault(z.string(), ""),
+    z.transform((input, context) =>
+      read(tidy(input), (message) => {
+        context.issues.push({ code: "custom", message, input });
+        return z.NEVER;
+      }),
+    ),
+  );
+
+function parseWhole(text, min, max) {
+  const digits = /^(\d+)(?:[.,]0{1,2})?$/.exec(squeeze(text))?.[1];
+  const number = Number(digits);
+  return number >= min && number <= max ? number : null;
+}
+
+const withinLimit = (text, fail) =>
+  [...text].length <= NAME_LIMIT ? text : fail("tooLong");
+
+// "2.00051E+10", and with enough decimals twelve hex digits once the dot is gone.
+const SPREADSHEET_NUMBER = /^\d(?:[.,]\d+)?E\+\d+$|^\d[.,]\d+E-?\d+$/i;
+
+/** Each input's rule, declared once for the editor, Settings, files and links. */
+export const FIELDS = {
+  name: typed((text, fail) =>
+    text ? withinLimit(text, fail) : fail("nameMissing"),
+  ),
+  label: typed((text, fail) => (text ? withinLimit(text, fail) : null)),
+  address: typed((text, fail) =>
+    text ? (parseAddress(text) ?? fail("address")) : fail("addressMissing"),
+  ),
+  optionalAddress: typed((text, fail) =>
+    text ? (parseAddress(text) ?? fail("address")) : null,
+  ),
+  port: (fallback) =>
+    typed((text, fail) =>
+      text ? (parseWhole(text, 1, 65535) ?? fail("port")) : fallback,
+    ),
+  deviceId: typed((text, fail) =>
+    text ? (parseWhole(text, 0, 99) ?? fail("deviceId")) : 0,
+  ),
+  mac: typed((text, fail) => {
+    if (!text) return null;
+    if (SPREADSHEET_NUMBER.test(text)) return fail("macNumber");
+    const mac = parseMac(text);
+    return mac === EMPTY_MAC ? fail("macZeros") : (mac ?? fail("mac"));
+  }),
+};
+
+/** Makes a function from typed text to `{ values }`, or to `{ errors }` by field. */
+export function formReader(shape) {
+  const schema = z.object(shape);
+  return (draft) => {
+    const { data, error } = schema.safeParse(draft);
+    if (!error) return { values: data };
+    const errors = error.issues.map(({ path, message }) => [path[0], message]);
+    return { errors: Object.fromEntries(errors) };
+  };
+}
