@@ -1,0 +1,31 @@
+// First, because Hermes has no crypto.getRandomValues and monitor ids need it.
+import "react-native-get-random-values";
+
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { registerRootComponent } from "expo";
+import tcp from "react-native-tcp-socket";
+import udp from "react-native-udp";
+
+import App from "@/src/App";
+import { files } from "@/src/device/files";
+import { links } from "@/src/device/links";
+import { createNetwork } from "@/src/device/network";
+import { printer } from "@/src/device/printer";
+import { sharing } from "@/src/device/sharing";
+
+const services = {
+  tcp,
+  udp,
+  network: createNetwork(),
+  storage: AsyncStorage,
+  files,
+  sharing,
+  printer,
+  links,
+};
+
+function Boardwand() {
+  return <App services={services} />;
+}
+
+registerRootComponent(Boardwand);

@@ -1,0 +1,20 @@
+import { getDocumentAsync } from "expo-document-picker";
+import { File } from "expo-file-system";
+
+export const files = {
+  /** The file that the user chose, still unread, or null if they chose none. */
+  async pick() {
+    const { canceled, assets } = await getDocumentAsync({
+      // Android labels CSV in many ways, and a workbook has to reach our message.
+      type: "*/*",
+      // The picker would copy a file of any size, on the main thread.
+      copyToCacheDirectory: false,
+    });
+    if (canceled) return null;
+
+    const [{ name, size, uri }] = assets;
+    const file = new File(uri);
+    // A provider need not report a size, so a caller checks the bytes as well.
+    return { name, size: size ?? file.size ?? 0, bytes: () => file.bytes() };
+  },
+};
