@@ -1,0 +1,149 @@
+import EventEmitter from "eventemitter3";
+
+import Connection from "@/src/monitor/link/Connection";
+import WakeSender from "@/src/monitor/link/WakeSender";
+import MonitorError from "@/src/monitor/MonitorError";
+import ReplyReader from "@/src/monitor/protocol/ReplyReader";
+
+const REPLY_TIMEOUT_MS = 1500;
+const BYTES_PER_COMMAND_LIMIT = 8192;
+// The silence that ends a line with no ending: longer until the monitor's habit is known.
+const FIRST_LULL_MS = 300;
+const LULL_MS = 100;
+
+const hasValue = ({ reply }) => Boolean(reply?.startsWith("OK"));
+
+/**
+ * One connection to a monitor, over any sockets shaped like Node's. Emits "notice" and
+ * "stray" for unasked lines, and "close" with the cause when an open link fails.
+ */
+export default class MonitorLink extends EventEmitter {
+  #services;
+  #wakeSender;
+  #reader = new ReplyReader();
+  #connection = null;
+  #open = false;
+  #failure = null;
+  #waiter = null;
+  #lull = null;
+  #bytes = 0;
+  #heardReply = false;
+  #heardNoise = false;
+  #endsItsLines = null;
+
+  constructor({ tcp, udp, network }) {
+    super();
+    this.#services = { tcp, network };
+    this.#wakeSender = new WakeSender({ udp, network });
+  }
+
+  async connect(host, port, timeoutMs) {
+    const { local, pinWifi } = await this.#services.network.read();
+    if (!local) throw new MonitorError("offline");
+    await this.#await(timeoutMs, "unreachable", () =>
+      this.#dial({ host, port, connectTimeout: timeoutMs }, pinWifi),
+    );
+  }
+
+  /** Resolves to the reply line. A timeout ends the link: a late reply would answer the next. */
+  send(line) {
+    return this.#await(REPLY_TIMEOUT_MS, "silent", () => {
+      this.#bytes = 0;
+      this.#reader.echo = line;
+      this.#connection.write(`${line}\r`);
+    });
+  }
+
+  /** Takes effect at once. The promise tells when the socket is gone. */
+  async close() {
+    this.#open = false;
+    this.#fail("cancelled");
+    await this.#connection?.closed;
+  }
+
+  wake(mac, broadcast, port) {
+    return this.#wakeSender.wake(mac, broadcast, port);
+  }
+
+  #await(timeoutMs, code, start) {
+    return new Promise((resolve, reject) => {
+      if (this.#failure) throw this.#failure;
+      const timer = setTimeout(() => this.#fail(code), timeoutMs);
+      this.#waiter = { resolve, reject, timer };
+      start();
+    });
+  }
+
+  #takeWaiter() {
+    const waiter = this.#waiter;
+    this.#waiter = null;
+    clearTimeout(waiter?.timer);
+    return waiter;
+  }
+
+  #dial(options, pinWifi) {
+    const pinned = pinWifi ? { ...options, interface: "wifi" } : options;
+    this.#connection = new Connection(this.#services.tcp, pinned, {
+      onData: (bytes) => this.#receive(bytes),
+      onConnect: () => {
+        this.#open = true;
+        this.#takeWaiter().resolve();
+      },
+      onEnd: (error) => {
+        // Native errors have a message and no code. A VPN forbids choosing the Wi-Fi.
+        if (this.#open || !error) this.#fail("dropped");
+        else if (/refused/i.test(error.message)) this.#fail("blocked");
+        else if (pinWifi && /EPERM|unreachable/.test(error.message))
+          this.#dial(options, false);
+        else this.#fail("unreachable");
+      },
+    });
+  }
+
+  #receive(bytes) {
+    clearTimeout(this.#lull);
+    this.#bytes += bytes.length;
+    if (this.#bytes > BYTES_PER_COMMAND_LIMIT) {
+      this.#fail("notMonitor");
+      return;
+    }
+    this.#deliver(this.#reader.push(bytes), true);
+
+    // "OK3" may be the start of "OK35". A monitor that ends its lines is waited for.
+    const unfinished = this.#reader.peek().filter(({ noise }) => !noise);
+    const awaitsEnding = this.#endsItsLines && unfinished.some(hasValue);
+    if (unfinished.length > 0 && !awaitsEnding && !this.#failure) {
+      this.#lull = setTimeout(
+        () => this.#deliver(this.#reader.flush(), false),
+        this.#endsItsLines === false ? LULL_MS : FIRST_LULL_MS,
+      );
+    }
+  }
+
+  #deliver(messages, ended) {
+    if (messages.some(hasValue)) this.#endsItsLines ??= ended;
+    for (const { reply, notice } of messages) {
+      if (notice) this.emit("notice", notice);
+      else if (!reply) this.#heardNoise = true;
+      else if (!this.#open || !this.#waiter) this.emit("stray", reply);
+      else {
+        this.#heardReply = true;
+        this.#takeWaiter().resolve(reply);
+      }
+    }
+  }
+
+  #fail(code) {
+    if (this.#failure) return;
+    const wasOpen = this.#open;
+    const noisy =
+      this.#heardNoise || this.#reader.peek().some(({ noise }) => noise);
+    const foreign = wasOpen && noisy && !this.#heardReply;
+    this.#open = false;
+    this.#failure = new MonitorError(foreign ? "notMonitor" : code);
+    clearTimeout(this.#lull);
+    this.#connection?.close();
+    this.#takeWaiter()?.reject(this.#failure);
+    if (wasOpen) this.emit("close", this.#failure);
+  }
+}
