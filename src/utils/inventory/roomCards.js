@@ -1,0 +1,54 @@
+// Metro takes the package's browser entry, whose SVG needs no canvas and no Buffer.
+import QRCode from "qrcode";
+
+import { PAPER } from "@/constants/palettes";
+import { monitorLink } from "@/src/utils/inventory/link";
+import { endpointOf } from "@/src/utils/network/address";
+
+// Three rows of 82 mm fit both A4 and the shorter Letter.
+const STYLE = `
+@page { margin: 12mm; }
+* { box-sizing: border-box; margin: 0; }
+body { background: ${PAPER.ground}; color: ${PAPER.ink}; font: 0/0 sans-serif; }
+article {
+  display: inline-flex; flex-direction: column; gap: 1mm; vertical-align: top;
+  width: 50%; height: 82mm; padding: 4mm; border: 0.2mm dashed ${PAPER.rule};
+  font: 10pt/1.2 sans-serif; text-align: center; overflow-wrap: anywhere;
+  break-inside: avoid;
+}
+h2 { font-size: 20pt; }
+h2.long { font-size: 13pt; }
+svg { flex: 1 1 0; min-height: 0; width: 100%; }
+code { font-size: 10pt; }`;
+
+const LONG_NAME = 20;
+
+const escapeHtml = (text) =>
+  text.replace(/[&<>"']/g, (mark) => `&#${mark.charCodeAt(0)};`);
+
+async function card(monitor, help) {
+  const code = await QRCode.toString(monitorLink(monitor), {
+    type: "svg",
+    color: { dark: PAPER.ink, light: PAPER.ground },
+  });
+  const size = monitor.name.length > LONG_NAME ? ' class="long"' : "";
+  return `<article>
+<h2 dir="auto"${size}>${escapeHtml(monitor.name)}</h2>
+${code}<code>${escapeHtml(endpointOf(monitor))}</code>
+<p>${escapeHtml(help)}</p>
+</article>`;
+}
+
+/** A page to print, six cards to a sheet, that loads nothing from elsewhere. */
+export async function roomCardsHtml(monitors, { title, help, language }) {
+  const cards = await Promise.all(monitors.map((each) => card(each, help)));
+  return `<!DOCTYPE html>
+<html lang="${escapeHtml(language)}">
+<head>
+<meta charset="utf-8">
+<title>${escapeHtml(title)}</title>
+<style>${STYLE}</style>
+</head>
+<body>${cards.join("")}</body>
+</html>`;
+}
