@@ -1,0 +1,59 @@
+const { version } = require("./package.json");
+
+// The top of the dark look's gradient, so that the splash melts into the app.
+const NAVY = "#08235C";
+
+// Android installs an update only if this number has not gone down: 1.2.3 is 1002003.
+const [major, minor, patch] = version
+  .split(".")
+  .map((part) => parseInt(part, 10));
+const versionCode = major * 1_000_000 + minor * 1_000 + patch;
+
+module.exports = {
+  name: "Boardwand",
+  slug: "boardwand",
+  version,
+  platforms: ["android"],
+  scheme: "boardwand",
+  orientation: "default",
+  // Anything else hides the phone's own setting from the "System" appearance.
+  userInterfaceStyle: "automatic",
+  backgroundColor: NAVY,
+  icon: "./assets/icon.png",
+  android: {
+    package: "app.boardwand",
+    versionCode,
+    // Cloud backup would carry the monitor list off the phone.
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: "./assets/adaptive-foreground.png",
+      backgroundImage: "./assets/adaptive-background.png",
+      monochromeImage: "./assets/adaptive-monochrome.png",
+      backgroundColor: NAVY,
+    },
+    // Declaring ACCESS_LOCAL_NETWORK below target 37 would bring a runtime prompt.
+    permissions: [
+      "android.permission.INTERNET",
+      "android.permission.ACCESS_NETWORK_STATE",
+      "android.permission.ACCESS_WIFI_STATE",
+      "android.permission.VIBRATE",
+    ],
+    // Expo's template adds these. The file picker and share sheet need none of them.
+    blockedPermissions: [
+      "android.permission.SYSTEM_ALERT_WINDOW",
+      "android.permission.READ_EXTERNAL_STORAGE",
+      "android.permission.WRITE_EXTERNAL_STORAGE",
+    ],
+  },
+  plugins: [
+    ["expo-dev-client", { addGeneratedScheme: false }],
+    [
+      "expo-localization",
+      { supportedLocales: ["en", "de", "fr", "es"], supportsRTL: false },
+    ],
+    [
+      "expo-splash-screen",
+      { image: "./assets/splash.png", imageWidth: 192, backgroundColor: NAVY },
+    ],
+  ],
+};
