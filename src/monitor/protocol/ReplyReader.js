@@ -4,7 +4,7 @@ const LINE_END = /[\r\n\0]/;
 const NOTICE = /INFO\d+/g;
 const OPTOMA_PROMPT = /Optoma_\w*> ?/g;
 // The whole line, or what follows a prompt, or a number at the end of a greeting.
-const REPLY = /^(?:[^>#]*[>#]\s*)*?(P|F|O[Kk].*)$|(O[Kk]\+?\d+)$/;
+const REPLY = /^(?:.*?[>#]\s*)??(P|F|O[Kk].*)$|(O[Kk]\+?\d+)$/;
 
 /**
  * Turns a monitor's bytes, however they are split, into `{ reply }`, `{ notice }` and

@@ -1,0 +1,43 @@
+import { isLinkFailure, tolerate } from "@/src/monitor/MonitorError";
+
+// Newer models' manuals give this port as well as 23.
+const OTHER_PORT = 4023;
+
+async function describe(remote) {
+  const { port, deviceId } = remote.monitor;
+  const report = { port, deviceId, power: await remote.read("power") };
+  const addFacts = async () => {
+    Object.assign(report, await remote.identify());
+    report.model = await remote.read("model");
+    report.standby = await remote.read("standby");
+  };
+  // It has answered, and that is what was being tested.
+  await addFacts().catch(tolerate(isLinkFailure));
+  return report;
+}
+
+/**
+ * Tries an address as entered, then the other port and device ID that these panels use.
+ * Gives what worked and what the monitor told, or throws the first failure.
+ */
+export async function testConnection(switchboard, entered, signal) {
+  const deviceIds = entered.deviceId === 0 ? [0, 1] : [entered.deviceId];
+  let firstFailure;
+  for (const port of new Set([entered.port, OTHER_PORT])) {
+    for (const deviceId of deviceIds) {
+      try {
+        return await switchboard.visit(
+          { ...entered, port, deviceId },
+          signal,
+          describe,
+        );
+      } catch (error) {
+        if (!isLinkFailure(error)) throw error;
+        firstFailure ??= error;
+        // A panel that greets and then ignores this ID looks like another kind of device.
+        if (!["silent", "notMonitor"].includes(error.code)) break;
+      }
+    }
+  }
+  throw firstFailure;
+}
