@@ -7,12 +7,16 @@ import { splitRows } from "@/src/utils/inventory/splitRows";
 const FREE_TEXT = ["name", "group"];
 const NOTHING = /^([-–—?]+|#?n\/?a|none|null|unknown)$/i;
 
+const hasAddress = ({ cells }) => cells.some(looksLikeAddress);
+
 /** The row that names the most fields. A title may name one, such as "Building". */
 function findHeader(rows) {
   let best = { score: 1 };
-  for (const row of rows) {
-    if (row.cells.some(looksLikeAddress)) continue;
+  const firstMonitor = rows.find(hasAddress);
+  for (const row of rows.filter((each) => !hasAddress(each))) {
     const fields = fieldsNamed(row.cells);
+    // Among monitors, "Room 2,,,,Building 1" is one that lacks its address.
+    if (!fields.has("host") && row.line > firstMonitor?.line) continue;
     const score = fields.size + (fields.has("host") ? 2 : 0);
     if (score > best.score) best = { row, score };
   }
@@ -52,9 +56,12 @@ export function readTable(text) {
     return spills ? { code: "extraCells" } : null;
   }
 
-  return rows.filter(isMonitor).map((row) => ({
-    line: row.line,
-    draft: draftFrom(row.cells, columns),
-    problem: problemOf(row),
-  }));
+  return rows.filter(isMonitor).flatMap((row) => {
+    const draft = draftFrom(row.cells, columns);
+    const problem = problemOf(row);
+    // A row with the wrong separator also fills only one column, but has an address.
+    const isRemark =
+      Object.keys(draft).length === 0 && !/\d(\.\d+){3}/.test(row.cells.join());
+    return isRemark && !problem ? [] : { line: row.line, draft, problem };
+  });
 }

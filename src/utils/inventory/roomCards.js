@@ -5,11 +5,12 @@ import { PAPER } from "@/constants/palettes";
 import { monitorLink } from "@/src/utils/inventory/link";
 import { endpointOf } from "@/src/utils/network/address";
 
-// Three rows of 82 mm fit both A4 and the shorter Letter.
+// Three rows of 82 mm fit both A4 and the shorter Letter. Each row is a line of inline
+// boxes, which no browser splits across pages.
 const STYLE = `
 @page { margin: 12mm; }
 * { box-sizing: border-box; margin: 0; }
-body { background: ${PAPER.ground}; color: ${PAPER.ink}; font: 0/0 sans-serif; }
+body { background: ${PAPER.ground}; color: ${PAPER.ink}; font-size: 0; orphans: 1; widows: 1; }
 article {
   display: inline-flex; flex-direction: column; gap: 1mm; vertical-align: top;
   width: 50%; height: 82mm; padding: 4mm; border: 0.2mm dashed ${PAPER.rule};

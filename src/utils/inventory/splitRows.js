@@ -29,7 +29,7 @@ function guessSeparator(text) {
   return SEPARATORS[scores.indexOf(Math.max(...scores))];
 }
 
-/** The rows that hold anything, as `{ line, cells, broken }`. Lines end in "\n". */
+/** The rows that hold a letter or digit, as `{ line, cells, broken }`. */
 export function splitRows(text) {
   const delimiter = SEPARATOR_LINE.exec(text)?.[1] ?? guessSeparator(text);
   const body = text
@@ -43,7 +43,7 @@ export function splitRows(text) {
 
   const rows = [];
   const add = (row) => {
-    if (row.cells.some(Boolean)) rows.push(row);
+    if (row.cells.some((cell) => /[\p{L}\d]/u.test(cell))) rows.push(row);
     if (rows.length > MAX_ROWS) throw new InventoryError(TOO_MANY);
   };
 

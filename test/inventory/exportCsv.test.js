@@ -1,0 +1,106 @@
+import fc from "fast-check";
+import Papa from "papaparse";
+
+import { INPUTS } from "@/src/monitor/protocol/inputs";
+import { exportCsv } from "@/src/utils/inventory/exportCsv";
+import { FIELDS, nameKey, tidy } from "@/src/utils/monitors/fields";
+import { newMonitor } from "@/src/utils/monitors/record";
+
+import { imported } from "./support";
+
+const RISKY = [
+  "=1+1",
+  "'=1+1",
+  "+A",
+  "-1",
+  "@x",
+  "007",
+  "1-2",
+  "1E5",
+  "(5)",
+  "TRUE",
+  "Mar 1",
+  '="7"',
+  "'",
+];
+const AWKWARD = [
+  "name",
+  "ip",
+  "n/a",
+  "sep=;",
+  "a;=1+1",
+  'a, "b"',
+  "10.0.0.1",
+  "a|10.0.0.1|ip",
+];
+
+const text = fc
+  .oneof(
+    fc.constantFrom(...RISKY, ...AWKWARD),
+    fc.string({ unit: fc.constantFrom(..."'\"=+-@,;| a1\\") }),
+    fc.string({ unit: "grapheme" }),
+  )
+  .map(tidy)
+  .filter((each) => FIELDS.name.safeParse(each).success);
+
+const settings = fc
+  .record({
+    name: text,
+    host: fc.ipV4(),
+    port: fc.integer({ min: 1, max: 65535 }),
+    mac: fc.constantFrom(null, "02:AA:00:00:00:01", "02:00:51:10:E0:28"),
+    macLearnt: fc.boolean(),
+    group: fc.option(text),
+    deviceId: fc.nat(99),
+    wakeAddress: fc.option(fc.ipV4()),
+    paced: fc.boolean(),
+    inputs: fc.dictionary(
+      fc.constantFrom(...INPUTS.map(({ value }) => value)),
+      fc.record({ name: text, shown: fc.boolean() }, { requiredKeys: [] }),
+    ),
+  })
+  .filter(({ mac, macLearnt }) => mac || !macLearnt);
+
+const named = (name) => [newMonitor({ name, group: name, host: "10.0.5.1" })];
+
+test("a fresh install gets back every monitor with all its settings", () => {
+  const lists = fc.uniqueArray(settings, {
+    minLength: 1,
+    maxLength: 4,
+    selector: ({ name }) => nameKey(name),
+  });
+  fc.assert(
+    fc.property(lists, fc.constantFrom(".", ","), (list, decimalSeparator) => {
+      const back = imported(
+        exportCsv(list.map(newMonitor), { decimalSeparator }),
+      );
+      expect(
+        back.map(({ id, createdAt, updatedAt, lastUsedAt, ...rest }) => rest),
+      ).toEqual(list);
+    }),
+    { seed: 4023, numRuns: 500 },
+  );
+});
+
+test.each(RISKY)("%s stays text in a spreadsheet", (name) => {
+  const csv = exportCsv(named(name));
+  expect(Papa.parse(csv, { header: true }).data[0]).toMatchObject({
+    name: `'${name}`,
+    group: `'${name}`,
+  });
+  expect(imported(csv)).toMatchObject([{ name, group: name }]);
+});
+
+test("an apostrophe that guards nothing is part of the name", () => {
+  expect(imported("'t Lokaal,10.0.5.1")[0].name).toBe("'t Lokaal");
+});
+
+test("has the mark, separator and line ends that Excel expects", () => {
+  expect(exportCsv(named("Été 1"))).toMatch(
+    /^\uFEFFname,ip,port,mac,group,.*\r\nÉté 1,10\.0\.5\.1,23,,Été 1,0,,,,\r\n$/,
+  );
+  expect(exportCsv(named("Lab"), { decimalSeparator: "," })).toContain(
+    "Lab;10.0.5.1;23",
+  );
+  expect(exportCsv(named("a;=1+1"))).toContain('\n"a;=1+1",');
+});
