@@ -1,0 +1,19 @@
+// The native halves of the file picker, share sheet and print dialog. Import this
+// before their libraries, whose own JavaScript then runs on top of it.
+import { NativeModules } from "react-native";
+
+export const system = {
+  pickDocument: jest.fn(async () => ({ canceled: true, assets: null })),
+  shareFile: jest.fn(async () => {}),
+  shareText: jest.fn(async () => ({ action: "sharedAction" })),
+  print: jest.fn(async () => {}),
+};
+
+Object.assign(globalThis.expo.modules, {
+  ExpoDocumentPicker: { getDocumentAsync: system.pickDocument },
+  ExpoSharing: { shareAsync: system.shareFile },
+  ExpoPrint: { print: system.print },
+});
+NativeModules.ShareModule = { share: system.shareText };
+
+afterEach(() => Object.values(system).forEach((call) => call.mockClear()));
