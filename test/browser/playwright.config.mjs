@@ -1,0 +1,24 @@
+import { defineConfig } from "@playwright/test";
+
+import { PHONE_VIEWPORT, launchOptions } from "./harness/chromium.mjs";
+
+export default defineConfig({
+  testMatch: "**/*.spec.{js,mjs}",
+  globalSetup: "./harness/globalSetup.mjs",
+  // Playwright empties this folder as it starts, so each run needs its own.
+  // Workers load this file again, and inherit the name.
+  outputDir: `test-results/${(process.env.BOARDWAND_RUN ??= String(process.pid))}`,
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  reporter: "list",
+  // Generous, so that a busy machine slows the tests and fails none.
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  use: {
+    viewport: PHONE_VIEWPORT,
+    locale: "en-GB",
+    permissions: ["clipboard-read", "clipboard-write"],
+    screenshot: "only-on-failure",
+    launchOptions: launchOptions(),
+  },
+});
