@@ -20,6 +20,11 @@ export const tidy = (text) =>
 /** Names are the same when their keys are. */
 export const nameKey = (name) => tidy(name).toLowerCase();
 
+export const isNameTaken = (name, named, ownId) =>
+  named.some(
+    (other) => other.id !== ownId && nameKey(other.name) === nameKey(name),
+  );
+
 /**
  * A field that is typed as text. `read` gives the clean value, or calls `fail` with
  * a key of `invalid` in the locales.

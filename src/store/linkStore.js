@@ -1,0 +1,35 @@
+import { create } from "zustand";
+
+import { enterRoom } from "@/src/store/roomStore";
+import { useSavedStore } from "@/src/store/savedStore";
+import { isMonitorLink, readLink } from "@/src/utils/inventory/link";
+import { endpointOf } from "@/src/utils/network/address";
+
+const NO_LINK = { savedId: null, offer: null, problem: null };
+
+/** What the latest link led to: a saved monitor, a new one to accept, or a problem. */
+export const useLinkStore = create(() => NO_LINK);
+
+export const dismissLink = () => useLinkStore.setState(NO_LINK);
+
+function follow(url) {
+  const offer = readLink(url);
+  const here = useSavedStore
+    .getState()
+    .monitors.filter((each) => endpointOf(each) === endpointOf(offer));
+  const saved =
+    here.find(({ deviceId }) => deviceId === offer.deviceId) ?? here[0];
+  if (!saved) return { offer };
+  enterRoom(saved.id);
+  return { savedId: saved.id };
+}
+
+export function receiveLink(url) {
+  if (!url || !isMonitorLink(url)) return;
+  try {
+    useLinkStore.setState({ ...NO_LINK, ...follow(url) });
+  } catch (error) {
+    if (!error.problem) throw error;
+    useLinkStore.setState({ ...NO_LINK, problem: error.problem });
+  }
+}

@@ -1,0 +1,21 @@
+import { create } from "zustand";
+
+/** The list's search text and selected ids. Each is null while that mode is off. */
+export const useListStore = create(() => ({ query: null, selected: null }));
+
+export const setQuery = (query) => useListStore.setState({ query });
+export const startSelecting = () =>
+  useListStore.setState({ selected: new Set() });
+export const stopSelecting = () => useListStore.setState({ selected: null });
+
+export const allSelected = (ids) => (state) =>
+  ids.length > 0 && ids.every((id) => state.selected?.has(id));
+
+/** Selects all of these, or none of them if all were selected. */
+export const toggleSelected = (ids) =>
+  useListStore.setState((state) => {
+    const selected = new Set(state.selected);
+    const method = allSelected(ids)(state) ? "delete" : "add";
+    for (const id of ids) selected[method](id);
+    return { selected };
+  });

@@ -1,0 +1,10 @@
+import { create } from "zustand";
+
+/** The latest passing message, as a key in the locales. */
+export const useNoticeStore = create(() => ({ notice: null }));
+
+export const tell = (key, values) =>
+  useNoticeStore.setState({ notice: { key, values } });
+
+export const tellFailure = (key, values) =>
+  useNoticeStore.setState({ notice: { key, values, failed: true } });
