@@ -3,6 +3,7 @@ import "react-native-get-random-values";
 
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { registerRootComponent } from "expo";
+import { BackHandler } from "react-native";
 import tcp from "react-native-tcp-socket";
 import udp from "react-native-udp";
 
@@ -22,6 +23,7 @@ const services = {
   sharing,
   printer,
   links,
+  backButton: BackHandler,
 };
 
 function Boardwand() {

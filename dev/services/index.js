@@ -1,3 +1,4 @@
+import { backButton } from "./backButton";
 import { BridgeClient } from "./BridgeClient";
 import { files, printer, sharing } from "./documents";
 import { createLinks } from "./links";
@@ -24,4 +25,5 @@ export const services = {
   files,
   sharing,
   printer,
+  backButton,
 };

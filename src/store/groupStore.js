@@ -70,7 +70,11 @@ export const checkAll = () =>
     inListOrder(useSavedStore.getState().monitors),
   );
 
-export function runOnGroup(action, monitors, earlier) {
+export function runOnGroup(action, ids, earlier) {
+  const chosen = new Set(ids);
+  const monitors = useSavedStore
+    .getState()
+    .monitors.filter(({ id }) => chosen.has(id));
   // What the last check found is about to become untrue.
   useCheckStore.setState(NO_RUN);
   return run(useGroupRunStore, action, inListOrder(monitors), earlier);
@@ -79,12 +83,12 @@ export function runOnGroup(action, monitors, earlier) {
 /** Runs the action again on those that failed or were not reached, as they are saved now. */
 export function retryFailed() {
   const { action, monitors, results } = useGroupRunStore.getState();
-  const ids = new Set(monitors.map(({ id }) => id));
   const done = Object.entries(results).filter(([, result]) => !result.error);
-  const current = useSavedStore
-    .getState()
-    .monitors.filter(({ id }) => ids.has(id));
-  return runOnGroup(action, current, Object.fromEntries(done));
+  return runOnGroup(
+    action,
+    monitors.map(({ id }) => id),
+    Object.fromEntries(done),
+  );
 }
 
 export const cancelRun = () => errand.cancel();

@@ -23,12 +23,12 @@ export async function importRows(rows) {
   return outcome;
 }
 
-export const exportMonitors = (monitors) =>
+export const exportMonitors = (monitors, { decimalSeparator }) =>
   runtime.services.sharing
     .file({
       name: "boardwand-monitors.csv",
       mimeType: "text/csv",
-      text: exportCsv(inListOrder(monitors)),
+      text: exportCsv(inListOrder(monitors), { decimalSeparator }),
     })
     .catch(notShared);
 

@@ -1,11 +1,11 @@
 import { create } from "zustand";
 
-import { enterRoom } from "@/src/store/roomStore";
 import { useSavedStore } from "@/src/store/savedStore";
 import { isMonitorLink, readLink } from "@/src/utils/inventory/link";
+import { nameKey } from "@/src/utils/monitors/fields";
 import { endpointOf } from "@/src/utils/network/address";
 
-const NO_LINK = { savedId: null, offer: null, problem: null };
+const NO_LINK = { savedId: null, offer: null, namesake: null, problem: null };
 
 /** What the latest link led to: a saved monitor, a new one to accept, or a problem. */
 export const useLinkStore = create(() => NO_LINK);
@@ -14,18 +14,23 @@ export const dismissLink = () => useLinkStore.setState(NO_LINK);
 
 function follow(url) {
   const offer = readLink(url);
-  const here = useSavedStore
-    .getState()
-    .monitors.filter((each) => endpointOf(each) === endpointOf(offer));
+  const { monitors } = useSavedStore.getState();
+  const here = monitors.filter(
+    (each) => endpointOf(each) === endpointOf(offer),
+  );
   const saved =
     here.find(({ deviceId }) => deviceId === offer.deviceId) ?? here[0];
-  if (!saved) return { offer };
-  enterRoom(saved.id);
-  return { savedId: saved.id };
+  if (saved) return { savedId: saved.id };
+  return {
+    offer,
+    namesake: monitors.find(
+      ({ name }) => nameKey(name) === nameKey(offer.name),
+    ),
+  };
 }
 
 export function receiveLink(url) {
-  if (!url || !isMonitorLink(url)) return;
+  if (!isMonitorLink(url)) return;
   try {
     useLinkStore.setState({ ...NO_LINK, ...follow(url) });
   } catch (error) {

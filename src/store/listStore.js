@@ -1,5 +1,8 @@
 import { create } from "zustand";
 
+import { runtime } from "@/src/store/runtime";
+import { useSavedStore } from "@/src/store/savedStore";
+
 /** The list's search text and selected ids. Each is null while that mode is off. */
 export const useListStore = create(() => ({ query: null, selected: null }));
 
@@ -18,4 +21,27 @@ export const toggleSelected = (ids) =>
     const method = allSelected(ids)(state) ? "delete" : "add";
     for (const id of ids) selected[method](id);
     return { selected };
+  });
+
+function endListMode() {
+  const { query, selected } = useListStore.getState();
+  if (selected) stopSelecting();
+  else setQuery(null);
+  return selected !== null || query !== null;
+}
+
+/** Has Back end the selection, or else the search, until the returned function is called. */
+export function endListModeOnBack() {
+  const listener = runtime.services.backButton.addEventListener(
+    "hardwareBackPress",
+    endListMode,
+  );
+  return () => listener.remove();
+}
+
+/** Ends both once too few monitors are left for them, until the returned function is called. */
+export const followList = () =>
+  useSavedStore.subscribe(({ monitors }) => {
+    if (monitors.length < 2)
+      useListStore.setState({ query: null, selected: null });
   });

@@ -20,8 +20,9 @@ const revising =
 
 /** Saves typed text as the monitor with this id, or as a new one. Gives `{ id }` or `{ errors }`. */
 export async function saveMonitor(draft, id) {
-  const { values, errors } = readDraft(draft);
-  if (errors) return { errors };
+  const read = readDraft(draft);
+  if (read.errors) return read;
+  const values = { ...read.values, macLearnt: Boolean(draft.macLearnt) };
   const added = id ? null : newMonitor(values);
   const outcome = await save((data) => {
     if (isNameTaken(values.name, data.monitors, id))

@@ -40,3 +40,5 @@ export const savePrefs = (changes) =>
   save(({ prefs }) => ({ prefs: { ...prefs, ...changes } }));
 
 export const dismissTrouble = () => useSavedStore.setState({ trouble: null });
+
+export const reload = () => runtime.savedData.load();

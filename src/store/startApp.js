@@ -1,6 +1,7 @@
 import MonitorLink from "@/src/monitor/link/MonitorLink";
 import Switchboard from "@/src/monitor/Switchboard";
-import { receiveLink } from "@/src/store/linkStore";
+import { receiveLink, useLinkStore } from "@/src/store/linkStore";
+import { followList } from "@/src/store/listStore";
 import { learnPacing } from "@/src/store/monitorActions";
 import { followPhone, refreshNetwork } from "@/src/store/phoneStore";
 import { followRoom } from "@/src/store/roomStore";
@@ -22,14 +23,18 @@ export async function startApp(services) {
     runtime.savedData.load(),
     refreshNetwork(),
   ]);
-  activate(useSavedStore.getState().prefs.activeMonitorId);
+  receiveLink(link);
+  activate(
+    useLinkStore.getState().savedId ??
+      useSavedStore.getState().prefs.activeMonitorId,
+  );
   const stops = [
     followPhone(),
     followActiveMonitor(),
     followRoom(),
     followTask(),
+    followList(),
     services.links.subscribe(receiveLink),
   ];
-  receiveLink(link);
   return () => stops.forEach((stop) => stop());
 }

@@ -12,6 +12,8 @@ const NO_TASK = { action: null, startedAt: null, progress: null, error: null };
 /** The Power On or preset that is under way on the active monitor, or has failed. */
 export const useTaskStore = create(() => NO_TASK);
 
+export const isUnderWay = ({ action, error }) => action !== null && !error;
+
 const errand = new Errand();
 
 export function cancelTask() {

@@ -9,7 +9,7 @@ const readFields = formReader({
   mac: FIELDS.mac,
   group: FIELDS.label,
   deviceId: FIELDS.deviceId,
-  wakeAddress: FIELDS.optionalAddress,
+  wakeAddress: FIELDS.optionalAddress(null),
 });
 
 /**

@@ -61,9 +61,10 @@ export const FIELDS = {
   address: typed((text, fail) =>
     text ? (parseAddress(text) ?? fail("address")) : fail("addressMissing"),
   ),
-  optionalAddress: typed((text, fail) =>
-    text ? (parseAddress(text) ?? fail("address")) : null,
-  ),
+  optionalAddress: (fallback) =>
+    typed((text, fail) =>
+      text ? (parseAddress(text) ?? fail("address")) : fallback,
+    ),
   port: (fallback) =>
     typed((text, fail) =>
       text ? (parseWhole(text, 1, 65535) ?? fail("port")) : fallback,

@@ -8,7 +8,8 @@ const isKept = ({ key, readable }) =>
 /** What a preset can hold. */
 export const PRESET_KEYS = keysWhere(isKept);
 
-function inputFor(preset, { inputs }) {
+/** The input with the preset's name for it on this monitor, or else the same socket. */
+export function inputFor(preset, { inputs }) {
   const wanted = preset.inputName && nameKey(preset.inputName);
   const named = Object.keys(inputs).find(
     (input) => inputs[input].name && nameKey(inputs[input].name) === wanted,
@@ -27,3 +28,30 @@ export function presetSteps(preset, monitor) {
     }),
   );
 }
+
+/** The monitor's present value, or one to start from while that is unknown. */
+export function startingValue(key, present) {
+  const { codes, min, max } = PARAMS[key];
+  return present[key] ?? codes?.[0].value ?? (min + max) / 2;
+}
+
+/** A preset's `values` and `inputName` with one value changed, or with null dropped. */
+export function withValue({ values, inputName }, key, value, monitor) {
+  const changed = { ...values, [key]: value };
+  const kept = PRESET_KEYS.filter((each) => (changed[each] ?? null) !== null);
+  return {
+    values: Object.fromEntries(kept.map((each) => [each, changed[each]])),
+    inputName:
+      key === "input" ? (monitor.inputs[value]?.name ?? null) : inputName,
+  };
+}
+
+/** A new preset that keeps what Control shows. */
+export const presetFrom = (present, monitor, name) =>
+  PRESET_KEYS.filter((key) => PARAMS[key].onControl).reduce(
+    (preset, key) => ({
+      name,
+      ...withValue(preset, key, present[key], monitor),
+    }),
+    { values: {}, inputName: null },
+  );

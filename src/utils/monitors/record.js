@@ -40,7 +40,7 @@ export function revisedMonitor(monitor, changes) {
   if (next.mac !== monitor.mac) {
     return { ...next, macLearnt: changes.macLearnt ?? false };
   }
-  return moved && next.macLearnt
+  return moved && next.macLearnt && !changes.macLearnt
     ? { ...next, mac: null, macLearnt: false }
     : next;
 }

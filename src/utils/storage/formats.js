@@ -15,6 +15,8 @@ export const DEFAULT_PREFS = {
   appearance: "dark",
   // The app's own language. Null follows the phone.
   language: null,
+  // The user has dismissed Control's warning about another subnet.
+  subnetNoted: false,
   presets: [],
 };
 
@@ -67,6 +69,7 @@ const PREFS = {
   wolBroadcast: z.ipv4(),
   appearance: z.enum(APPEARANCES),
   language: z.nullable(text),
+  subnetNoted: z.boolean(),
   presets: z.array(z.unknown()),
 };
 

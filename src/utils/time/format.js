@@ -4,6 +4,12 @@ const STYLES = {
   weekday: { weekday: "long" },
   date: { day: "numeric", month: "short", year: "numeric" },
   time: { hour: "numeric", minute: "2-digit" },
+  dayAndTime: {
+    day: "numeric",
+    month: "short",
+    hour: "numeric",
+    minute: "2-digit",
+  },
 };
 
 // Making a formatter is slow, and a list asks for one on every row.

@@ -1,0 +1,15 @@
+export const INPUT_ICONS = {
+  hdmi1: "hdmi-port",
+  hdmi2: "hdmi-port",
+  hdmi3: "hdmi-port",
+  hdmi4: "hdmi-port",
+  hdmiFront: "video-input-hdmi",
+  usbC: "usb-c-port",
+  usbC2: "usb-c-port",
+  typeC: "usb-c-port",
+  typeCFront: "usb-c-port",
+  vga: "serial-port",
+  dp: "monitor",
+  android: "android",
+  ops: "desktop-tower",
+};

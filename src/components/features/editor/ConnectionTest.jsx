@@ -1,0 +1,58 @@
+import { useTranslation } from "react-i18next";
+import { Keyboard } from "react-native";
+
+import TestReport from "@/src/components/features/editor/TestReport";
+import Banner from "@/src/components/ui/Banner";
+import PillButton from "@/src/components/ui/PillButton";
+import useErrand from "@/src/hooks/useErrand";
+import useWording from "@/src/hooks/useWording";
+import { tryAddress } from "@/src/store/visits";
+import { readDraft } from "@/src/utils/monitors/draft";
+
+// A test needs no name.
+const readAddress = (draft) => readDraft({ ...draft, name: "test" });
+
+export default function ConnectionTest({ form }) {
+  const { t } = useTranslation();
+  const say = useWording();
+  const test = useErrand();
+
+  async function start() {
+    const { values, errors } = readAddress(form.draft);
+    if (errors) return form.showErrors(errors);
+    Keyboard.dismiss();
+    const mac = (await test.run((signal) => tryAddress(values, signal)))?.value
+      ?.mac;
+    if (mac && !values.mac) form.change({ mac, learntAt: values.host });
+  }
+
+  return (
+    <>
+      {test.running && (
+        <Banner
+          tone="accent"
+          icon="lan-pending"
+          message={t("test.running", { host: form.host })}
+        />
+      )}
+      {test.error && (
+        <Banner
+          title={say.briefProblem(test.error)}
+          message={say.problem(test.error)}
+        />
+      )}
+      {test.value && (
+        <TestReport
+          report={test.value}
+          entered={readAddress(form.draft).values}
+          onAdopt={form.change}
+        />
+      )}
+      <PillButton
+        text={t(test.running ? "test.stop" : "test.start")}
+        icon={test.running ? "close" : "lan-connect"}
+        onPress={test.running ? test.reset : start}
+      />
+    </>
+  );
+}

@@ -1,0 +1,82 @@
+import { useTranslation } from "react-i18next";
+
+import Banner from "@/src/components/ui/Banner";
+import Card from "@/src/components/ui/Card";
+import CardRow from "@/src/components/ui/CardRow";
+import useWording, { UNKNOWN } from "@/src/hooks/useWording";
+
+/** What a monitor that answered has told, with an offer wherever it differs from what is `entered`. */
+export default function TestReport({ report, entered, onAdopt }) {
+  const { t } = useTranslation();
+  const say = useWording();
+  const {
+    port,
+    deviceId,
+    power,
+    mac,
+    model,
+    standby = null,
+    stranger,
+  } = report;
+  if (!entered) return null;
+
+  const { host } = entered;
+  const otherPort = port !== entered.port;
+  const otherId = deviceId !== entered.deviceId;
+  const found = [
+    otherPort && t("test.port", { port }),
+    otherId && t("test.deviceId", { deviceId }),
+  ]
+    .filter(Boolean)
+    .join(", ");
+  const adoptFound = () =>
+    onAdopt({ host, port: String(port), deviceId: String(deviceId) });
+
+  return (
+    <>
+      {found ? (
+        <Banner
+          tone="busy"
+          message={t("test.elsewhere", { found })}
+          actions={[
+            {
+              text: t("test.use", { found }),
+              look: "filled",
+              onPress: adoptFound,
+            },
+          ]}
+        />
+      ) : (
+        <Banner
+          tone="good"
+          title={t("test.answered")}
+          message={power === "off" ? t("test.inStandby") : undefined}
+        />
+      )}
+      {stranger && mac !== entered.mac && (
+        <Banner
+          title={t("control.stranger")}
+          message={t("test.otherMac", { mac })}
+          actions={[
+            {
+              text: t("control.acceptMonitor"),
+              onPress: () => onAdopt({ mac, learntAt: host }),
+            },
+          ]}
+        />
+      )}
+      {power !== "off" && (
+        <Card ruled>
+          <CardRow title={t("details.model")} value={model ?? UNKNOWN} />
+          <CardRow title={t("details.mac")} value={mac ?? UNKNOWN} />
+          <CardRow
+            title={t("test.standby", {
+              mode: say.value("standbyMode", standby),
+            })}
+            detail={standby && t(`optionHelp.standbyMode.${standby}`)}
+          />
+        </Card>
+      )}
+    </>
+  );
+}

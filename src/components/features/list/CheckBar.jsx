@@ -1,0 +1,80 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import Card from "@/src/components/ui/Card";
+import PillButton from "@/src/components/ui/PillButton";
+import StayAwake from "@/src/components/ui/StayAwake";
+import Words from "@/src/components/ui/Words";
+import useAnnouncement from "@/src/hooks/useAnnouncement";
+import useWording from "@/src/hooks/useWording";
+import { cancelRun, checkAll, useCheckStore } from "@/src/store/groupStore";
+import { usePhoneStore } from "@/src/store/phoneStore";
+import { useSavedStore } from "@/src/store/savedStore";
+
+const STATES = ["on", "asleep", "standby", "stranger", "noAnswer"];
+
+const stateOf = ({ value, error }) =>
+  value?.state ?? (error.code === "stranger" ? "stranger" : "noAnswer");
+
+/** Check all, with the totals and the time of the last check. */
+export default function CheckBar() {
+  const { t } = useTranslation();
+  const say = useWording();
+  const count = useSavedStore((saved) => saved.monitors.length);
+  const local = usePhoneStore((phone) => phone.local);
+  const { monitors, results, running, startedAt } = useCheckStore();
+
+  const states = Object.values(results).map(stateOf);
+  const totals = STATES.map((state) => [
+    state,
+    states.filter((each) => each === state).length,
+  ])
+    .concat([["unchecked", running ? 0 : monitors.length - states.length]])
+    .filter(([, total]) => total > 0)
+    .map(([state, total]) => t(`check.totals.${state}`, { total }))
+    .join(" · ");
+  useAnnouncement(!running && totals);
+
+  return (
+    <Card style={styles.bar}>
+      <View style={styles.text}>
+        <Words size="small" weight="strong">
+          {totals || t("list.count", { count })}
+        </Words>
+        {startedAt && (
+          <Words size="tiny" weight="regular" tone="muted">
+            {running
+              ? t("check.progress", {
+                  done: states.length,
+                  total: monitors.length,
+                })
+              : t("check.checkedAt", { time: say.moment(startedAt) })}
+          </Words>
+        )}
+      </View>
+      {running && <StayAwake />}
+      <PillButton
+        compact
+        text={t(running ? "common.cancel" : "check.start")}
+        icon={running ? "close" : "radar"}
+        disabled={!local}
+        onPress={running ? cancelRun : checkAll}
+        style={styles.button}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    padding: 6,
+    borderRadius: 30,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "flex-end",
+    gap: 6,
+  },
+  text: { flexGrow: 1, flexBasis: 130, marginLeft: 14, gap: 1 },
+  button: { paddingHorizontal: 16 },
+});

@@ -1,0 +1,14 @@
+import { useTranslation } from "react-i18next";
+
+import Banner from "@/src/components/ui/Banner";
+import { dismissTrouble, reload, useSavedStore } from "@/src/store/savedStore";
+
+export default function StorageBanner() {
+  const { t } = useTranslation();
+  const trouble = useSavedStore((saved) => saved.trouble);
+  const remedy =
+    trouble === "unreadable"
+      ? { actions: [{ text: t("common.retry"), onPress: reload }] }
+      : { onDismiss: dismissTrouble };
+  return trouble && <Banner message={t(`storage.${trouble}`)} {...remedy} />;
+}

@@ -1,0 +1,72 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import PickerSheet from "@/src/components/layout/PickerSheet";
+import CardRow from "@/src/components/ui/CardRow";
+import LevelSlider from "@/src/components/ui/LevelSlider";
+import useWording, { UNKNOWN } from "@/src/hooks/useWording";
+import { PARAMS } from "@/src/monitor/protocol/params";
+
+/** A slider, switch or picker, as the parameter's row in the table says. */
+export default function ParamControl({
+  name,
+  monitor,
+  options = PARAMS[name].options,
+  value,
+  disabled,
+  onChange,
+  onSlide = onChange,
+}) {
+  const { t } = useTranslation();
+  const say = useWording();
+  const [picking, setPicking] = useState(false);
+  if (picking && disabled) setPicking(false);
+  const { kind, label, readable, icon, min, max } = PARAMS[name];
+  const title = t(label);
+  const tag = readable ? undefined : t("control.notRead");
+
+  if (kind === "slider") {
+    return (
+      <LevelSlider
+        label={title}
+        {...{ tag, min, max, value, disabled, onSlide, onChange }}
+      />
+    );
+  }
+  const row = { title, icon, tag, disabled };
+  if (kind === "toggle") {
+    return (
+      <CardRow
+        {...row}
+        role="switch"
+        checked={value === true}
+        value={value === null && UNKNOWN}
+        onPress={() => onChange(!value)}
+      />
+    );
+  }
+
+  const choice = (option) => ({
+    value: option,
+    title: say.value(name, option, monitor),
+    detail: t(`optionHelp.${name}.${option}`, "") || undefined,
+  });
+  return (
+    <>
+      <CardRow
+        {...row}
+        value={say.value(name, value, monitor)}
+        onPress={() => setPicking(true)}
+      />
+      {picking && (
+        <PickerSheet
+          title={title}
+          choices={options.map(choice)}
+          value={value}
+          onPick={onChange}
+          onClose={() => setPicking(false)}
+        />
+      )}
+    </>
+  );
+}

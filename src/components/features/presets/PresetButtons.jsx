@@ -1,0 +1,71 @@
+import { useTranslation } from "react-i18next";
+import { ScrollView, StyleSheet } from "react-native";
+
+import { GAP, GUTTER } from "@/constants/metrics";
+import ButtonRow from "@/src/components/ui/ButtonRow";
+import Card from "@/src/components/ui/Card";
+import PillButton from "@/src/components/ui/PillButton";
+import RoundButton from "@/src/components/ui/RoundButton";
+import Words from "@/src/components/ui/Words";
+import useTaskButton from "@/src/hooks/useTaskButton";
+import { useSavedStore } from "@/src/store/savedStore";
+
+/** A button for each preset: a row of chips, or where there is room a card of their own. */
+export default function PresetButtons({ inCard, onManage }) {
+  const { t } = useTranslation();
+  const taskButton = useTaskButton();
+  const buttons = useSavedStore((saved) => saved.prefs.presets).map(
+    (preset) => (
+      <PillButton
+        key={preset.id}
+        text={preset.name}
+        icon="play-outline"
+        compact={!inCard}
+        style={styles.chip}
+        {...taskButton({ type: "preset", preset })}
+      />
+    ),
+  );
+
+  if (inCard) {
+    return (
+      <Card caption={t("presets.title")} style={styles.card}>
+        {buttons.length > 0 ? (
+          <ButtonRow style={styles.fill}>{buttons}</ButtonRow>
+        ) : (
+          <Words size="small" tone="muted" style={[styles.fill, styles.help]}>
+            {t("presets.help")}
+          </Words>
+        )}
+        <RoundButton
+          icon="plus"
+          look="plain"
+          size={52}
+          label={t("presets.title")}
+          onPress={onManage}
+        />
+      </Card>
+    );
+  }
+  return (
+    buttons.length > 0 && (
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        style={styles.strip}
+        contentContainerStyle={styles.chips}
+      >
+        {buttons}
+      </ScrollView>
+    )
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: "row", alignItems: "center", gap: GAP },
+  fill: { flex: 1 },
+  help: { marginLeft: GAP },
+  strip: { flexGrow: 0, marginHorizontal: -GUTTER },
+  chips: { paddingHorizontal: GUTTER, gap: GAP },
+  chip: { paddingRight: 18 },
+});

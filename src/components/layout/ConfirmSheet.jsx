@@ -1,0 +1,36 @@
+import { useTranslation } from "react-i18next";
+
+import Sheet from "@/src/components/layout/Sheet";
+import ButtonRow from "@/src/components/ui/ButtonRow";
+import Paragraph from "@/src/components/ui/Paragraph";
+import PillButton from "@/src/components/ui/PillButton";
+
+/** One question. It closes on either answer. */
+export default function ConfirmSheet({
+  title,
+  message,
+  confirmText,
+  cancelText,
+  danger,
+  onConfirm,
+  onClose,
+}) {
+  const { t } = useTranslation();
+  const confirm = () => {
+    onClose();
+    onConfirm();
+  };
+  return (
+    <Sheet title={title} onClose={onClose}>
+      {message && <Paragraph>{message}</Paragraph>}
+      <ButtonRow>
+        <PillButton text={cancelText ?? t("common.cancel")} onPress={onClose} />
+        <PillButton
+          text={confirmText}
+          look={danger ? "danger" : "filled"}
+          onPress={confirm}
+        />
+      </ButtonRow>
+    </Sheet>
+  );
+}

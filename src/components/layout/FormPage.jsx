@@ -1,0 +1,43 @@
+import { useNavigation } from "@react-navigation/native";
+import { useEffect, useEffectEvent } from "react";
+import { useTranslation } from "react-i18next";
+
+import DiscardGuard from "@/src/components/layout/DiscardGuard";
+import HeaderBar from "@/src/components/layout/HeaderBar";
+import Page from "@/src/components/layout/Page";
+import PillButton from "@/src/components/ui/PillButton";
+
+/** The screen around a `useForm`. Once that is saved it goes back, or calls `onSaved`. */
+export default function FormPage({
+  form,
+  title,
+  subtitle,
+  submitText,
+  onSaved,
+  children,
+}) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const leave = useEffectEvent(() => (onSaved ?? navigation.goBack)());
+
+  // In an effect, so that the guard has stood down first.
+  useEffect(() => {
+    if (form.saved) leave();
+  }, [form.saved]);
+
+  return (
+    <Page
+      header={<HeaderBar title={title} subtitle={subtitle} />}
+      footer={
+        <PillButton
+          text={submitText ?? t("common.save")}
+          look="filled"
+          onPress={form.submit}
+        />
+      }
+    >
+      {children}
+      <DiscardGuard unsaved={form.unsaved} />
+    </Page>
+  );
+}

@@ -1,0 +1,47 @@
+import { FlashList } from "@shopify/flash-list";
+import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { GAP, GUTTER } from "@/constants/metrics";
+import Footer from "@/src/components/layout/Footer";
+
+// By default FlashList holds on to a visible row, and so hides new rows above it.
+const FROM_THE_TOP = { disabled: true };
+
+/** A screen whose list may be long. `intro` scrolls with the list, and `footer` stays under it. */
+export default function ListPage({
+  header,
+  intro,
+  footer,
+  clearance = 0,
+  ...list
+}) {
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <View style={styles.page}>
+      {header}
+      <FlashList
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        maintainVisibleContentPosition={FROM_THE_TOP}
+        contentContainerStyle={{
+          paddingHorizontal: GUTTER,
+          paddingBottom: footer ? 0 : bottom + clearance,
+        }}
+        ListHeaderComponent={
+          <View style={styles.intro}>
+            {intro}
+            <View />
+          </View>
+        }
+        {...list}
+      />
+      {footer && <Footer>{footer}</Footer>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1 },
+  intro: { gap: GAP },
+});

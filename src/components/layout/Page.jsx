@@ -1,0 +1,56 @@
+import { ScrollView, StyleSheet, View } from "react-native";
+import {
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+} from "react-native-keyboard-controller";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { GAP, GUTTER, READING_WIDTH } from "@/constants/metrics";
+import Footer from "@/src/components/layout/Footer";
+
+// Room between a field and the keyboard, for the field's hint or error and for the footer.
+const KEYBOARD_AWARE = { bottomOffset: 120 };
+
+/** A screen: its header over a column that scrolls. One with fields has a `footer`, which rides on the keyboard. */
+export default function Page({ header, footer, fullWidth, children }) {
+  const { bottom } = useSafeAreaInsets();
+  const Scroller = footer ? KeyboardAwareScrollView : ScrollView;
+  return (
+    <View style={styles.page}>
+      {header}
+      <Scroller
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.scrolled}
+        {...(footer && KEYBOARD_AWARE)}
+      >
+        <View
+          style={[
+            styles.column,
+            !fullWidth && styles.narrow,
+            { paddingBottom: GUTTER + (footer ? 0 : bottom) },
+          ]}
+        >
+          {children}
+        </View>
+      </Scroller>
+      {footer && (
+        <KeyboardStickyView offset={{ opened: bottom }}>
+          <Footer>{footer}</Footer>
+        </KeyboardStickyView>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1 },
+  scrolled: { flexGrow: 1 },
+  column: {
+    flexGrow: 1,
+    width: "100%",
+    alignSelf: "center",
+    paddingHorizontal: GUTTER,
+    gap: GAP,
+  },
+  narrow: { maxWidth: READING_WIDTH },
+});

@@ -1,0 +1,23 @@
+import { StyleSheet, View } from "react-native";
+
+import { GAP } from "@/constants/metrics";
+import usePanes from "@/src/hooks/usePanes";
+
+/** Puts `side` beside its children when there is room. They stay mounted as the phone turns. */
+export default function Panes({ side, children }) {
+  const { twoPanes, sideWidth } = usePanes();
+  return (
+    <View role="main" style={styles.row}>
+      {twoPanes && (
+        <View style={[styles.side, { width: sideWidth }]}>{side}</View>
+      )}
+      <View style={styles.detail}>{children}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flex: 1, flexDirection: "row" },
+  side: { marginRight: -GAP },
+  detail: { flex: 1 },
+});

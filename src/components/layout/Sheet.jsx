@@ -1,0 +1,108 @@
+import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
+import { useTranslation } from "react-i18next";
+import { Modal, StyleSheet, useWindowDimensions, View } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { CARD_RADIUS, GUTTER, READING_WIDTH } from "@/constants/metrics";
+import RoundButton from "@/src/components/ui/RoundButton";
+import Words from "@/src/components/ui/Words";
+import themedStyles from "@/src/hooks/themedStyles";
+
+const SLIDE_IN = { duration: 180 };
+
+/**
+ * A bottom sheet, open while mounted. The Modal around it takes the back button and keeps
+ * TalkBack and the keyboard inside. With a `label` in place of a `title` it has no heading,
+ * and closes only by its own buttons or the back button.
+ */
+export default function Sheet({ title, label = title, onClose, children }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { top, bottom, left, right } = useSafeAreaInsets();
+  const margin = Math.max(
+    left,
+    right,
+    (useWindowDimensions().width - READING_WIDTH) / 2,
+  );
+
+  return (
+    <Modal
+      aria-label={label}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      onRequestClose={onClose}
+    >
+      <GestureHandlerRootView>
+        <View
+          style={[StyleSheet.absoluteFill, styles.scrim]}
+          onStartShouldSetResponder={() => Boolean(title)}
+          onResponderRelease={onClose}
+        />
+        <BottomSheet
+          // The library would call the sheet, its handle and its background sliders.
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          backgroundComponent={null}
+          handleComponent={Handle}
+          animationConfigs={SLIDE_IN}
+          enablePanDownToClose={Boolean(title)}
+          enableContentPanningGesture={false}
+          enableOverDrag={false}
+          topInset={top + GUTTER}
+          onClose={onClose}
+          style={[styles.sheet, { marginHorizontal: margin }]}
+        >
+          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+            <View style={[styles.content, { paddingBottom: bottom + 20 }]}>
+              {title && (
+                <View style={styles.heading}>
+                  <Words
+                    role="heading"
+                    size="heading"
+                    weight="bold"
+                    style={styles.title}
+                  >
+                    {title}
+                  </Words>
+                  <RoundButton
+                    icon="close"
+                    label={t("common.close")}
+                    onPress={onClose}
+                  />
+                </View>
+              )}
+              {children}
+            </View>
+          </BottomSheetScrollView>
+        </BottomSheet>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+function Handle() {
+  return <View style={useStyles().handle} />;
+}
+
+const useStyles = themedStyles((palette) => ({
+  scrim: { backgroundColor: palette.scrim },
+  sheet: {
+    borderTopLeftRadius: CARD_RADIUS,
+    borderTopRightRadius: CARD_RADIUS,
+    backgroundColor: palette.sheet,
+  },
+  handle: {
+    width: 40,
+    height: 4,
+    marginVertical: 12,
+    alignSelf: "center",
+    borderRadius: 2,
+    backgroundColor: palette.muted,
+  },
+  content: { paddingHorizontal: 16, gap: GUTTER },
+  heading: { flexDirection: "row", alignItems: "center" },
+  title: { flex: 1, marginLeft: 8 },
+}));

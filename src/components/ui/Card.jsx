@@ -1,0 +1,35 @@
+import { Children } from "react";
+import { View } from "react-native";
+
+import { CARD_RADIUS, GUTTER } from "@/constants/metrics";
+import Caption from "@/src/components/ui/Caption";
+import themedStyles from "@/src/hooks/themedStyles";
+
+/** A rounded ground under a caption. With `ruled`, a line divides its children. */
+export default function Card({ caption, ruled, style, children, ...rest }) {
+  const styles = useStyles();
+  const rule = (child, index) => (
+    <View key={child.key} style={index > 0 && styles.ruledRow}>
+      {child}
+    </View>
+  );
+  return (
+    <View>
+      {caption && <Caption>{caption}</Caption>}
+      <View style={[styles.card, ruled && styles.ruled, style]} {...rest}>
+        {ruled ? Children.toArray(children).map(rule) : children}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  card: {
+    borderRadius: CARD_RADIUS,
+    padding: GUTTER,
+    gap: GUTTER,
+    backgroundColor: palette.card,
+  },
+  ruled: { paddingVertical: 2, gap: 0 },
+  ruledRow: { borderTopWidth: 1, borderTopColor: palette.line },
+}));

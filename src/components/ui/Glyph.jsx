@@ -1,0 +1,14 @@
+import MaterialCommunityIcons from "@expo/vector-icons/MaterialCommunityIcons";
+
+import usePalette from "@/src/hooks/usePalette";
+
+export default function Glyph({ name, size = 22, tone = "ink" }) {
+  return (
+    <MaterialCommunityIcons
+      aria-hidden
+      name={name}
+      size={size}
+      color={usePalette()[tone]}
+    />
+  );
+}

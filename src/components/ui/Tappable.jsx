@@ -1,0 +1,49 @@
+import { selectionAsync } from "expo-haptics";
+import { Pressable, StyleSheet } from "react-native";
+
+import { DIMMED } from "@/constants/metrics";
+
+/** The base of all that can be pressed: its role and state, and a look and a tick when it is. */
+export default function Tappable({
+  role = "button",
+  label,
+  checked,
+  disabled,
+  dimmed = disabled,
+  onPress,
+  style,
+  ...rest
+}) {
+  const press = () => {
+    onPress();
+    selectionAsync().catch(() => {});
+  };
+  // Pressable takes the space bar for buttons only.
+  const pressOnSpace = (event) => {
+    if (event.key !== " " || role === "button" || disabled) return;
+    event.preventDefault();
+    press();
+  };
+
+  return (
+    <Pressable
+      role={role}
+      aria-label={label}
+      aria-checked={checked}
+      disabled={disabled}
+      onPress={press}
+      onKeyDown={pressOnSpace}
+      style={({ pressed }) => [
+        style,
+        dimmed && styles.dimmed,
+        pressed && styles.pressed,
+      ]}
+      {...rest}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  dimmed: { opacity: DIMMED },
+  pressed: { opacity: 0.65 },
+});

@@ -1,0 +1,22 @@
+import { Text } from "react-native";
+
+import { FONTS, TEXT_SIZES } from "@/constants/metrics";
+import usePalette from "@/src/hooks/usePalette";
+
+/** All text. `tone` is a key of the palette. */
+export default function Words({
+  size = "body",
+  weight = "medium",
+  tone = "ink",
+  centred,
+  style,
+  ...rest
+}) {
+  const look = {
+    color: usePalette()[tone],
+    fontFamily: FONTS[weight],
+    fontSize: TEXT_SIZES[size],
+    textAlign: centred ? "center" : undefined,
+  };
+  return <Text style={[look, style]} {...rest} />;
+}

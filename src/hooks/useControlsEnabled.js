@@ -1,0 +1,17 @@
+import { useRoomStore } from "@/src/store/roomStore";
+import { useSessionStore } from "@/src/store/sessionStore";
+
+/** Whether the session takes commands. A quick reconnect keeps its values, and queues taps. */
+export const takesCommands = ({ status, values, strangerMac }) =>
+  !strangerMac &&
+  (status === "connected" ||
+    (status === "connecting" && values.power !== null));
+
+/** Whether the controls of a monitor that is on can be used. */
+export default function useControlsEnabled() {
+  const asking = useRoomStore((room) => room.waiting !== null);
+  const isOn = useSessionStore(
+    (session) => takesCommands(session) && session.values.power !== "off",
+  );
+  return isOn && !asking;
+}

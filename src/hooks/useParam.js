@@ -1,0 +1,17 @@
+import useControlsEnabled from "@/src/hooks/useControlsEnabled";
+import { whenInRoom } from "@/src/store/roomStore";
+import {
+  setValue,
+  slideValue,
+  useSessionStore,
+} from "@/src/store/sessionStore";
+
+/** One parameter of the active monitor, as props for its control. */
+export default function useParam(key) {
+  return {
+    value: useSessionStore((session) => session.values[key]),
+    disabled: !useControlsEnabled(),
+    onChange: (value) => whenInRoom(() => setValue(key, value)),
+    onSlide: (value) => whenInRoom(() => slideValue(key, value)),
+  };
+}

@@ -1,0 +1,15 @@
+import useParam from "@/src/hooks/useParam";
+import { UNKNOWN } from "@/src/hooks/useWording";
+
+/** A toggle of the active monitor, as props for a tile or a pill. */
+export default function useSwitch(key, label) {
+  const { value, disabled, onChange } = useParam(key);
+  return {
+    role: "switch",
+    label,
+    text: value === null ? `${label} ${UNKNOWN}` : label,
+    checked: value === true,
+    disabled,
+    onPress: () => onChange(!value),
+  };
+}

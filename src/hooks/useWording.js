@@ -1,0 +1,62 @@
+import { useMemo } from "react";
+import { useTranslation } from "react-i18next";
+
+import { PARAMS } from "@/src/monitor/protocol/params";
+import { daysAgo, formatDate } from "@/src/utils/time/format";
+
+export const UNKNOWN = "—";
+
+function wording(t, locale) {
+  /** A parameter's value. Inputs take the names that they have on `monitor`. */
+  function value(key, shown, monitor) {
+    if (shown === null) return UNKNOWN;
+    const { kind } = PARAMS[key];
+    if (kind === "slider") return String(shown);
+    if (kind === "toggle") return t(shown ? "common.on" : "common.off");
+    return (
+      (key === "input" && monitor?.inputs[shown]?.name) ||
+      t(`option.${key}.${shown}`)
+    );
+  }
+
+  function lastUsed({ lastUsedAt }) {
+    if (!lastUsedAt) return t("list.notUsed");
+    const days = daysAgo(lastUsedAt);
+    if (days <= 1)
+      return t(days === 1 ? "list.usedYesterday" : "list.usedToday");
+    return t("list.usedOn", {
+      day: formatDate(lastUsedAt, days < 7 ? "weekday" : "date", locale),
+    });
+  }
+
+  const steps = ({ details }) =>
+    details?.keys?.map((key) => t(PARAMS[key].label)).join(", ");
+
+  return {
+    value,
+    lastUsed,
+    moment: (date) =>
+      formatDate(date, daysAgo(date) === 0 ? "time" : "dayAndTime", locale),
+    /** What went wrong and what to do, and the same in a few words. */
+    problem: (error) =>
+      t([`problem.${error.code}`, "problem.unexpected"], {
+        steps: steps(error),
+      }),
+    briefProblem: (error) =>
+      t([`brief.${error.code}`, "brief.unexpected"], { steps: steps(error) }),
+    preset: ({ values, inputName }) =>
+      Object.entries(values)
+        .map(([key, kept]) =>
+          key === "input"
+            ? (inputName ?? value(key, kept))
+            : `${t(PARAMS[key].label)} ${value(key, kept)}`,
+        )
+        .join(" · "),
+  };
+}
+
+/** Phrases that several screens build in the same way. */
+export default function useWording() {
+  const { t, i18n } = useTranslation();
+  return useMemo(() => wording(t, i18n.language), [t, i18n.language]);
+}

@@ -1,0 +1,7 @@
+import InputsForm from "@/src/components/features/editor/InputsForm";
+import useScreenMonitor from "@/src/hooks/useScreenMonitor";
+
+export default function InputsScreen() {
+  const monitor = useScreenMonitor();
+  return monitor && <InputsForm monitor={monitor} />;
+}
