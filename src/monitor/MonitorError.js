@@ -21,6 +21,9 @@ export default class MonitorError extends Error {
 
 export const isLinkFailure = (error) => LINK_FAILURES.includes(error.code);
 
+export const isNoConnection = (error) =>
+  ["unreachable", "blocked"].includes(error.code);
+
 /** The socket was open, so the command may have arrived. */
 export const isLostReply = (error) =>
   ["silent", "dropped"].includes(error.code);

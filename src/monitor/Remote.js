@@ -4,6 +4,7 @@ import MonitorError, {
   tolerate,
 } from "@/src/monitor/MonitorError";
 import {
+  isPowerOff,
   keyCommand,
   messageCommand,
   queryCommand,
@@ -24,6 +25,7 @@ const READ_BACK_MS = 500;
 export default class Remote {
   #channel;
   #closing = new AbortController();
+  #lastWrites = {};
 
   constructor(channel, monitor) {
     this.#channel = channel;
@@ -33,7 +35,12 @@ export default class Remote {
 
   /** Whether the monitor may still be at work on a change of power or input. */
   get busy() {
-    return this.#channel.pacer.busy;
+    return this.#channel.activity.busy;
+  }
+
+  /** Whether it has had a Power Off that it has not yet been seen to finish. */
+  get switchingOff() {
+    return this.#channel.activity.switchingOff;
   }
 
   close() {
@@ -49,29 +56,23 @@ export default class Remote {
   /** A parameter or a fact, or null if the monitor won't say. */
   async read(key, options) {
     const command = queryCommand(this.monitor.deviceId, key);
-    const leftOut = () => this.#channel.answers.isLeftOut(command);
-    if (leftOut()) return null;
-    return this.#send(command, options).catch(
-      tolerate(
-        (error) =>
-          NO_VALUE.includes(error.code) || (isLostReply(error) && leftOut()),
-        null,
-      ),
-    );
+    if (this.#isLeftOut(key)) return null;
+    const wontSay = (error) =>
+      NO_VALUE.includes(error.code) ||
+      (isLostReply(error) && this.#isLeftOut(key));
+    return this.#send(command, options).catch(tolerate(wontSay, null));
   }
 
+  /** A reply that is lost or garbled is no failure if the value reads back. */
   async write(key, value) {
     const command = setCommand(this.monitor.deviceId, key, value);
+    this.#lastWrites[key] = command;
     try {
       await this.#send(command);
     } catch (error) {
       const inDoubt = isLostReply(error) || error.code === "unreadable";
-      if (!(
-        inDoubt &&
-        PARAMS[key].readable &&
-        (await this.#tookEffect(command))
-      ))
-        throw error;
+      if (!inDoubt || !PARAMS[key].readable) throw error;
+      if (!(await this.#tookEffect(command))) throw error;
     }
   }
 
@@ -108,6 +109,9 @@ export default class Remote {
   #heard = (key) =>
     this.#channel.answers.get({ deviceId: this.monitor.deviceId, key });
 
+  #isLeftOut = (key) =>
+    this.#channel.answers.isLeftOut({ deviceId: this.monitor.deviceId, key });
+
   #send(command, { urgent = true, spaced = false } = {}) {
     return this.#channel.send(this.#guarded(command), {
       holder: this,
@@ -129,6 +133,7 @@ export default class Remote {
 
   #beforeReading({ key }) {
     if (key === "power") return null;
+    if (this.#isLeftOut(key)) throw new MonitorError("unreadable");
     if (this.#heard("power") === "off") throw new MonitorError("standby");
     return this.#heard("power") === undefined ? "power" : null;
   }
@@ -140,12 +145,19 @@ export default class Remote {
     return this.#heard("power") === undefined ? "power" : null;
   }
 
-  async #tookEffect({ key, value, slow }) {
-    for (;;) {
-      const actual = await this.read(key).catch(tolerate(isLostReply));
-      if (actual === value) return true;
+  async #tookEffect(command) {
+    const { key, value, slow } = command;
+    // In Eco standby there is nothing left to read back from.
+    const wentOff = () =>
+      isPowerOff(command) && this.#channel.activity.power === "off";
+    const passing = (error) => isLostReply(error) || wentOff();
+    while (!wentOff()) {
+      if (this.#lastWrites[key] !== command)
+        throw new MonitorError("cancelled");
+      if ((await this.read(key).catch(tolerate(passing))) === value) break;
       if (!slow || !this.busy) return false;
       await this.pause(READ_BACK_MS);
     }
+    return true;
   }
 }

@@ -57,6 +57,10 @@ export default class Switchboard extends EventEmitter {
     return line.isOpen && line.answered;
   }
 
+  isSwitchingOff(monitor) {
+    return this.channelTo(monitor).activity.switchingOff;
+  }
+
   wake({ mac, wakeAddress }, { wolBroadcast, wolPort }) {
     return this.#wakeLink.wake(mac, wakeAddress ?? wolBroadcast, wolPort);
   }

@@ -97,7 +97,7 @@ describe("close", () => {
     await expectToWaitForJava(link, phone.tcp.closing.hold());
   });
 
-  test.failing("waits for Java after the peer's close too", async () => {
+  test("waits for Java after the peer's close too", async () => {
     const { link, peer, closes } = await connected();
     const release = phone.tcp.closing.hold();
     peer.end();
@@ -106,10 +106,7 @@ describe("close", () => {
   });
 });
 
-test.failing(
-  "a reply with no line ending counts when the close follows it",
-  async () => {
-    const { link } = await connected((_line, socket) => socket.end("P"));
-    expect(await link.send("~0000 0")).toBe("P");
-  },
-);
+test("a reply with no line ending counts when the close follows it", async () => {
+  const { link } = await connected((_line, socket) => socket.end("P"));
+  expect(await link.send("~0000 0")).toBe("P");
+});

@@ -1,4 +1,9 @@
+import { BUSY_MS } from "@/src/monitor/channel/Activity";
 import { isPowerOff } from "@/src/monitor/protocol/commands";
+
+const TRIES = 2;
+
+const nameOf = ({ deviceId, key }) => `${deviceId} ${key}`;
 
 /**
  * What each device has said on the present socket: a value, null for a query that it
@@ -7,43 +12,53 @@ import { isPowerOff } from "@/src/monitor/protocol/commands";
  */
 export default class Answers {
   #heard = {};
-  #leftOut = {};
+  #misses = new Map();
 
-  get({ deviceId, key }) {
-    return this.isLeftOut({ deviceId, key })
+  get(query) {
+    return this.isLeftOut(query)
       ? null
-      : this.#heard[deviceId]?.[key];
+      : this.#heard[query.deviceId]?.[query.key];
   }
 
   record(command, { value, problem }) {
     const heard = (this.#heard[command.deviceId] ??= {});
     if (command.type === "query") {
       heard[command.key] = value;
+      this.#misses.delete(nameOf(command));
     } else if (!problem) {
-      this.#leftOut[command.deviceId]?.delete(command.key);
+      // A parameter that can be set gets one more chance to be read.
+      const misses = this.#misses.get(nameOf(command));
+      if (misses) misses.until = 0;
       // "On" is believed only once it has been read.
       if (command.key === "power")
         heard.power = isPowerOff(command) ? "off" : undefined;
     }
   }
 
-  forgetPower() {
-    for (const heard of Object.values(this.#heard)) heard.power = undefined;
+  doubtPowerUnless(power) {
+    for (const heard of Object.values(this.#heard))
+      if (heard.power !== power) heard.power = undefined;
   }
 
   forgetSocket() {
     this.#heard = {};
   }
 
-  leaveOut({ deviceId, key }) {
-    (this.#leftOut[deviceId] ??= new Set()).add(key);
+  /** Each miss costs a socket, so a query is soon left out: for good, or only `forNow`. */
+  noteUnanswered(command, forNow) {
+    if (command.type !== "query" || command.key === "power") return;
+    this.#misses.set(nameOf(command), {
+      count: (this.#misses.get(nameOf(command))?.count ?? 0) + 1,
+      until: forNow ? Date.now() + BUSY_MS : Infinity,
+    });
   }
 
-  isLeftOut({ deviceId, key }) {
-    return Boolean(this.#leftOut[deviceId]?.has(key));
+  isLeftOut(query) {
+    const misses = this.#misses.get(nameOf(query));
+    return misses?.count >= TRIES && Date.now() < misses.until;
   }
 
   includeAll() {
-    this.#leftOut = {};
+    this.#misses.clear();
   }
 }

@@ -1,5 +1,6 @@
 import EventEmitter from "eventemitter3";
 
+import Activity from "@/src/monitor/channel/Activity";
 import Answers from "@/src/monitor/channel/Answers";
 import CommandQueue from "@/src/monitor/channel/CommandQueue";
 import Line from "@/src/monitor/channel/Line";
@@ -12,6 +13,8 @@ import Nap from "@/src/utils/async/Nap";
 // No job waits through more lost links than this, whatever the monitor does.
 const LOSS_LIMIT = 6;
 
+const ignore = () => {};
+
 /**
  * The one way to an address: a queue, sent one command at a time over a socket that
  * opens when needed and closes when its last holder lets go. Emits:
@@ -20,6 +23,7 @@ const LOSS_LIMIT = 6;
  * - "notice" (meaning), "stray", and "paced" once the monitor proves to need a gap
  */
 export default class Channel extends EventEmitter {
+  activity = new Activity();
   answers = new Answers();
   pacer = new Pacer();
   line;
@@ -65,15 +69,7 @@ export default class Channel extends EventEmitter {
   send(command, { holder, urgent, spaced }) {
     return new Promise((resolve, reject) => {
       if (!this.#holders.has(holder)) throw new MonitorError("cancelled");
-      this.#queue.add({
-        command,
-        holder,
-        urgent,
-        spaced,
-        resolve,
-        reject,
-        losses: 0,
-      });
+      this.#queue.add({ command, holder, urgent, spaced, resolve, reject });
       this.#nap.interrupt();
       this.#pump();
     });
@@ -82,17 +78,27 @@ export default class Channel extends EventEmitter {
   async #pump() {
     if (this.#pumping) return;
     this.#pumping = true;
-    for (let job; (job = this.#queue.next);) {
-      if (!this.line.isOpen) {
-        await this.line
-          .open()
-          .catch((error) => this.#lose(error, { opened: false }));
-      } else if (this.#isReady(job)) {
-        const delay = this.pacer.delay(this.#needsGap(job));
-        await (delay > 0 ? this.#nap.take(delay) : this.#exchange(job));
-      }
+    try {
+      while (this.#queue.next) await this.#advance(this.#queue.next);
+    } finally {
+      this.#pumping = false;
     }
-    this.#pumping = false;
+  }
+
+  /** Takes one step towards sending a job. By the next step, another may have overtaken it. */
+  async #advance(job) {
+    const { isOpen } = this.line;
+    if (isOpen && !this.#isReady(job)) return;
+    // Silence at a socket's first command fails the whole queue, so that is never hurried.
+    const delay = this.pacer.delay(!isOpen || this.#needsGap(job));
+    if (delay > 0) await this.#nap.take(delay);
+    else if (isOpen) await this.#exchange(job);
+    else await this.#open();
+  }
+
+  async #open() {
+    const { error } = await this.line.open();
+    if (error) this.#lose(error, { opened: false });
   }
 
   #isReady(job) {
@@ -100,16 +106,9 @@ export default class Channel extends EventEmitter {
       const command = job.command.first();
       if (!command) return true;
       // Whatever comes of it is in `answers` when `first` is asked again.
-      const ignore = () => {};
       const { holder, urgent } = job;
-      this.#queue.addFirst({
-        command,
-        holder,
-        urgent,
-        resolve: ignore,
-        reject: ignore,
-        losses: 0,
-      });
+      const settlers = { resolve: ignore, reject: ignore };
+      this.#queue.addFirst({ command, holder, urgent, ...settlers });
     } catch (error) {
       this.#queue.reject((other) => other === job, error);
     }
@@ -125,84 +124,92 @@ export default class Channel extends EventEmitter {
 
   async #exchange(job) {
     const { command } = job;
-    const hurried = this.pacer.markSent();
+    job.hurried = this.pacer.markSent();
     this.#queue.remove(job);
     this.#inFlight = job;
-    await this.line.send(command.line).then(
-      (reply) => this.#answered(job, decodeReply(command, reply), hurried),
-      (error) => this.#unanswered(job, error, hurried),
-    );
+    const { reply, error } = await this.line.send(command.line);
     this.#inFlight = null;
+    if (reply) this.#answered(job, decodeReply(command, reply));
+    else this.#unanswered(job, error);
+    if (error) this.#lose(error, { opened: true, command: !reply && command });
   }
 
-  #answered(job, outcome, hurried) {
+  #answered(job, outcome) {
+    const { command, hurried, announced } = job;
     const { value, problem } = outcome;
-    const doubtful = problem === "unreadable" || (problem && hurried);
+    const power = command.type === "query" && command.key === "power" && value;
+    // Of a reply and a notice that came together and disagree, either may be the newer.
+    const disputed = power && announced && power !== announced;
+    const doubtful =
+      disputed || problem === "unreadable" || (problem && hurried);
     if (doubtful && this.#retry(job, problem === "refused")) return;
 
-    if (!problem && job.blamesHurry && this.pacer.noteGapHelped())
-      this.emit("paced");
-    if (!problem && job.command.slow) this.pacer.markBusy();
-    this.answers.record(job.command, outcome);
-    this.emit("reply", job.command, outcome);
+    if (!problem && job.blamesHurry) this.#slowDown();
+    if (!problem) this.activity.noteSuccess(command, value);
+    this.answers.record(command, outcome);
     if (problem) job.reject(new MonitorError(problem));
     else job.resolve(value);
+    this.emit("reply", command, outcome);
   }
 
-  #unanswered(job, error, hurried) {
-    const { command } = job;
-    const { answered } = this.line;
-    const lostReply = isLostReply(error);
-    if (lostReply && command.slow) this.pacer.markBusy();
-
-    if (answered && error.code === "dropped" && endsConnection(command)) {
+  #unanswered(job, error) {
+    const { command, hurried } = job;
+    const silent = error.code === "silent";
+    if (!isLostReply(error) || !this.line.answered) {
+      job.reject(error);
+    } else if (!silent && endsConnection(command)) {
       this.#answered(job, { value: command.value });
-    } else if (!lostReply || !answered) {
-      job.reject(error);
-    } else if (command.slow && !hurried && error.code === "silent") {
-      // It may well be at work on it: a read will tell.
-      job.reject(error);
-    } else if (!this.#retry(job, hurried && error.code === "silent")) {
-      const shunned =
-        job.unansweredBefore &&
-        command.type === "query" &&
-        command.key !== "power";
-      if (shunned && !this.pacer.busy) this.answers.leaveOut(command);
-      job.reject(error);
+    } else {
+      if (command.slow) this.activity.noteSwitch(command);
+      this.answers.noteUnanswered(command, this.activity.busy);
+      // It may well be at work on a slow command: a read will tell.
+      const atWork = command.slow && silent && !hurried;
+      if (atWork || !this.#retry(job, silent && hurried)) job.reject(error);
     }
-    job.unansweredBefore = true;
-    this.#lose(error, { opened: true, command });
   }
 
   #retry(job, blamesHurry) {
-    if (
-      job.retried ||
-      job.command.type === "action" ||
-      !this.#holders.has(job.holder)
-    ) {
-      return false;
-    }
+    const safe = !job.retried && job.command.type !== "action";
+    if (!safe || !this.#holders.has(job.holder)) return false;
     this.#queue.addFirst(Object.assign(job, { retried: true, blamesHurry }));
     return true;
   }
 
-  #lose(error, details) {
-    if (error.code === "cancelled") return;
+  /** A spaced retry has worked. That proves nothing of a monitor that was busy. */
+  #slowDown() {
+    const { busy, busyUntil } = this.activity;
+    this.pacer.slowDown(busy ? busyUntil : Infinity);
+    if (!busy) this.emit("paced");
+  }
+
+  #lose(error, { opened, command }) {
+    const { code } = error;
+    if (code === "cancelled") return;
     const { answered } = this.line;
+    if (code === "unreachable") this.activity.noteAbsence();
+    // A monitor that is slow to obey Power Off hangs up on a later socket.
+    if (code === "dropped" && answered && this.activity.switchingOff)
+      this.#notice({ power: "off", underWay: true });
     this.answers.forgetSocket();
-    // Menu keys depend on those before them, so none outlives a doubt.
-    this.#queue.reject(
-      (job) =>
-        !answered || job.command.type === "action" || ++job.losses > LOSS_LIMIT,
-      error,
-    );
-    this.emit("lost", { code: error.code, answered, ...details });
+
+    const hopeful = answered || (code === "silent" && this.activity.busy);
+    this.#queue.reject((job) => {
+      // Menu keys depend on those before them, so none follows one that was lost.
+      const orphan =
+        job.command.type === "action" && command?.type === "action";
+      job.losses = (job.losses ?? 0) + 1;
+      return !hopeful || orphan || job.losses > LOSS_LIMIT;
+    }, error);
+    this.emit("lost", { code, command, opened, answered });
   }
 
   #notice(meaning) {
     if (!meaning) return;
-    if (meaning.busy) this.pacer.markBusy();
-    if (meaning.power) this.answers.forgetPower();
+    if (meaning.power) {
+      this.activity.notePower(meaning);
+      this.answers.doubtPowerUnless(meaning.power);
+      if (this.#inFlight) this.#inFlight.announced = meaning.power;
+    }
     this.emit("notice", meaning);
   }
 }

@@ -21,8 +21,9 @@ export default class Line extends EventEmitter {
   #newLink;
   #link = null;
   #open = false;
-  #sending = false;
-  #closing = null;
+  #everAnswered = false;
+  #exchange = null;
+  #closing = new Set();
   #closedAt = -Infinity;
 
   constructor({ host, port }, newLink) {
@@ -35,6 +36,7 @@ export default class Line extends EventEmitter {
     return this.#open;
   }
 
+  /** Gives `{ error }` if it fails. */
   async open() {
     const link = this.#newLink();
     this.#link = link;
@@ -49,32 +51,26 @@ export default class Line extends EventEmitter {
         this.emit(event, text);
       });
     }
-    const { host, port } = this.#endpoint;
-    await this.#using(link, () => link.connect(host, port, CONNECT_TIMEOUT_MS));
-    if (link !== this.#link) throw new MonitorError("cancelled");
-    this.#open = true;
-    this.#note("*", "open");
     link.on("close", (error) => {
-      // A send in flight reports the failure itself.
-      if (this.#sending) return;
-      this.close(error.code);
-      this.emit("close", error);
+      if (this.#exchange) this.#exchange.error = error;
+      else this.emit("close", this.#failed(error));
+    });
+    const { host, port } = this.#endpoint;
+    const connecting = link.connect(host, port, CONNECT_TIMEOUT_MS);
+    return this.#outcome(link, connecting, () => {
+      this.#open = true;
+      this.#note("*", "open");
     });
   }
 
-  async send(text) {
-    const link = this.#link;
+  /** Gives `{ reply }` or `{ error }`, or both if the link failed right behind its reply. */
+  send(text) {
     this.#note(">", text);
-    this.#sending = true;
-    try {
-      const reply = await this.#using(link, () => link.send(text));
-      if (link !== this.#link) throw new MonitorError("cancelled");
+    return this.#outcome(this.#link, this.#link.send(text), (reply) => {
       this.#note("<", reply);
       this.answered = true;
-      return reply;
-    } finally {
-      this.#sending = false;
-    }
+      this.#everAnswered = true;
+    });
   }
 
   close(cause = "closed") {
@@ -85,22 +81,39 @@ export default class Line extends EventEmitter {
     this.#open = false;
     this.#note("*", cause);
     link.removeAllListeners();
-    this.#closing = link.close();
+    const closing = link.close().then(() => this.#closing.delete(closing));
+    this.#closing.add(closing);
   }
 
-  /** Waits, within a bound, until the last socket is gone. */
+  /** Waits until every closed socket is gone. One that takes too long is given up on. */
   async closed() {
-    if (this.#closing) await within(CLOSE_LIMIT_MS, this.#closing);
+    const awaited = [...this.#closing];
+    if (awaited.length > 0) await within(CLOSE_LIMIT_MS, Promise.all(awaited));
+    for (const closing of awaited) this.#closing.delete(closing);
   }
 
-  async #using(link, action) {
+  // A link's "close" can overtake its promise, so the two are reported together.
+  async #outcome(link, pending, onSuccess) {
+    const exchange = {};
+    this.#exchange = exchange;
     try {
-      return await action();
+      exchange.reply = await pending;
+      if (link === this.#link) onSuccess(exchange.reply);
     } catch (error) {
-      if (link !== this.#link) throw new MonitorError("cancelled");
-      this.close(error.code);
-      throw error;
+      exchange.error = error;
     }
+    this.#exchange = null;
+    if (link !== this.#link) return { error: new MonitorError("cancelled") };
+    const { reply, error } = exchange;
+    return { reply, error: error && this.#failed(error) };
+  }
+
+  #failed(error) {
+    // A monitor that greets and then stalls seems foreign, until it is known better.
+    const symptom = this.#everAnswered && error.details?.symptom;
+    const failure = symptom ? new MonitorError(symptom) : error;
+    this.close(failure.code);
+    return failure;
   }
 
   #note(mark, text) {

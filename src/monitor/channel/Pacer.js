@@ -1,21 +1,10 @@
 // Some monitors need 200 ms from one command to the next. The rest covers jitter.
 const GAP_MS = 215;
-/** How long a monitor may ignore or refuse commands after a change of power or input. */
-export const BUSY_MS = 8000;
 
 /** Decides when the next command may go: at once, unless this monitor needs a gap. */
 export default class Pacer {
   #sentAt = -Infinity;
-  #busyUntil = 0;
   #pacedUntil = 0;
-
-  get busy() {
-    return Date.now() < this.#busyUntil;
-  }
-
-  markBusy() {
-    this.#busyUntil = Date.now() + BUSY_MS;
-  }
 
   /** The wait in ms before a command, which may itself insist on being `spaced`. */
   delay(spaced) {
@@ -29,19 +18,8 @@ export default class Pacer {
     return hurried;
   }
 
-  slowDown() {
-    this.#pacedUntil = Infinity;
-  }
-
-  /**
-   * A hurried command failed and its spaced retry worked. Tells whether that proves the
-   * need: a busy monitor may simply have become ready in between.
-   */
-  noteGapHelped() {
-    if (this.busy)
-      this.#pacedUntil = Math.max(this.#pacedUntil, this.#busyUntil);
-    else this.slowDown();
-    return !this.busy;
+  slowDown(until = Infinity) {
+    this.#pacedUntil = Math.max(this.#pacedUntil, until);
   }
 
   #restOfGap() {

@@ -23,12 +23,18 @@ export default class Connection {
       const expected = this.#ended;
       this.#ended = true;
       socket.destroy();
-      this.#markClosed();
       if (!expected) onEnd(error);
     };
-    socket.on("error", end);
     socket.on("end", () => end());
-    socket.on("close", () => end());
+    socket.on("error", (error) => {
+      // A connect that fails has opened nothing, and may get no "close".
+      if (!this.#connected) this.#markClosed();
+      end(error);
+    });
+    socket.on("close", () => {
+      this.#markClosed();
+      end();
+    });
     socket.on("data", (bytes) => {
       if (!this.#ended) onData(bytes);
     });

@@ -7,11 +7,6 @@ import ReplyReader from "@/src/monitor/protocol/ReplyReader";
 
 const REPLY_TIMEOUT_MS = 1500;
 const BYTES_PER_COMMAND_LIMIT = 8192;
-// The silence that ends a line with no ending: longer until the monitor's habit is known.
-const FIRST_LULL_MS = 300;
-const LULL_MS = 100;
-
-const hasValue = ({ reply }) => Boolean(reply?.startsWith("OK"));
 
 /**
  * One connection to a monitor, over any sockets shaped like Node's. Emits "notice" and
@@ -27,9 +22,8 @@ export default class MonitorLink extends EventEmitter {
   #waiter = null;
   #lull = null;
   #bytes = 0;
-  #heardReply = false;
-  #heardNoise = false;
-  #endsItsLines = null;
+  #heardMonitor = false;
+  #greeting = "";
 
   constructor({ tcp, udp, network }) {
     super();
@@ -90,6 +84,8 @@ export default class MonitorLink extends EventEmitter {
         this.#takeWaiter().resolve();
       },
       onEnd: (error) => {
+        // A close ends a line as surely as silence does.
+        if (this.#reader.lullMs) this.#deliver(this.#reader.flush());
         // Native errors have a message and no code. A VPN forbids choosing the Wi-Fi.
         if (this.#open || !error) this.#fail("dropped");
         else if (/refused/i.test(error.message)) this.#fail("blocked");
@@ -107,40 +103,41 @@ export default class MonitorLink extends EventEmitter {
       this.#fail("notMonitor");
       return;
     }
-    this.#deliver(this.#reader.push(bytes), true);
-
-    // "OK3" may be the start of "OK35". A monitor that ends its lines is waited for.
-    const unfinished = this.#reader.peek().filter(({ noise }) => !noise);
-    const awaitsEnding = this.#endsItsLines && unfinished.some(hasValue);
-    if (unfinished.length > 0 && !awaitsEnding && !this.#failure) {
+    this.#deliver(this.#reader.push(bytes));
+    const { lullMs } = this.#reader;
+    if (lullMs && !this.#failure)
       this.#lull = setTimeout(
-        () => this.#deliver(this.#reader.flush(), false),
-        this.#endsItsLines === false ? LULL_MS : FIRST_LULL_MS,
+        () => this.#deliver(this.#reader.flush()),
+        lullMs,
       );
+  }
+
+  #deliver(messages) {
+    for (const { reply, notice, noise } of messages) {
+      if (!noise) this.#heardMonitor = true;
+      else if (!this.#heardMonitor) this.#greeting += noise;
+
+      if (notice) this.emit("notice", notice);
+      if (!reply) continue;
+      if (this.#open && this.#waiter) this.#takeWaiter().resolve(reply);
+      else this.emit("stray", reply);
     }
   }
 
-  #deliver(messages, ended) {
-    if (messages.some(hasValue)) this.#endsItsLines ??= ended;
-    for (const { reply, notice } of messages) {
-      if (notice) this.emit("notice", notice);
-      else if (!reply) this.#heardNoise = true;
-      else if (!this.#open || !this.#waiter) this.emit("stray", reply);
-      else {
-        this.#heardReply = true;
-        this.#takeWaiter().resolve(reply);
-      }
-    }
+  /** Whether the device has spoken, and said nothing that a monitor would. */
+  #seemsForeign() {
+    const said = this.#greeting + (this.#reader.peek().at(-1)?.noise ?? "");
+    return !this.#heardMonitor && said !== "" && !/optoma/i.test(said);
   }
 
   #fail(code) {
     if (this.#failure) return;
     const wasOpen = this.#open;
-    const noisy =
-      this.#heardNoise || this.#reader.peek().some(({ noise }) => noise);
-    const foreign = wasOpen && noisy && !this.#heardReply;
     this.#open = false;
-    this.#failure = new MonitorError(foreign ? "notMonitor" : code);
+    this.#failure =
+      wasOpen && this.#seemsForeign()
+        ? new MonitorError("notMonitor", { symptom: code })
+        : new MonitorError(code);
     clearTimeout(this.#lull);
     this.#connection?.close();
     this.#takeWaiter()?.reject(this.#failure);

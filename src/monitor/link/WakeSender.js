@@ -26,7 +26,7 @@ export default class WakeSender {
 
   async wake(mac, address, port) {
     this.#users += 1;
-    const socket = await (this.#opening ??= this.#open());
+    const socket = await (this.#opening ??= this.#open().catch(() => null));
     const sent =
       socket && (await this.#burst(socket, magicPacket(mac), address, port));
     this.#users -= 1;
@@ -68,7 +68,7 @@ export default class WakeSender {
         socket.send(packet, 0, packet.length, port, address, (error) =>
           resolve(!error),
         );
-      });
+      }).catch(() => false);
       sends.push(within(NATIVE_CALL_LIMIT_MS, sending, false));
     }
     return (await Promise.all(sends)).includes(true);

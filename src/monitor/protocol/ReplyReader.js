@@ -5,6 +5,11 @@ const NOTICE = /INFO\d+/g;
 const OPTOMA_PROMPT = /Optoma_\w*> ?/g;
 // The whole line, or what follows a prompt, or a number at the end of a greeting.
 const REPLY = /^(?:.*?[>#]\s*)??(P|F|O[Kk].*)$|(O[Kk]\+?\d+)$/;
+// The silence that ends a line with no ending: longer until the monitor's habit is known.
+const FIRST_LULL_MS = 300;
+const LULL_MS = 100;
+
+const hasValue = ({ reply }) => Boolean(reply?.startsWith("OK"));
 
 /**
  * Turns a monitor's bytes, however they are split, into `{ reply }`, `{ notice }` and
@@ -15,12 +20,29 @@ export default class ReplyReader {
   echo = "";
   #unread = "";
   #line = "";
+  #endsItsValues = null;
 
   /** The messages in the lines that these bytes complete. */
   push(bytes) {
     const lines = (this.#line + this.#withoutTelnet(bytes)).split(LINE_END);
     this.#line = lines.pop();
-    return lines.flatMap((line) => this.#interpret(line));
+    return lines.flatMap((line) => {
+      const messages = this.#interpret(line);
+      // In "OK35INFO1", the ending may belong to the notice alone.
+      if (messages.length === 1 && hasValue(messages[0]))
+        this.#endsItsValues = true;
+      return messages;
+    });
+  }
+
+  /** The silence after which to `flush`, or null if the unfinished line must go on. */
+  get lullMs() {
+    const messages = this.peek().filter(({ noise }) => !noise);
+    // "OK3" may be the start of "OK35", so a monitor that ends its values is waited for.
+    const value = messages.find(hasValue);
+    const cutShort = value && (this.#endsItsValues || value.reply === "OK");
+    if (messages.length === 0 || cutShort) return null;
+    return this.#endsItsValues === false ? LULL_MS : FIRST_LULL_MS;
   }
 
   /** The messages in the unfinished line, were it to end here. */
@@ -32,6 +54,7 @@ export default class ReplyReader {
   flush() {
     const messages = this.peek();
     this.#line = "";
+    if (messages.some(hasValue)) this.#endsItsValues = false;
     return messages;
   }
 

@@ -3,8 +3,8 @@ import { EMPTY_MAC, parseMac } from "@/src/utils/network/address";
 /** What the lines that a monitor sends unasked say. */
 export const NOTICES = {
   INFO0: { power: "off" },
-  INFO1: { power: "on", busy: true },
-  INFO2: { power: "off", busy: true },
+  INFO1: { power: "on", underWay: true },
+  INFO2: { power: "off", underWay: true },
   INFO7: { overheating: true },
 };
 

@@ -1,4 +1,4 @@
-import { BUSY_MS } from "@/src/monitor/channel/Pacer";
+import { BUSY_MS } from "@/src/monitor/channel/Activity";
 import { PARAMS, READABLE_KEYS } from "@/src/monitor/protocol/params";
 
 const SETTLE_MS = 3000;
@@ -14,6 +14,8 @@ export default class LiveValues {
   #wanted = new Map();
   // After a "P" a monitor may read its old values for a while.
   #settling = new Map();
+  // What the monitor would not tell, and the user has since set.
+  #unconfirmed = new Set();
   #wentOffAt = -Infinity;
 
   get shown() {
@@ -50,6 +52,7 @@ export default class LiveValues {
       return;
     }
     if (PARAMS[key].readable) {
+      if (this.#known[key] === null) this.#unconfirmed.add(key);
       const old = this.#settling.get(key)?.old ?? new Set([null]);
       const until = Date.now() + (PARAMS[key].slow ? BUSY_MS : SETTLE_MS);
       this.#settling.set(key, { old: old.add(this.#known[key]), until });
@@ -62,12 +65,15 @@ export default class LiveValues {
     const settling = this.#settling.get(key);
     const isOld = value !== this.#known[key] && settling?.old.has(value);
     if (isOld && Date.now() < settling.until) return true;
-    this.announce(key, value);
+    const kept = value === null && this.#unconfirmed.has(key);
+    if (kept) this.#settling.delete(key);
+    else this.announce(key, value);
     return !isOld || value === null;
   }
 
   /** The monitor has told a value unasked. */
   announce(key, value) {
+    this.#unconfirmed.delete(key);
     this.#settling.delete(key);
     this.#know(key, value);
   }

@@ -1,4 +1,5 @@
-const EXCUSES_PER_COMMAND = 2;
+// Two tries, and one more for a query that was left out while the monitor was busy.
+const EXCUSES_PER_COMMAND = 3;
 const SHORT_LIFE_MS = 5000;
 const SHORT_LIVES_LIMIT = 3;
 

@@ -9,6 +9,7 @@ import ReconnectBudget from "@/src/monitor/session/ReconnectBudget";
 import Throttle from "@/src/utils/async/Throttle";
 
 const SLIDE_INTERVAL_MS = 200;
+const SAME_FAILURE_MS = 1000;
 
 export const NO_SESSION = {
   status: "disconnected",
@@ -35,6 +36,8 @@ export default class Session extends EventEmitter {
   #remote = null;
   #budget = null;
   #listening = false;
+  #mistrusted = false;
+  #lastFailure = {};
 
   constructor(switchboard, monitor) {
     super();
@@ -97,11 +100,19 @@ export default class Session extends EventEmitter {
       await remote.write(key, value).catch(({ code }) => {
         // A tap that went down with the link failed; one that was replaced did not.
         const failure = code === "cancelled" ? this.#state.lastError : code;
-        if (failure) this.emit("failure", failure);
+        if (failure) this.#report(failure);
       });
       withdraw();
       this.#publish();
     });
+  }
+
+  /** A refused drag, or several taps lost with one link, is one piece of news. */
+  #report(code) {
+    const last = this.#lastFailure;
+    this.#lastFailure = { code, at: Date.now() };
+    if (code !== last.code || Date.now() - last.at > SAME_FAILURE_MS)
+      this.emit("failure", code);
   }
 
   #listen(method) {
@@ -117,7 +128,7 @@ export default class Session extends EventEmitter {
     this.#budget = new ReconnectBudget();
     this.#mistrusted = false;
     this.reading.add();
-    this.#publish({ status: "connecting", lastError: null });
+    this.#publish({ ...NO_SESSION, status: "connecting" });
     this.#keepReading(this.#remote);
   }
 
@@ -127,7 +138,7 @@ export default class Session extends EventEmitter {
     this.reading.add([]);
     for (const throttle of Object.values(this.#throttles)) throttle.cancel();
     this.#values.forget();
-    this.#publish({ ...NO_SESSION, lastError });
+    this.#publish({ status: "disconnected", strangerMac: null, lastError });
   }
 
   async #keepReading(remote) {
@@ -154,12 +165,13 @@ export default class Session extends EventEmitter {
       return;
     }
     const query = { deviceId: this.#monitor.deviceId, key };
-    if (this.#channel.answers.isLeftOut(query)) return;
+    const wasLeftOut = this.#channel.answers.isLeftOut(query);
     await remote.read(key, { urgent: false });
     if (!this.#channel.answers.isLeftOut(query)) return;
 
-    this.#values.announce(key, null);
+    this.#values.observe(key, null);
     this.#publish();
+    if (wasLeftOut) return;
     // Tells a query that it does not know from a monitor that answers once per socket.
     await remote.read("power", { urgent: false, spaced: true });
     await remote.read("power", { urgent: false, spaced: true });
@@ -171,10 +183,14 @@ export default class Session extends EventEmitter {
     if (!this.#remote) this.#start();
     this.#watchingPower(() => {
       if (!PARAMS[key]) return;
-      if (type === "set" && !problem) this.#values.accept(key, value);
-      if (type !== "query") return;
-      this.reading.tick(key);
-      if (!this.#values.observe(key, value)) this.emit("failure", "notApplied");
+      if (type === "query") {
+        this.reading.tick(key);
+        if (!this.#values.observe(key, value)) this.#report("notApplied");
+      } else if (!problem) {
+        this.#values.accept(key, value);
+        // Only the user sets values, so a fresh budget cannot feed a loop.
+        this.#budget = new ReconnectBudget();
+      }
     });
     this.#publish({ status: "connected" });
   }
@@ -184,8 +200,6 @@ export default class Session extends EventEmitter {
     this.#publish(overheating && { overheating });
   }
 
-  #mistrusted = false;
-
   /** The replies before an extra one may each have answered the wrong query. */
   #onStray() {
     if (!this.#mistrusted) this.reading.add();
@@ -194,24 +208,23 @@ export default class Session extends EventEmitter {
 
   #onLost(loss) {
     if (!this.#remote) return;
-    if (this.#values.isShuttingDown && isLinkFailure(loss)) {
-      this.#stop(null);
-    } else if (this.#budget.allows(loss, this.#remote.busy)) {
+    const { code, command } = loss;
+    const wentOff = this.#values.isShuttingDown && isLinkFailure(loss);
+    const hungUp = wentOff && code === "dropped";
+    const notOurs = command && command.deviceId !== this.#monitor.deviceId;
+    if (notOurs || (!hungUp && this.#budget.allows(loss, this.#remote.busy))) {
       this.reading.add();
       this.#publish({ status: "disconnected" });
       this.#publish({ status: "connecting", strangerMac: null });
     } else {
-      this.#stop(loss.code);
+      this.#stop(wentOff ? null : code);
     }
   }
 
   #watchingPower(update) {
     const wasOff = this.#values.isOff;
     update();
-    if (wasOff && !this.#values.isOff) {
-      this.#channel.answers.includeAll();
-      this.reading.add();
-    }
+    if (wasOff && !this.#values.isOff) this.reading.add();
   }
 
   #publish(changes) {

@@ -18,7 +18,9 @@ export function runOnOne(
       {
         visit: async (errand) => errand(remote),
         wake: monitor.mac && (() => switchboard.wake(monitor, prefs)),
-        answering: switchboard.isAnswering(monitor),
+        mayBeUp:
+          switchboard.isAnswering(monitor) ||
+          switchboard.isSwitchingOff(monitor),
         signal,
         onProgress,
       },
@@ -40,12 +42,18 @@ export async function runOnMany(
   const run = ACTIONS[action.type];
   const inTurn = pLimit(CONNECTION_LIMIT);
   const deadline = Date.now() + POWER_ON_LIMIT_MS;
-  // Every wake starts before the first visit, so they share one socket.
+  // Wakes start together, so they share a socket and the last to start is the last to end.
+  let lastWake = null;
   const runs = monitors.map((monitor) => {
     const means = {
       visit: (errand) =>
-        inTurn(() => switchboard.visit(monitor, signal, errand)),
-      wake: monitor.mac && (() => switchboard.wake(monitor, prefs)),
+        inTurn(async () => {
+          await Promise.allSettled([lastWake]);
+          return switchboard.visit(monitor, signal, errand);
+        }),
+      wake:
+        monitor.mac && (() => (lastWake = switchboard.wake(monitor, prefs))),
+      mayBeUp: switchboard.isSwitchingOff(monitor),
       signal,
       deadline,
       onProgress: () => {},
