@@ -5,5 +5,9 @@ module.exports = {
   slug: "boardwand-preview",
   version,
   platforms: ["web"],
-  web: { bundler: "metro", output: "single", favicon: "../assets/favicon.png" },
+  web: {
+    bundler: "metro",
+    output: "single",
+    favicon: require.resolve("../assets/favicon.png"),
+  },
 };

@@ -49,7 +49,7 @@ function wording(t, locale) {
         .map(([key, kept]) =>
           key === "input"
             ? (inputName ?? value(key, kept))
-            : `${t(PARAMS[key].label)} ${value(key, kept)}`,
+            : `${t(PARAMS[key].label)}\u00A0${value(key, kept)}`,
         )
         .join(" · "),
   };

@@ -9,6 +9,7 @@ import PillButton from "@/src/components/ui/PillButton";
 
 /** The screen around a `useForm`. Once that is saved it goes back, or calls `onSaved`. */
 export default function FormPage({
+  ref,
   form,
   title,
   subtitle,
@@ -27,6 +28,7 @@ export default function FormPage({
 
   return (
     <Page
+      ref={ref}
       header={<HeaderBar title={title} subtitle={subtitle} />}
       footer={
         <PillButton

@@ -12,13 +12,14 @@ import Footer from "@/src/components/layout/Footer";
 const KEYBOARD_AWARE = { bottomOffset: 120 };
 
 /** A screen: its header over a column that scrolls. One with fields has a `footer`, which rides on the keyboard. */
-export default function Page({ header, footer, fullWidth, children }) {
+export default function Page({ ref, header, footer, fullWidth, children }) {
   const { bottom } = useSafeAreaInsets();
   const Scroller = footer ? KeyboardAwareScrollView : ScrollView;
   return (
     <View style={styles.page}>
       {header}
       <Scroller
+        ref={ref}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.scrolled}
         {...(footer && KEYBOARD_AWARE)}

@@ -51,6 +51,8 @@ export default function Sheet({ title, label = title, onClose, children }) {
           enablePanDownToClose={Boolean(title)}
           enableContentPanningGesture={false}
           enableOverDrag={false}
+          // Or it keeps room for that under the sheet, which a focused button scrolls to.
+          overDragResistanceFactor={0}
           topInset={top + GUTTER}
           onClose={onClose}
           style={[styles.sheet, { marginHorizontal: margin }]}

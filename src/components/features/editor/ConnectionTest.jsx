@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
-import { Keyboard } from "react-native";
+import { Keyboard, StyleSheet, View } from "react-native";
 
+import { GAP } from "@/constants/metrics";
 import TestReport from "@/src/components/features/editor/TestReport";
 import Banner from "@/src/components/ui/Banner";
 import PillButton from "@/src/components/ui/PillButton";
@@ -12,7 +13,8 @@ import { readDraft } from "@/src/utils/monitors/draft";
 // A test needs no name.
 const readAddress = (draft) => readDraft({ ...draft, name: "test" });
 
-export default function ConnectionTest({ form }) {
+/** `onNews` is called when it has something new to show, which may be out of sight. */
+export default function ConnectionTest({ form, onNews }) {
   const { t } = useTranslation();
   const say = useWording();
   const test = useErrand();
@@ -28,25 +30,29 @@ export default function ConnectionTest({ form }) {
 
   return (
     <>
-      {test.running && (
-        <Banner
-          tone="accent"
-          icon="lan-pending"
-          message={t("test.running", { host: form.host })}
-        />
-      )}
-      {test.error && (
-        <Banner
-          title={say.briefProblem(test.error)}
-          message={say.problem(test.error)}
-        />
-      )}
-      {test.value && (
-        <TestReport
-          report={test.value}
-          entered={readAddress(form.draft).values}
-          onAdopt={form.change}
-        />
+      {(test.running || test.error || test.value) && (
+        <View style={styles.news} onLayout={onNews}>
+          {test.running && (
+            <Banner
+              tone="accent"
+              icon="lan-pending"
+              message={t("test.running", { host: form.host })}
+            />
+          )}
+          {test.error && (
+            <Banner
+              title={say.briefProblem(test.error)}
+              message={say.problem(test.error)}
+            />
+          )}
+          {test.value && (
+            <TestReport
+              report={test.value}
+              entered={readAddress(form.draft).values}
+              onAdopt={form.change}
+            />
+          )}
+        </View>
       )}
       <PillButton
         text={t(test.running ? "test.stop" : "test.start")}
@@ -56,3 +62,5 @@ export default function ConnectionTest({ form }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({ news: { gap: GAP } });

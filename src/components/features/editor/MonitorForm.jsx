@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import ConnectionTest from "@/src/components/features/editor/ConnectionTest";
@@ -18,11 +18,16 @@ export default function MonitorForm({ monitor, focus }) {
   const { t } = useTranslation();
   const form = useMonitorForm(monitor);
   const [deleting, setDeleting] = useState(false);
+  const page = useRef(null);
   const { host, draft } = form;
   const isSaved = Boolean(monitor?.id);
 
   return (
-    <FormPage form={form} title={t(isSaved ? "editor.edit" : "editor.add")}>
+    <FormPage
+      ref={page}
+      form={form}
+      title={t(isSaved ? "editor.edit" : "editor.add")}
+    >
       <Card>
         <Field
           label={t("field.name")}
@@ -56,7 +61,11 @@ export default function MonitorForm({ monitor, focus }) {
           monitor={{ host, wakeAddress: parseAddress(draft.wakeAddress) }}
         />
       )}
-      <ConnectionTest key={host} form={form} />
+      <ConnectionTest
+        key={host}
+        form={form}
+        onNews={() => page.current?.scrollToEnd({ animated: false })}
+      />
       {isSaved && (
         <PillButton
           text={t("common.delete")}

@@ -13,6 +13,8 @@ import { useSavedStore } from "@/src/store/savedStore";
 
 const STATES = ["on", "asleep", "standby", "stranger", "noAnswer"];
 
+const NO_BREAK = "\u00A0";
+
 const stateOf = ({ value, error }) =>
   value?.state ?? (error.code === "stranger" ? "stranger" : "noAnswer");
 
@@ -31,7 +33,9 @@ export default function CheckBar() {
   ])
     .concat([["unchecked", running ? 0 : monitors.length - states.length]])
     .filter(([, total]) => total > 0)
-    .map(([state, total]) => t(`check.totals.${state}`, { total }))
+    .map(([state, total]) =>
+      t(`check.totals.${state}`, { total }).replaceAll(" ", NO_BREAK),
+    )
     .join(" · ");
   useAnnouncement(!running && totals);
 
@@ -75,6 +79,12 @@ const styles = StyleSheet.create({
     justifyContent: "flex-end",
     gap: 6,
   },
-  text: { flexGrow: 1, flexBasis: 130, marginLeft: 14, gap: 1 },
+  text: {
+    flexGrow: 1,
+    flexBasis: 130,
+    marginLeft: 14,
+    paddingVertical: 4,
+    gap: 1,
+  },
   button: { paddingHorizontal: 16 },
 });

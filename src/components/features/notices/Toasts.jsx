@@ -2,6 +2,8 @@ import { notificationAsync, NotificationFeedbackType } from "expo-haptics";
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { FadeIn, FadeOut } from "react-native-reanimated";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { toast, Toaster } from "sonner-native";
 
 import { CARD_RADIUS } from "@/constants/metrics";
@@ -9,10 +11,14 @@ import Banner from "@/src/components/ui/Banner";
 import themedStyles from "@/src/hooks/themedStyles";
 import { useNoticeStore } from "@/src/store/noticeStore";
 
-/** Shows the stores' passing messages. */
+const ABOVE_BUTTONS = 76;
+const FADE = { enter: FadeIn.duration(120), exit: FadeOut.duration(120) };
+
+/** Shows the stores' passing messages. Touches go through them to the controls beneath. */
 export default function Toasts() {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
 
   useEffect(
     () =>
@@ -30,17 +36,27 @@ export default function Toasts() {
     [t, styles],
   );
 
-  return <Toaster position="bottom-center" visibleToasts={1} />;
+  return (
+    <View style={styles.layer}>
+      <Toaster
+        position="bottom-center"
+        offset={bottom + ABOVE_BUTTONS}
+        visibleToasts={1}
+        animation={FADE}
+      />
+    </View>
+  );
 }
 
 const useStyles = themedStyles((palette) => ({
+  layer: { position: "absolute", inset: 0, pointerEvents: "none" },
   toast: {
     width: "92%",
     maxWidth: 420,
     alignSelf: "center",
     borderRadius: CARD_RADIUS,
     borderWidth: 1,
-    borderColor: palette.track,
+    borderColor: palette.muted,
     backgroundColor: palette.sheet,
   },
 }));
