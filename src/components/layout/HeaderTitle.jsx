@@ -1,13 +1,24 @@
 import { StyleSheet, View } from "react-native";
 
+import Glyph from "@/src/components/ui/Glyph";
 import Words from "@/src/components/ui/Words";
 
-export default function HeaderTitle({ title, subtitle }) {
+const LONG_TITLE = 22;
+
+export default function HeaderTitle({ title, subtitle, icon }) {
   return (
     <View style={styles.titles}>
-      <Words role="heading" size="heading" weight="bold">
-        {title}
-      </Words>
+      <View style={styles.line}>
+        <Words
+          role="heading"
+          size={title.length > LONG_TITLE ? "body" : "heading"}
+          weight="bold"
+          style={styles.title}
+        >
+          {title}
+        </Words>
+        {icon && <Glyph name={icon} size={18} tone="muted" />}
+      </View>
       {subtitle && (
         <Words size="tiny" weight="regular" tone="muted">
           {subtitle}
@@ -19,4 +30,6 @@ export default function HeaderTitle({ title, subtitle }) {
 
 const styles = StyleSheet.create({
   titles: { flexShrink: 1, paddingVertical: 2 },
+  line: { flexDirection: "row", alignItems: "center" },
+  title: { flexShrink: 1 },
 });

@@ -33,6 +33,7 @@ export default function SessionHeader(props) {
 const useStyles = themedStyles((palette) => ({
   pill: {
     maxWidth: "100%",
+    marginVertical: 4,
     paddingVertical: 7,
     paddingHorizontal: 11,
     borderRadius: 20,

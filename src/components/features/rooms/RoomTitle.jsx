@@ -6,7 +6,6 @@ import { TARGET } from "@/constants/metrics";
 import RecentRooms from "@/src/components/features/rooms/RecentRooms";
 import HeaderTitle from "@/src/components/layout/HeaderTitle";
 import Sheet from "@/src/components/layout/Sheet";
-import Glyph from "@/src/components/ui/Glyph";
 import Tappable from "@/src/components/ui/Tappable";
 import { useSavedStore } from "@/src/store/savedStore";
 import { endpointOf } from "@/src/utils/network/address";
@@ -17,11 +16,9 @@ export default function RoomTitle({ monitor }) {
   const several = useSavedStore((saved) => saved.monitors.length > 1);
   const [changing, setChanging] = useState(false);
   const close = () => setChanging(false);
-  const title = (
-    <HeaderTitle title={monitor.name} subtitle={endpointOf(monitor)} />
-  );
+  const titles = { title: monitor.name, subtitle: endpointOf(monitor) };
 
-  if (!several) return title;
+  if (!several) return <HeaderTitle {...titles} />;
   return (
     <>
       <Tappable
@@ -29,8 +26,7 @@ export default function RoomTitle({ monitor }) {
         style={styles.button}
         onPress={() => setChanging(true)}
       >
-        {title}
-        <Glyph name="menu-down" size={20} tone="muted" />
+        <HeaderTitle {...titles} icon="menu-down" />
       </Tappable>
       {changing && (
         <Sheet title={t("rooms.change")} onClose={close}>
@@ -42,10 +38,5 @@ export default function RoomTitle({ monitor }) {
 }
 
 const styles = StyleSheet.create({
-  button: {
-    minHeight: TARGET,
-    flexShrink: 1,
-    flexDirection: "row",
-    alignItems: "center",
-  },
+  button: { minHeight: TARGET, flexShrink: 1, justifyContent: "center" },
 });
