@@ -44,8 +44,8 @@ export default class LiveValues {
     return () => this.#wanted.get(key) === wish && this.#wanted.delete(key);
   }
 
-  /** The monitor has accepted a value. */
-  accept(key, value) {
+  /** The monitor has accepted a value. One that is `busy` is given longer to show it. */
+  accept(key, value, busy) {
     // "On" waits for a read: asked anything else too early, a monitor may stop answering.
     if (key === "power" && value === "on") {
       this.#settling.delete(key);
@@ -54,7 +54,7 @@ export default class LiveValues {
     if (PARAMS[key].readable) {
       if (this.#known[key] === null) this.#unconfirmed.add(key);
       const old = this.#settling.get(key)?.old ?? new Set([null]);
-      const until = Date.now() + (PARAMS[key].slow ? BUSY_MS : SETTLE_MS);
+      const until = Date.now() + (busy ? BUSY_MS : SETTLE_MS);
       this.#settling.set(key, { old: old.add(this.#known[key]), until });
     }
     this.#know(key, value);

@@ -6,6 +6,7 @@ import { PARAMS } from "@/src/monitor/protocol/params";
 import LiveValues, { DEFAULT_VALUES } from "@/src/monitor/session/LiveValues";
 import ReadingList, { IDENTITY } from "@/src/monitor/session/ReadingList";
 import ReconnectBudget from "@/src/monitor/session/ReconnectBudget";
+import Streak from "@/src/utils/async/Streak";
 import Throttle from "@/src/utils/async/Throttle";
 
 const SLIDE_INTERVAL_MS = 200;
@@ -33,11 +34,11 @@ export default class Session extends EventEmitter {
   #state = NO_SESSION;
   #values = new LiveValues();
   #throttles = {};
+  #failures = new Streak(SAME_FAILURE_MS);
   #remote = null;
   #budget = null;
   #listening = false;
   #mistrusted = false;
-  #lastFailure = {};
 
   constructor(switchboard, monitor) {
     super();
@@ -87,6 +88,7 @@ export default class Session extends EventEmitter {
   /** A value in the middle of a drag. */
   slide(key, value) {
     const throttle = (this.#throttles[key] ??= new Throttle(SLIDE_INTERVAL_MS));
+    this.#failures.prolong();
     this.#change(key, value, (send) => throttle.run(send));
   }
 
@@ -109,10 +111,7 @@ export default class Session extends EventEmitter {
 
   /** A refused drag, or several taps lost with one link, is one piece of news. */
   #report(code) {
-    const last = this.#lastFailure;
-    this.#lastFailure = { code, at: Date.now() };
-    if (code !== last.code || Date.now() - last.at > SAME_FAILURE_MS)
-      this.emit("failure", code);
+    if (this.#failures.begins(code)) this.emit("failure", code);
   }
 
   #listen(method) {
@@ -187,7 +186,7 @@ export default class Session extends EventEmitter {
         this.reading.tick(key);
         if (!this.#values.observe(key, value)) this.#report("notApplied");
       } else if (!problem) {
-        this.#values.accept(key, value);
+        this.#values.accept(key, value, this.#remote.busy);
         // Only the user sets values, so a fresh budget cannot feed a loop.
         this.#budget = new ReconnectBudget();
       }
