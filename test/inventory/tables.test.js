@@ -116,7 +116,7 @@ test("names each wrong row's line and cause", () => {
     [7, { code: "nameTwice", line: 3 }],
     [8, field("mac", "macNumber", "1.23457E+11")],
     [9, field("name", "nameMissing", "")],
-    [10, field("port", "port", "10.0.5.6:70000")],
+    [10, field("host", "port", "10.0.5.6:70000")],
     [11, { code: "setting", field: "paced", text: "maybe" }],
     [12, { code: "extraCells" }],
   ]);

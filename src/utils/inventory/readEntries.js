@@ -23,10 +23,7 @@ function validate(draft) {
     code: "field",
     field,
     error,
-    text:
-      (error === "port" && hasPortInAddress(draft)
-        ? draft.host
-        : draft[field]) ?? "",
+    text: draft[field] ?? "",
   }));
 
   const given = hasPortInAddress(draft) ? { port: values.port } : {};

@@ -23,9 +23,12 @@ export function readDraft(draft) {
 
   // "address:port" overrules the prefilled port, but not one that was chosen.
   const result = readFields({ ...draft, host, port: suffix });
+  if (result.errors) {
+    const { port, ...errors } = result.errors;
+    return { errors: port ? { host: port, ...errors } : errors };
+  }
   const chosen = PORT.safeParse(draft.port).data;
-  const differs =
-    result.values && ![DEFAULT_PORT, result.values.port].includes(chosen);
+  const differs = ![DEFAULT_PORT, result.values.port].includes(chosen);
   return differs ? { errors: { port: "twoPorts" } } : result;
 }
 
