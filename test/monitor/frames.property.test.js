@@ -11,7 +11,7 @@ import { FACTS } from "@/src/monitor/protocol/facts";
 import { PARAMS, READABLE_KEYS } from "@/src/monitor/protocol/params";
 import ReplyReader from "@/src/monitor/protocol/ReplyReader";
 
-import { seeded } from "./seeded";
+import { seeded } from "./properties";
 
 const oneOf = (list) => fc.constantFrom(...list);
 

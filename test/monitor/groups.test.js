@@ -2,16 +2,14 @@ import { setMaxListeners } from "node:events";
 
 import { runOnMany } from "@/src/monitor/tasks/runAction";
 
+import { finish, until, wait } from "./clock";
 import {
   changesOf,
   expectNothingLeft,
-  finish,
   follow,
   PREFS,
   recordOf,
   school,
-  until,
-  wait,
 } from "./support";
 
 const DEAD = { power: "eco", bootMs: 1_000_000 };

@@ -1,13 +1,13 @@
 import { CONTROL_KEYS } from "@/src/monitor/protocol/params";
 
+import { finish, until, wait } from "./clock";
 import {
+  ALL_BUT_POWER,
   changesOf,
-  finish,
+  forAWhile,
   openRoom,
   room,
   truthOf,
-  until,
-  wait,
 } from "./support";
 
 const WIRED = "02:00:5E:10:00:28";
@@ -136,5 +136,30 @@ describe("another panel at the address", () => {
       "stranger",
     );
     expect(changesOf(panel)).toEqual(["~0000 1"]);
+  });
+
+  test.each(["refuse", "ignore"])(
+    "is not let through because it would %s the question as it starts",
+    async (fault) => {
+      const { panel, app, run } = await openRoom({ saved, power: "standby" });
+      forAWhile(panel, 20_000, { [fault]: ALL_BUT_POWER });
+      const preset = { values: { volume: 35 } };
+      expect((await finish(run({ type: "preset", preset }))).code).toBe(
+        "stranger",
+      );
+      await wait(5000);
+      expect(app.state.strangerMac).toBe(WIRED);
+    },
+  );
+
+  test("is found out once it answers, if it was already starting", async () => {
+    const { panel, app } = await openRoom({
+      saved,
+      watch: CONTROL_KEYS,
+      afterMs: 10,
+    });
+    forAWhile(panel, 10_000, { refuse: ALL_BUT_POWER });
+    await wait(15_000);
+    expect(app.state.strangerMac).toBe(WIRED);
   });
 });

@@ -2,7 +2,8 @@ import fc from "fast-check";
 
 import { READABLE_KEYS } from "@/src/monitor/protocol/params";
 
-import { seeded } from "./seeded";
+import { until, wait } from "./clock";
+import { habits, seeded } from "./properties";
 import {
   expectNothingLeft,
   follow,
@@ -10,32 +11,14 @@ import {
   school,
   tasksFor,
   truthOf,
-  until,
-  wait,
 } from "./support";
 
 const oneOf = fc.constantFrom;
-const some = (fields) =>
-  fc.record(fields, { requiredKeys: [], noNullPrototype: true });
 
 const panelOptions = fc.record({
   power: oneOf("on", "on", "on", "sleep", "standby", "eco"),
   replyMs: oneOf(30, 0, 400),
-  faults: some({
-    ending: oneOf("crlf", "none"),
-    info: oneOf("before", "after", "together"),
-    tooSoon: oneOf("accept", "ignore", "refuse"),
-    inStandby: oneOf("ignore", "hang"),
-    splitMs: oneOf(0, 50),
-    staleMs: oneOf(0, 1500),
-    slowSwitchMs: oneOf(0, 3000),
-    echo: fc.boolean(),
-    prompt: fc.boolean(),
-    banner: fc.boolean(),
-    unannounced: fc.boolean(),
-    closeOnPowerOff: fc.boolean(),
-    singleClient: fc.boolean(),
-  }),
+  faults: habits,
 });
 
 const setting = fc.oneof(

@@ -1,11 +1,25 @@
 import MonitorLink from "@/src/monitor/link/MonitorLink";
+import { CONTROL_KEYS } from "@/src/monitor/protocol/params";
 import Session, { NO_SESSION } from "@/src/monitor/session/Session";
 import Switchboard from "@/src/monitor/Switchboard";
 import { runOnOne } from "@/src/monitor/tasks/runAction";
 
+import { until, wait } from "./clock";
+import FakeMonitorLink, { fakeMonitor } from "./FakeMonitorLink";
 import Lan from "./Lan";
 
 export const PREFS = { wolBroadcast: "255.255.255.255", wolPort: 9 };
+
+export const LESSON = {
+  input: "hdmi2",
+  volume: 35,
+  mute: true,
+  brightness: 90,
+};
+export const PRESET = { type: "preset", preset: { values: LESSON } };
+
+// prettier-ignore
+export const ALL_BUT_POWER = [12, 13, 21, 80, 81, 120, 121, 123, 125, 126, 127, 128, 139, 356, 363, 555];
 
 // prettier-ignore
 const READABLE = [
@@ -14,47 +28,6 @@ const READABLE = [
 ];
 const ASPECTS = { "4:3": "4x3", "16:9": "16x9", pixel: "pixelForPixel" };
 const QUERY = /^~\d\d(12\d|139|15[01]|108|35[36]|363|555) /;
-
-const { setImmediate: realSetImmediate } = jest.requireActual("node:timers");
-const promisesSettled = () => new Promise(realSetImmediate);
-
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
-/** Moves the clock. Jest's own asynchronous version spends a real millisecond on each timer. */
-export async function wait(ms) {
-  let over = false;
-  setTimeout(() => (over = true), ms);
-  await promisesSettled();
-  while (!over) {
-    jest.advanceTimersToNextTimer();
-    await promisesSettled();
-  }
-}
-
-/** Moves the clock until the condition holds, and gives the time that took. */
-export async function until(condition, limitMs = 130_000) {
-  const startedAt = Date.now();
-  await promisesSettled();
-  while (!condition()) {
-    if (jest.getTimerCount() === 0 || Date.now() - startedAt > limitMs)
-      throw new Error(`Never came true: ${condition}`);
-    jest.advanceTimersToNextTimer();
-    await promisesSettled();
-  }
-  return Date.now() - startedAt;
-}
-
-/** Moves the clock until the promise settles. `code` is "done", or the error's. */
-export async function finish(promise) {
-  let outcome;
-  promise.then(
-    (value) => (outcome = { code: "done", value }),
-    (error) => (outcome = { code: error.code ?? error, error }),
-  );
-  const ms = await until(() => outcome);
-  return { ...outcome, ms };
-}
 
 /** What the app saves of a panel. */
 export const recordOf = ({ host, port, mac, deviceId }, changes) => ({
@@ -143,6 +116,33 @@ export async function openRoom({ watch = [], afterMs = 600, ...options } = {}) {
   opened.session.open();
   await wait(afterMs);
   return opened;
+}
+
+/** A room that has had Control on the screen for a while. */
+export const settled = (options) =>
+  openRoom({ watch: CONTROL_KEYS, afterMs: 5000, ...options });
+
+/** A session over FakeMonitorLinks that has had time to connect, or to fail. */
+export async function openFake({ mac = "AA:BB:CC:DD:EE:FF", ...options } = {}) {
+  const fake = fakeMonitor(options);
+  const switchboard = new Switchboard(() => new FakeMonitorLink(fake));
+  const monitor = recordOf({
+    host: "192.168.1.40",
+    port: 23,
+    deviceId: 0,
+    mac,
+  });
+  const { session, app } = follow(switchboard, monitor);
+  session.open();
+  await wait(3500);
+  return { fake, session, app, ...tasksFor(switchboard, monitor) };
+}
+
+/** The commands that a panel gets in the next `ms`. */
+export async function commandsWithin(ms, { commands }) {
+  const before = commands.length;
+  await wait(ms);
+  return commands.slice(before);
 }
 
 /** Gives a panel faults for a while. */

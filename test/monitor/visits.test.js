@@ -1,13 +1,12 @@
 import { readDetails } from "@/src/monitor/tasks/readDetails";
 import { testConnection } from "@/src/monitor/tasks/testConnection";
 
+import { finish, wait } from "./clock";
 import {
   changesOf,
   expectNothingLeft,
-  finish,
   openRoom,
   room,
-  wait,
   whenSent,
 } from "./support";
 

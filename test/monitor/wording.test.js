@@ -1,6 +1,7 @@
 import { CONTROL_KEYS } from "@/src/monitor/protocol/params";
 
-import { openRoom, truthOf, wait, whenSent } from "./support";
+import { wait } from "./clock";
+import { openRoom, room, truthOf, whenSent } from "./support";
 
 // Habits that change how a monitor talks, and not what it will do.
 const HABITS = [
@@ -162,6 +163,28 @@ test("one extra reply in the middle of a read leaves no value shifted", async ()
   await wait(8000);
   expect(app.state.values).toMatchObject(truthOf(panel));
 });
+
+test.each([
+  [30, 5],
+  [30, 100],
+  [400, 5],
+  [400, 100],
+])(
+  "%d ms replies, each repeated %d ms later, settle on the truth",
+  async (replyMs, laterMs) => {
+    const { panel, session, app } = room({ replyMs });
+    panel.on("command", (command) =>
+      setTimeout(() => panel.announce(command.reply), replyMs + laterMs),
+    );
+    session.reading.watch(CONTROL_KEYS);
+    session.open();
+    await wait(20_000);
+    app.states.length = 0;
+    await wait(10_000);
+    expect(app.state.values).toMatchObject(truthOf(panel));
+    expect(app.shown("volume")).toEqual([20]);
+  },
+);
 
 describe("an INFO line", () => {
   test("changes power at once, and a monitor that comes on is read again", async () => {

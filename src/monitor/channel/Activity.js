@@ -21,6 +21,10 @@ export default class Activity {
     return Date.now() < this.busyUntil;
   }
 
+  get warmingUp() {
+    return Date.now() < this.#warmBy;
+  }
+
   /** While this holds, power that reads "on" may be only the old state. */
   get switchingOff() {
     return Date.now() < this.#offBy;

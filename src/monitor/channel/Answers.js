@@ -20,6 +20,10 @@ export default class Answers {
       : this.#heard[query.deviceId]?.[query.key];
   }
 
+  failedBefore(command) {
+    return command.type === "query" && this.get(command) === null;
+  }
+
   record(command, { value, problem }) {
     const heard = (this.#heard[command.deviceId] ??= {});
     if (command.type === "query") {
@@ -42,6 +46,14 @@ export default class Answers {
 
   forgetSocket() {
     this.#heard = {};
+  }
+
+  /** Makes what it would not say worth asking again, unless that is left out for good. */
+  forgetFailures() {
+    for (const heard of Object.values(this.#heard))
+      for (const key in heard) if (heard[key] === null) delete heard[key];
+    for (const [name, { until }] of this.#misses)
+      if (until < Infinity) this.#misses.delete(name);
   }
 
   /** Each miss costs a socket, so a query is soon left out: for good, or only `forNow`. */

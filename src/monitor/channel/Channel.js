@@ -20,6 +20,7 @@ const ignore = () => {};
  * opens when needed and closes when its last holder lets go. Emits:
  * - "reply" (command, { value, problem }) for each command's final answer
  * - "lost" ({ code, command, opened, answered }) when a link fails or won't open
+ * - "recovered" when the monitor answers what it would not before
  * - "notice" (meaning), "stray", and "paced" once the monitor proves to need a gap
  */
 export default class Channel extends EventEmitter {
@@ -39,8 +40,7 @@ export default class Channel extends EventEmitter {
     this.line.on("close", (error) => this.#lose(error, { opened: true }));
     this.line.on("notice", (text) => this.#notice(NOTICES[text]));
     this.line.on("stray", () => {
-      // An extra reply would answer the next command, unless it falls into a gap.
-      this.pacer.slowDown();
+      this.pacer.expectStrays();
       this.emit("stray");
     });
   }
@@ -117,8 +117,7 @@ export default class Channel extends EventEmitter {
 
   #needsGap({ command, spaced, retried }) {
     // A query that failed last time is spaced, so that its failure needs no retry.
-    const failedBefore =
-      command.type === "query" && this.answers.get(command) === null;
+    const failedBefore = this.answers.failedBefore(command);
     return spaced || retried || failedBefore || command.type === "action";
   }
 
@@ -129,6 +128,7 @@ export default class Channel extends EventEmitter {
     this.#inFlight = job;
     const { reply, error } = await this.line.send(command.line);
     this.#inFlight = null;
+    this.pacer.markReplied();
     if (reply) this.#answered(job, decodeReply(command, reply));
     else this.#unanswered(job, error);
     if (error) this.#lose(error, { opened: true, command: !reply && command });
@@ -144,8 +144,7 @@ export default class Channel extends EventEmitter {
       disputed || problem === "unreadable" || (problem && hurried);
     if (doubtful && this.#retry(job, problem === "refused")) return;
 
-    if (!problem && job.blamesHurry) this.#slowDown();
-    if (!problem) this.activity.noteSuccess(command, value);
+    if (!problem) this.#learnFromSuccess(job, value);
     this.answers.record(command, outcome);
     if (problem) job.reject(new MonitorError(problem));
     else job.resolve(value);
@@ -175,11 +174,19 @@ export default class Channel extends EventEmitter {
     return true;
   }
 
-  /** A spaced retry has worked. That proves nothing of a monitor that was busy. */
-  #slowDown() {
-    const { busy, busyUntil } = this.activity;
-    this.pacer.slowDown(busy ? busyUntil : Infinity);
-    if (!busy) this.emit("paced");
+  #learnFromSuccess({ command, blamesHurry }, value) {
+    const { busy, busyUntil, warmingUp } = this.activity;
+    // A busy monitor may simply have become ready between the two tries.
+    if (blamesHurry) this.pacer.slowDown(busy ? busyUntil : Infinity);
+    if (blamesHurry && !busy) this.emit("paced");
+
+    // What it would not say while it started, its MAC above all, it may say now.
+    const cameRound = warmingUp || this.answers.failedBefore(command);
+    if (cameRound && command.key !== "power") {
+      this.answers.forgetFailures();
+      this.emit("recovered");
+    }
+    this.activity.noteSuccess(command, value);
   }
 
   #lose(error, { opened, command }) {

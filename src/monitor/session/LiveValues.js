@@ -52,7 +52,8 @@ export default class LiveValues {
       return;
     }
     if (PARAMS[key].readable) {
-      if (this.#known[key] === null) this.#unconfirmed.add(key);
+      if (key !== "power" && this.#known[key] === null)
+        this.#unconfirmed.add(key);
       const old = this.#settling.get(key)?.old ?? new Set([null]);
       const until = Date.now() + (busy ? BUSY_MS : SETTLE_MS);
       this.#settling.set(key, { old: old.add(this.#known[key]), until });

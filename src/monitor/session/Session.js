@@ -119,6 +119,7 @@ export default class Session extends EventEmitter {
     this.#channel[method]("reply", this.#onReply, this);
     this.#channel[method]("lost", this.#onLost, this);
     this.#channel[method]("notice", this.#onNotice, this);
+    this.#channel[method]("recovered", this.reading.add, this.reading);
     this.#channel[method]("stray", this.#onStray, this);
   }
 
