@@ -117,6 +117,17 @@ test.each(["check", "powerOff"])(
   },
 );
 
+test.each([
+  [50, 10, 3600],
+  [500, 100, 15_000],
+])(
+  "%d monitors and then %d dead ones, the worst order, take under %d ms",
+  async (live, dead, limitMs) => {
+    const { run } = building([...times(live), ...times(dead, DEAD)]);
+    expect(slowest(await run({ type: "check" }))).toBeLessThan(limitMs);
+  },
+);
+
 test("32 sockets are the most, and Control waits for none of them", async () => {
   const { lan, switchboard, start } = building([
     ...times(40, DEAD),

@@ -12,6 +12,8 @@ export default class Activity {
   #switchedBy = 0;
   #warmBy = 0;
   #offBy = 0;
+  #unchecked = null;
+  #refuted = null;
 
   get busyUntil() {
     return Math.max(this.#switchedBy, this.#warmBy);
@@ -32,7 +34,7 @@ export default class Activity {
 
   noteSuccess(command, value) {
     if (command.key !== "power") this.#warmBy = 0;
-    else if (command.type === "query") this.notePower({ power: value });
+    else if (command.type === "query") this.#noteReading(value);
     if (command.slow) this.noteSwitch(command);
   }
 
@@ -43,7 +45,27 @@ export default class Activity {
       this.#offBy = this.#switchedBy;
   }
 
-  notePower({ power, underWay }) {
+  /** Tells whether to believe it. One that a read has refuted is not, until a read agrees. */
+  noteNotice(notice) {
+    if (notice === this.#refuted) return false;
+    this.#unchecked = notice;
+    this.#notePower(notice);
+    return true;
+  }
+
+  noteAbsence() {
+    if (this.power !== "off") this.power = "absent";
+    this.#offBy = 0;
+  }
+
+  #noteReading(power) {
+    const notice = this.#unchecked ?? this.#refuted;
+    this.#refuted = notice?.power === power ? null : notice;
+    this.#unchecked = null;
+    this.#notePower({ power });
+  }
+
+  #notePower({ power, underWay }) {
     // Some monitors repeat a notice with every reply: only a change makes one busy.
     if (this.power && this.power !== power) {
       this.#switchedBy = Date.now() + BUSY_MS;
@@ -51,10 +73,5 @@ export default class Activity {
     }
     if (power === "off" && !underWay) this.#offBy = 0;
     this.power = power;
-  }
-
-  noteAbsence() {
-    if (this.power !== "off") this.power = "absent";
-    this.#offBy = 0;
   }
 }

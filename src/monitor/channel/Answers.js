@@ -41,7 +41,7 @@ export default class Answers {
 
   doubtPowerUnless(power) {
     for (const heard of Object.values(this.#heard))
-      if (heard.power !== power) heard.power = undefined;
+      if (heard.power && heard.power !== power) heard.power = undefined;
   }
 
   forgetSocket() {

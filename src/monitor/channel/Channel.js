@@ -213,7 +213,7 @@ export default class Channel extends EventEmitter {
   #notice(meaning) {
     if (!meaning) return;
     if (meaning.power) {
-      this.activity.notePower(meaning);
+      if (!this.activity.noteNotice(meaning)) return;
       this.answers.doubtPowerUnless(meaning.power);
       if (this.#inFlight) this.#inFlight.announced = meaning.power;
     }
