@@ -6,6 +6,7 @@ import { SafeAreaProvider } from "react-native-safe-area-context";
 import { PALETTES } from "@/constants/palettes";
 import Toasts from "@/src/components/features/notices/Toasts";
 import Backdrop from "@/src/components/layout/Backdrop";
+import TapShield from "@/src/components/ui/TapShield";
 import PaletteContext from "@/src/context/PaletteContext";
 import useStartup from "@/src/hooks/useStartup";
 import Navigator from "@/src/Navigator";
@@ -35,6 +36,7 @@ export default function App({ services }) {
               {ready && <Navigator />}
             </Backdrop>
             <Toasts />
+            <TapShield />
           </PaletteContext>
         </KeyboardProvider>
       </SafeAreaProvider>

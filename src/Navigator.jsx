@@ -49,8 +49,8 @@ const THEME = {
   colors: { ...DefaultTheme.colors, background: "transparent" },
 };
 
-// From the list beside it, an open form can be asked for again with other monitors.
-const subjectOf = ({ params }) => params?.id ?? params?.ids?.join();
+// From the list beside it, an open form can be asked for again with another monitor.
+const subjectOf = ({ params }) => params?.id;
 
 const Stack = createStackNavigator();
 

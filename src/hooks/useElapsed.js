@@ -9,5 +9,5 @@ export default function useElapsed(startedAt) {
     const timer = setInterval(() => setNow(Date.now()), TICK_MS);
     return () => clearInterval(timer);
   }, []);
-  return now - startedAt;
+  return Math.max(0, now - startedAt);
 }

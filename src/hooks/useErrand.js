@@ -18,9 +18,9 @@ export default function useErrand() {
     },
     [errand],
   );
-  const reset = () => {
+  const reset = useCallback(() => {
     errand.cancel();
     setState({});
-  };
+  }, [errand]);
   return { ...state, run, reset };
 }

@@ -16,6 +16,7 @@ export default function useHoldToRepeat(action, disabled) {
 
   return {
     disabled,
+    repeatable: true,
     onPress: action,
     onLongPress: () => setHeld(true),
     onPressOut: () => setHeld(false),

@@ -1,8 +1,19 @@
-import ControlPage from "@/src/components/features/control/ControlPage";
-import useScreenMonitor from "@/src/hooks/useScreenMonitor";
+import { useLayoutEffect } from "react";
 
-export default function ControlScreen() {
+import ControlPane from "@/src/components/features/control/ControlPane";
+import useBackEndsListMode from "@/src/hooks/useBackEndsListMode";
+import usePanes from "@/src/hooks/usePanes";
+import useScreenMonitor from "@/src/hooks/useScreenMonitor";
+import { enterRoom } from "@/src/store/roomStore";
+
+export default function ControlScreen({ route: { params } }) {
   const monitor = useScreenMonitor();
-  // The key ends a drag or an open sheet with its monitor.
-  return monitor && <ControlPage key={monitor.id} monitor={monitor} />;
+  useBackEndsListMode(usePanes().twoPanes);
+
+  // The room changes on arrival, since a draft or a run on the way may turn the user back.
+  useLayoutEffect(() => {
+    if (params) enterRoom(params.id);
+  }, [params]);
+
+  return monitor && <ControlPane monitor={monitor} />;
 }

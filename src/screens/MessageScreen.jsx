@@ -5,6 +5,7 @@ import Card from "@/src/components/ui/Card";
 import Field from "@/src/components/ui/Field";
 import Words from "@/src/components/ui/Words";
 import useForm from "@/src/hooks/useForm";
+import useSelectedMonitors from "@/src/hooks/useSelectedMonitors";
 import { UNKNOWN } from "@/src/hooks/useWording";
 import {
   SCREEN_TEXT_LIMIT,
@@ -14,9 +15,9 @@ import { runOnGroup } from "@/src/store/groupStore";
 import { stopSelecting } from "@/src/store/listStore";
 
 /** A message for the selected monitors' screens. Its button, with the count, is the one question. */
-export default function MessageScreen({ navigation, route }) {
+export default function MessageScreen({ navigation }) {
   const { t } = useTranslation();
-  const { ids } = route.params;
+  const ids = useSelectedMonitors().map(({ id }) => id);
   const form = useForm({ message: "" }, ({ message }) => {
     const text = toScreenText(message);
     if (!text) return { errors: { message: "messageMissing" } };
@@ -30,7 +31,8 @@ export default function MessageScreen({ navigation, route }) {
       form={form}
       title={t("action.message.name")}
       submitText={t("message.send", { count: ids.length })}
-      onSaved={() => navigation.replace("Results")}
+      disabled={ids.length === 0}
+      onSaved={() => navigation.popTo("Results")}
     >
       <Card>
         <Field

@@ -4,15 +4,16 @@ import GroupField from "@/src/components/features/editor/GroupField";
 import FormPage from "@/src/components/layout/FormPage";
 import Card from "@/src/components/ui/Card";
 import useForm from "@/src/hooks/useForm";
+import useSelectedMonitors from "@/src/hooks/useSelectedMonitors";
 import { stopSelecting } from "@/src/store/listStore";
 import { reviseMonitors } from "@/src/store/monitorActions";
 import { FIELDS, formReader } from "@/src/utils/monitors/fields";
 
 const readGroup = formReader({ group: FIELDS.label });
 
-export default function MoveScreen({ navigation, route }) {
+export default function MoveScreen({ navigation }) {
   const { t } = useTranslation();
-  const { ids } = route.params;
+  const ids = useSelectedMonitors().map(({ id }) => id);
   const form = useForm({ group: "" }, (draft) => {
     const { values, errors } = readGroup(draft);
     return errors ? { errors } : reviseMonitors(ids, values);
@@ -30,6 +31,7 @@ export default function MoveScreen({ navigation, route }) {
       form={form}
       title={t("selection.move")}
       submitText={t(verb, { count: ids.length })}
+      disabled={ids.length === 0}
       onSaved={leave}
     >
       <Card>

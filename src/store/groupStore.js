@@ -4,6 +4,7 @@ import { runOnMany } from "@/src/monitor/tasks/runAction";
 import Errand from "@/src/store/Errand";
 import { runtime } from "@/src/store/runtime";
 import { useSavedStore } from "@/src/store/savedStore";
+import { panelOf } from "@/src/store/sessionStore";
 import Throttle from "@/src/utils/async/Throttle";
 import { inListOrder } from "@/src/utils/monitors/listing";
 
@@ -52,8 +53,9 @@ async function run(store, action, monitors, earlier = {}) {
       {
         prefs: useSavedStore.getState().prefs,
         signal,
-        onResult({ id }, result) {
-          if (result.error?.code !== "cancelled") results[id] = result;
+        onResult(monitor, result) {
+          if (result.error?.code !== "cancelled")
+            results[monitor.id] = { ...result, panel: panelOf(monitor) };
           redraw.run(publish);
         },
       },
@@ -63,12 +65,14 @@ async function run(store, action, monitors, earlier = {}) {
   publish({ running: false, stoppedBy: outcome?.error?.code ?? null });
 }
 
-export const checkAll = () =>
-  run(
+export async function checkAll() {
+  if (useGroupRunStore.getState().running) return;
+  await run(
     useCheckStore,
     { type: "check" },
     inListOrder(useSavedStore.getState().monitors),
   );
+}
 
 export function runOnGroup(action, ids, earlier) {
   const chosen = new Set(ids);

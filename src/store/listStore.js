@@ -3,10 +3,15 @@ import { create } from "zustand";
 import { runtime } from "@/src/store/runtime";
 import { useSavedStore } from "@/src/store/savedStore";
 
-/** The list's search text and selected ids. Each is null while that mode is off. */
-export const useListStore = create(() => ({ query: null, selected: null }));
+/** The list's search text and selected ids, each null while that mode is off, and the row that it is scrolled to. */
+export const useListStore = create(() => ({
+  query: null,
+  selected: null,
+  topRow: 0,
+}));
 
-export const setQuery = (query) => useListStore.setState({ query });
+export const setTopRow = (topRow) => useListStore.setState({ topRow });
+export const setQuery = (query) => useListStore.setState({ query, topRow: 0 });
 export const startSelecting = () =>
   useListStore.setState({ selected: new Set() });
 export const stopSelecting = () => useListStore.setState({ selected: null });
@@ -24,10 +29,9 @@ export const toggleSelected = (ids) =>
   });
 
 function endListMode() {
-  const { query, selected } = useListStore.getState();
-  if (selected) stopSelecting();
+  if (useListStore.getState().selected) stopSelecting();
   else setQuery(null);
-  return selected !== null || query !== null;
+  return true;
 }
 
 /** Has Back end the selection, or else the search, until the returned function is called. */
@@ -39,9 +43,10 @@ export function endListModeOnBack() {
   return () => listener.remove();
 }
 
-/** Ends both once too few monitors are left for them, until the returned function is called. */
+/** Ends both when too few monitors are left, and a search that could hide a new one, until the returned function is called. */
 export const followList = () =>
-  useSavedStore.subscribe(({ monitors }) => {
+  useSavedStore.subscribe(({ monitors }, before) => {
+    if (monitors.length > before.monitors.length) setQuery(null);
     if (monitors.length < 2)
       useListStore.setState({ query: null, selected: null });
   });

@@ -1,5 +1,6 @@
 import { create } from "zustand";
 
+import { stopSelecting } from "@/src/store/listStore";
 import { markUsed } from "@/src/store/monitorActions";
 import { usePhoneStore } from "@/src/store/phoneStore";
 import { useSavedStore } from "@/src/store/savedStore";
@@ -23,6 +24,7 @@ const unusedFor = (monitor) =>
 /** The user has picked this monitor. */
 export function enterRoom(id) {
   useRoomStore.setState({ inDoubt: false, waiting: null });
+  stopSelecting();
   activate(id);
   if (useSessionStore.getState().lastError) reconnect();
   markUsed(id);

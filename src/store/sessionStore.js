@@ -18,7 +18,8 @@ export const useSessionStore = create(() => ({ monitor: null, ...NO_SESSION }));
 let session = null;
 let watchedKeys = [];
 
-const panelOf = (monitor) =>
+/** Two records with the same result mean the same panel. */
+export const panelOf = (monitor) =>
   monitor && `${monitor.id} ${endpointOf(monitor)} ${monitor.deviceId}`;
 
 function replaceSession(monitor) {

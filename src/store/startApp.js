@@ -1,5 +1,6 @@
 import MonitorLink from "@/src/monitor/link/MonitorLink";
 import Switchboard from "@/src/monitor/Switchboard";
+import { followFindings } from "@/src/store/findings";
 import { receiveLink, useLinkStore } from "@/src/store/linkStore";
 import { followList } from "@/src/store/listStore";
 import { learnPacing } from "@/src/store/monitorActions";
@@ -34,6 +35,7 @@ export async function startApp(services) {
     followRoom(),
     followTask(),
     followList(),
+    followFindings(),
     services.links.subscribe(receiveLink),
   ];
   return () => stops.forEach((stop) => stop());

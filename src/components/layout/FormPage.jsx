@@ -2,8 +2,8 @@ import { useNavigation } from "@react-navigation/native";
 import { useEffect, useEffectEvent } from "react";
 import { useTranslation } from "react-i18next";
 
-import DiscardGuard from "@/src/components/layout/DiscardGuard";
 import HeaderBar from "@/src/components/layout/HeaderBar";
+import LeaveGuard from "@/src/components/layout/LeaveGuard";
 import Page from "@/src/components/layout/Page";
 import PillButton from "@/src/components/ui/PillButton";
 
@@ -14,6 +14,7 @@ export default function FormPage({
   title,
   subtitle,
   submitText,
+  disabled,
   onSaved,
   children,
 }) {
@@ -34,12 +35,13 @@ export default function FormPage({
         <PillButton
           text={submitText ?? t("common.save")}
           look="filled"
+          disabled={disabled}
           onPress={form.submit}
         />
       }
     >
       {children}
-      <DiscardGuard unsaved={form.unsaved} />
+      <LeaveGuard active={form.unsaved} />
     </Page>
   );
 }

@@ -11,6 +11,7 @@ export default function HeaderTitle({ title, subtitle, icon }) {
       <View style={styles.line}>
         <Words
           role="heading"
+          aria-level={1}
           size={title.length > LONG_TITLE ? "body" : "heading"}
           weight="bold"
           style={styles.title}

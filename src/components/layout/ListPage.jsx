@@ -8,7 +8,10 @@ import Footer from "@/src/components/layout/Footer";
 // By default FlashList holds on to a visible row, and so hides new rows above it.
 const FROM_THE_TOP = { disabled: true };
 
-/** A screen whose list may be long. `intro` scrolls with the list, and `footer` stays under it. */
+/**
+ * A screen whose list may be long. `intro` scrolls with the list, and `footer` stays under it.
+ * Unmount it while its screen is hidden: rows have no height there, so it would draw them all.
+ */
 export default function ListPage({
   header,
   intro,

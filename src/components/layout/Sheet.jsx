@@ -5,7 +5,9 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { CARD_RADIUS, GUTTER, READING_WIDTH } from "@/constants/metrics";
+import SheetFailure from "@/src/components/layout/SheetFailure";
 import RoundButton from "@/src/components/ui/RoundButton";
+import TapShield, { shieldTap } from "@/src/components/ui/TapShield";
 import Words from "@/src/components/ui/Words";
 import themedStyles from "@/src/hooks/themedStyles";
 
@@ -38,7 +40,10 @@ export default function Sheet({ title, label = title, onClose, children }) {
         <View
           style={[StyleSheet.absoluteFill, styles.scrim]}
           onStartShouldSetResponder={() => Boolean(title)}
-          onResponderRelease={onClose}
+          onResponderRelease={(event) => {
+            shieldTap(event);
+            onClose();
+          }}
         />
         <BottomSheet
           // The library would call the sheet, its handle and its background sliders.
@@ -63,6 +68,7 @@ export default function Sheet({ title, label = title, onClose, children }) {
                 <View style={styles.heading}>
                   <Words
                     role="heading"
+                    aria-level={1}
                     size="heading"
                     weight="bold"
                     style={styles.title}
@@ -77,9 +83,11 @@ export default function Sheet({ title, label = title, onClose, children }) {
                 </View>
               )}
               {children}
+              <SheetFailure />
             </View>
           </BottomSheetScrollView>
         </BottomSheet>
+        <TapShield />
       </GestureHandlerRootView>
     </Modal>
   );

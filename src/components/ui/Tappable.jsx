@@ -2,19 +2,25 @@ import { selectionAsync } from "expo-haptics";
 import { Pressable, StyleSheet } from "react-native";
 
 import { DIMMED } from "@/constants/metrics";
+import { shieldTap } from "@/src/components/ui/TapShield";
 
-/** The base of all that can be pressed: its role and state, and a look and a tick when it is. */
+/**
+ * The base of all that can be pressed: its role and state, and a look and a tick when it is.
+ * A double tap counts once, unless it is `repeatable`.
+ */
 export default function Tappable({
   role = "button",
   label,
   checked,
   disabled,
   dimmed = disabled,
+  repeatable = role === "switch" || role === "checkbox",
   onPress,
   style,
   ...rest
 }) {
-  const press = () => {
+  const press = (event) => {
+    if (!repeatable) shieldTap(event);
     onPress();
     selectionAsync().catch(() => {});
   };

@@ -17,6 +17,8 @@ export default function Words({
     fontFamily: FONTS[weight],
     fontSize: TEXT_SIZES[size],
     textAlign: centred ? "center" : undefined,
+    // Lets a long word break where it stands in a row.
+    minWidth: 0,
   };
   return <Text style={[look, style]} {...rest} />;
 }

@@ -22,6 +22,7 @@ export default function MenuKeysSheet({ monitor, onClose }) {
   const key = (name) => ({
     label: t(`keys.${name}`),
     disabled: !enabled,
+    repeatable: true,
     onPress: () => press(name),
   });
   const arrow = (name) => (

@@ -28,7 +28,8 @@ export default function SessionBanners({ monitor }) {
 
   const edit = {
     text: t("control.editAddress"),
-    onPress: () => navigation.navigate("Editor", { id: monitor.id }),
+    onPress: () =>
+      navigation.navigate("Editor", { id: monitor.id, focus: "host" }),
   };
   const accept = {
     text: t("control.acceptMonitor"),

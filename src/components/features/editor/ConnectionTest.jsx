@@ -1,3 +1,4 @@
+import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, StyleSheet, View } from "react-native";
 
@@ -13,16 +14,30 @@ import { readDraft } from "@/src/utils/monitors/draft";
 // A test needs no name.
 const readAddress = (draft) => readDraft({ ...draft, name: "test" });
 
-/** `onNews` is called when it has something new to show, which may be out of sight. */
+/** `onNews` gets the height on the page of anything new, which may be out of sight. */
 export default function ConnectionTest({ form, onNews }) {
   const { t } = useTranslation();
   const say = useWording();
   const test = useErrand();
+  const [tested, setTested] = useState(null);
+  const { values, errors } = readAddress(form.draft);
+
+  // A result holds for what was tested and for what was found, and for nothing typed since.
+  const isEntered = (target) =>
+    target &&
+    values &&
+    target.port === values.port &&
+    target.deviceId === values.deviceId;
+  const outdated = ![tested, test.value].some(isEntered);
+  const { reset } = test;
+  useEffect(() => {
+    if (outdated) reset();
+  }, [outdated, reset]);
 
   async function start() {
-    const { values, errors } = readAddress(form.draft);
     if (errors) return form.showErrors(errors);
     Keyboard.dismiss();
+    setTested(values);
     const mac = (await test.run((signal) => tryAddress(values, signal)))?.value
       ?.mac;
     if (mac && !values.mac) form.change({ mac, learntAt: values.host });
@@ -31,7 +46,10 @@ export default function ConnectionTest({ form, onNews }) {
   return (
     <>
       {(test.running || test.error || test.value) && (
-        <View style={styles.news} onLayout={onNews}>
+        <View
+          style={styles.news}
+          onLayout={({ nativeEvent }) => onNews(nativeEvent.layout.y)}
+        >
           {test.running && (
             <Banner
               tone="accent"
@@ -48,7 +66,7 @@ export default function ConnectionTest({ form, onNews }) {
           {test.value && (
             <TestReport
               report={test.value}
-              entered={readAddress(form.draft).values}
+              entered={values}
               onAdopt={form.change}
             />
           )}
@@ -57,7 +75,7 @@ export default function ConnectionTest({ form, onNews }) {
       <PillButton
         text={t(test.running ? "test.stop" : "test.start")}
         icon={test.running ? "close" : "lan-connect"}
-        onPress={test.running ? test.reset : start}
+        onPress={test.running ? reset : start}
       />
     </>
   );

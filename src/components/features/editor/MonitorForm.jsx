@@ -40,6 +40,7 @@ export default function MonitorForm({ monitor, focus }) {
           label={t("field.host")}
           hint={t("editor.hostHint")}
           inputMode="decimal"
+          autoFocus={focus === "host"}
           {...form.field("host")}
         />
         <Field
@@ -64,7 +65,7 @@ export default function MonitorForm({ monitor, focus }) {
       <ConnectionTest
         key={host}
         form={form}
-        onNews={() => page.current?.scrollToEnd({ animated: false })}
+        onNews={(y) => page.current?.scrollTo({ y, animated: false })}
       />
       {isSaved && (
         <PillButton

@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
 import ImportRow, {
@@ -11,6 +12,9 @@ import PillButton from "@/src/components/ui/PillButton";
 /** What an import would do. `ticked` is the set of rows that it will save. */
 export default function ImportPreview({ rows, ticked, onTick, onConfirm }) {
   const { t } = useTranslation();
+  const focused = useIsFocused();
+  if (!focused) return null;
+
   const ofKind = (kind) => rows.filter((row) => row.kind === kind);
   const totals = Object.keys(KINDS)
     .filter((kind) => ofKind(kind).length > 0)

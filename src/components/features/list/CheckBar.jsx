@@ -7,7 +7,13 @@ import StayAwake from "@/src/components/ui/StayAwake";
 import Words from "@/src/components/ui/Words";
 import useAnnouncement from "@/src/hooks/useAnnouncement";
 import useWording from "@/src/hooks/useWording";
-import { cancelRun, checkAll, useCheckStore } from "@/src/store/groupStore";
+import { findingOf } from "@/src/store/findings";
+import {
+  cancelRun,
+  checkAll,
+  useCheckStore,
+  useGroupRunStore,
+} from "@/src/store/groupStore";
 import { usePhoneStore } from "@/src/store/phoneStore";
 import { useSavedStore } from "@/src/store/savedStore";
 
@@ -22,16 +28,21 @@ const stateOf = ({ value, error }) =>
 export default function CheckBar() {
   const { t } = useTranslation();
   const say = useWording();
-  const count = useSavedStore((saved) => saved.monitors.length);
+  const monitors = useSavedStore((saved) => saved.monitors);
   const local = usePhoneStore((phone) => phone.local);
-  const { monitors, results, running, startedAt } = useCheckStore();
+  const busy = useGroupRunStore((run) => run.running);
+  const check = useCheckStore();
+  const { running, startedAt } = check;
 
-  const states = Object.values(results).map(stateOf);
+  const states = monitors
+    .flatMap((monitor) => findingOf(check, monitor) ?? [])
+    .map(stateOf);
+  const unchecked = startedAt && !running ? monitors.length - states.length : 0;
   const totals = STATES.map((state) => [
     state,
     states.filter((each) => each === state).length,
   ])
-    .concat([["unchecked", running ? 0 : monitors.length - states.length]])
+    .concat([["unchecked", unchecked]])
     .filter(([, total]) => total > 0)
     .map(([state, total]) =>
       t(`check.totals.${state}`, { total }).replaceAll(" ", NO_BREAK),
@@ -43,7 +54,7 @@ export default function CheckBar() {
     <Card style={styles.bar}>
       <View style={styles.text}>
         <Words size="small" weight="strong">
-          {totals || t("list.count", { count })}
+          {totals || t("list.count", { count: monitors.length })}
         </Words>
         {startedAt && (
           <Words size="tiny" weight="regular" tone="muted">
@@ -61,7 +72,7 @@ export default function CheckBar() {
         compact
         text={t(running ? "common.cancel" : "check.start")}
         icon={running ? "close" : "radar"}
-        disabled={!local}
+        disabled={!local || busy}
         onPress={running ? cancelRun : checkAll}
         style={styles.button}
       />

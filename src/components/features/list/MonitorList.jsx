@@ -18,7 +18,7 @@ import EmptyState from "@/src/components/ui/EmptyState";
 import RoundButton from "@/src/components/ui/RoundButton";
 import useOpenMonitor from "@/src/hooks/useOpenMonitor";
 import { checkAll } from "@/src/store/groupStore";
-import { useListStore } from "@/src/store/listStore";
+import { setTopRow, useListStore } from "@/src/store/listStore";
 import { useSavedStore } from "@/src/store/savedStore";
 import {
   inListOrder,
@@ -39,6 +39,7 @@ export default function MonitorList({ beside = false }) {
   const query = useListStore((list) => list.query ?? "");
   const selecting = useListStore((list) => list.selected !== null);
   const [menuFor, setMenuFor] = useState(null);
+  const [firstRow] = useState(() => useListStore.getState().topRow);
   const list = useRef(null);
 
   const ordered = useMemo(() => inListOrder(monitors), [monitors]);
@@ -46,7 +47,8 @@ export default function MonitorList({ beside = false }) {
   const items = useMemo(() => withHeadings(found), [found]);
 
   useEffect(() => {
-    list.current?.scrollToOffset({ offset: 0, animated: false });
+    if (useListStore.getState().topRow === 0)
+      list.current?.scrollToOffset({ offset: 0, animated: false });
   }, [query]);
 
   const renderItem = useCallback(
@@ -80,6 +82,13 @@ export default function MonitorList({ beside = false }) {
         footer={selecting && <SelectionBar />}
         clearance={92}
         data={items}
+        // Starting at row 0 would scroll past the banners above it.
+        initialScrollIndex={
+          firstRow > 0 && firstRow < items.length ? firstRow : undefined
+        }
+        onScroll={() =>
+          list.current && setTopRow(list.current.getFirstVisibleIndex())
+        }
         keyExtractor={idOf}
         getItemType={typeOf}
         renderItem={renderItem}

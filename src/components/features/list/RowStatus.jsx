@@ -4,6 +4,7 @@ import ConnectionStatus from "@/src/components/features/control/ConnectionStatus
 import StatusLine from "@/src/components/ui/StatusLine";
 import Words from "@/src/components/ui/Words";
 import useWording from "@/src/hooks/useWording";
+import { findingOf } from "@/src/store/findings";
 import { useCheckStore } from "@/src/store/groupStore";
 import { useSessionStore } from "@/src/store/sessionStore";
 
@@ -13,7 +14,7 @@ const TONES = { on: "good", asleep: "busy", standby: "muted" };
 export default function RowStatus({ monitor }) {
   const { t } = useTranslation();
   const say = useWording();
-  const result = useCheckStore((check) => check.results[monitor.id]);
+  const result = useCheckStore((check) => findingOf(check, monitor));
   const checking = useCheckStore(
     (check) => check.running && !check.results[monitor.id],
   );

@@ -17,7 +17,7 @@ export default function SearchBar() {
         placeholder={t("list.searchHint")}
         value={query}
         onChangeText={setQuery}
-        autoFocus
+        autoFocus={query === ""}
         autoCapitalize="none"
         enterKeyHint="search"
         style={styles.field}

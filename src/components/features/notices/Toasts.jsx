@@ -1,7 +1,7 @@
 import { notificationAsync, NotificationFeedbackType } from "expo-haptics";
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { Keyboard, View } from "react-native";
 import { FadeIn, FadeOut } from "react-native-reanimated";
 import { toast, Toaster } from "sonner-native";
 
@@ -22,8 +22,11 @@ export default function Toasts() {
   useEffect(
     () =>
       useNoticeStore.subscribe(({ notice: { key, values, failed } }) => {
-        if (failed)
+        if (failed) {
           notificationAsync(NotificationFeedbackType.Error).catch(() => {});
+          // It would cover the toast.
+          Keyboard.dismiss();
+        }
         toast.custom(
           <View style={styles.toast}>
             <Banner

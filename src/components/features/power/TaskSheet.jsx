@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -29,7 +30,11 @@ export default function TaskSheet() {
   const elapsed = useElapsed(startedAt);
   const { stage, attempt, key, share } = progress ?? {};
 
-  if (!error && stage !== "waking" && elapsed < QUIET_MS) return null;
+  // Once up, it stays up through a Retry and from one stage to the next.
+  const [shown, setShown] = useState(false);
+  if (!shown && (error || stage === "waking" || elapsed >= QUIET_MS))
+    setShown(true);
+  if (!shown) return null;
 
   function describe() {
     if (error) return [say.problem(error), 1];

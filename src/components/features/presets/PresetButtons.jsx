@@ -21,7 +21,7 @@ export default function PresetButtons({ inCard, onManage }) {
         text={preset.name}
         icon="play-outline"
         compact={!inCard}
-        style={styles.chip}
+        style={!inCard && styles.chip}
         {...taskButton({ type: "preset", preset })}
       />
     ),
@@ -51,6 +51,8 @@ export default function PresetButtons({ inCard, onManage }) {
     buttons.length > 0 && (
       <ScrollView
         horizontal
+        // A keyboard scrolls it by its buttons, which it cannot reach while they are disabled.
+        scrollEnabled={!taskButton().disabled}
         showsHorizontalScrollIndicator={false}
         style={styles.strip}
         contentContainerStyle={styles.chips}
@@ -67,5 +69,5 @@ const styles = StyleSheet.create({
   help: { marginLeft: GAP },
   strip: { flexGrow: 0, marginHorizontal: -GUTTER },
   chips: { paddingHorizontal: GUTTER, gap: GAP },
-  chip: { paddingRight: 18 },
+  chip: { maxWidth: 260, paddingRight: 18 },
 });

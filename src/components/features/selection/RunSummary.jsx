@@ -4,7 +4,6 @@ import { StyleSheet } from "react-native";
 import Banner from "@/src/components/ui/Banner";
 import Card from "@/src/components/ui/Card";
 import ProgressBar from "@/src/components/ui/ProgressBar";
-import StayAwake from "@/src/components/ui/StayAwake";
 import Words from "@/src/components/ui/Words";
 import useAnnouncement from "@/src/hooks/useAnnouncement";
 import { useGroupRunStore } from "@/src/store/groupStore";
@@ -29,7 +28,6 @@ export default function RunSummary() {
 
   return (
     <>
-      {running && <StayAwake />}
       {stoppedBy && <Banner tone="busy" message={t(`problem.${stoppedBy}`)} />}
       <Card style={styles.card}>
         <Words weight="strong">{summary}</Words>

@@ -8,7 +8,7 @@ import ButtonRow from "@/src/components/ui/ButtonRow";
 import Card from "@/src/components/ui/Card";
 import PillButton from "@/src/components/ui/PillButton";
 import useSelectedMonitors from "@/src/hooks/useSelectedMonitors";
-import { runOnGroup } from "@/src/store/groupStore";
+import { runOnGroup, useGroupRunStore } from "@/src/store/groupStore";
 import { stopSelecting } from "@/src/store/listStore";
 
 /** What can be done to the selected monitors. Whatever changes panels is asked about first. */
@@ -18,8 +18,9 @@ export default function SelectionBar() {
   const monitors = useSelectedMonitors();
   const [menuOpen, setMenuOpen] = useState(false);
   const [action, setAction] = useState(null);
+  const busy = useGroupRunStore((group) => group.running);
   const count = monitors.length;
-  const button = { compact: true, disabled: count === 0 };
+  const button = { compact: true, disabled: count === 0 || busy };
 
   const run = () => {
     runOnGroup(

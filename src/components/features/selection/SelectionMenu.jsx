@@ -100,12 +100,14 @@ export default function SelectionMenu({ monitors, onAction, onClose }) {
     {
       title: t("action.message.name"),
       icon: "message-text-outline",
-      onPress: closeAnd(navigation.navigate, "Message", { ids }),
+      onPress: closeAnd(navigation.navigate, "Message", undefined, {
+        pop: true,
+      }),
     },
     {
       title: t("selection.move"),
       icon: "folder-outline",
-      onPress: closeAnd(navigation.navigate, "Move", { ids }),
+      onPress: closeAnd(navigation.navigate, "Move", undefined, { pop: true }),
     },
     {
       title: t("sharing.export"),

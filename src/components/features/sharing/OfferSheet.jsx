@@ -28,9 +28,10 @@ export default function OfferSheet({ offer, namesake, onClose }) {
       deviceId: 0,
       ...Object.fromEntries(given),
     };
-    onClose();
     const { id, errors } = await saveMonitor(draftOf(values), namesake?.id);
-    if (!errors) open(id);
+    if (errors) return;
+    onClose();
+    open(id);
   }
   const rename = () => {
     onClose();

@@ -1,0 +1,28 @@
+import { useTranslation } from "react-i18next";
+
+import ControlPage from "@/src/components/features/control/ControlPage";
+import OfflineBanner from "@/src/components/features/notices/OfflineBanner";
+import Page from "@/src/components/layout/Page";
+import EmptyState from "@/src/components/ui/EmptyState";
+import { useListStore } from "@/src/store/listStore";
+
+/** Control, or why there is none. Beside a selection, its buttons would seem to be for that. */
+export default function ControlPane({ monitor }) {
+  const { t } = useTranslation();
+  const selecting = useListStore((list) => list.selected !== null);
+
+  // The key ends a drag or an open sheet with its monitor.
+  if (monitor && !selecting)
+    return <ControlPage key={monitor.id} monitor={monitor} />;
+  return (
+    <Page>
+      <EmptyState
+        icon={selecting ? "checkbox-multiple-marked-outline" : "remote"}
+        title={t(selecting ? "selection.title" : "control.none")}
+        message={t(selecting ? "selection.help" : "control.noneHelp")}
+      >
+        <OfflineBanner />
+      </EmptyState>
+    </Page>
+  );
+}
