@@ -16,7 +16,10 @@ export default defineConfig({
   expect: { timeout: 20_000 },
   use: {
     viewport: PHONE_VIEWPORT,
+    actionTimeout: 20_000,
     locale: "en-GB",
+    // Saves waiting for each sheet to slide in.
+    contextOptions: { reducedMotion: "reduce" },
     permissions: ["clipboard-read", "clipboard-write"],
     screenshot: "only-on-failure",
     launchOptions: launchOptions(),

@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { readFile } from "node:fs/promises";
 
 import { previewLink } from "../../../dev/page/inventory.mjs";
 import { Panel } from "../../../dev/simulator/Panel.mjs";
@@ -20,13 +21,16 @@ export class Phone {
    * Launches the app, from a boardwand:// `link` if one is given, and resolves to the stored monitors.
    * Each of `monitors` is a panel, a panel's name, or a record's fields with an
    * optional `panel` to start from. `active` names the last-used one, and
-   * `storage` holds raw text by key.
+   * `storage` holds raw text by key. `failing` is as for `failStorage`, and
+   * `clock` puts the app's time in the test's hands.
    */
   async open({
     active,
     monitors = active && [active],
     prefs,
     storage,
+    failing,
+    clock,
     link,
   } = {}) {
     const records = (monitors ?? []).map((monitor) => this.#record(monitor));
@@ -35,7 +39,7 @@ export class Phone {
     if (active && !activeMonitorId)
       throw new Error(`"${active}" is not among the monitors`);
 
-    await this.#store({
+    const items = {
       ...(monitors && {
         [KEYS.monitors]: JSON.stringify({ version: 1, monitors: records }),
       }),
@@ -43,7 +47,9 @@ export class Phone {
         [KEYS.prefs]: JSON.stringify({ version: 1, activeMonitorId, ...prefs }),
       }),
       ...storage,
-    });
+    };
+    await this.#store(items, failing);
+    if (clock) await this.#page.clock.install();
     const { url } = this.#stage;
     await this.#page.goto(link ? previewLink(url, link) : url);
     return records;
@@ -65,6 +71,41 @@ export class Phone {
       monitors: (await read(KEYS.monitors))?.monitors ?? [],
       prefs: (await read(KEYS.prefs)) ?? {},
     };
+  }
+
+  /** Makes "getItem" or "setItem" throw from now on, or with null neither. */
+  failStorage(method) {
+    return this.#page.evaluate((name) => (window.failing = name), method);
+  }
+
+  /** The text of the file that `share` hands to the share sheet. */
+  async sharedFile(share) {
+    const [download] = await Promise.all([
+      this.#page.waitForEvent("download"),
+      share(),
+    ]);
+    return readFile(await download.path(), "utf8");
+  }
+
+  /** The HTML of the latest print job. */
+  printed() {
+    return this.#page.locator("#print-job").getAttribute("srcdoc");
+  }
+
+  clipboard() {
+    return this.#page.evaluate(() => navigator.clipboard.readText());
+  }
+
+  /** Runs `act` while the app's timers stand still. It needs `clock`. */
+  async withTimeStopped(act) {
+    const { clock } = this.#page;
+    const now = await this.#page.evaluate(() => Date.now());
+    // A running clock would be past this moment before it could pause there.
+    await clock.setFixedTime(now);
+    await clock.pauseAt(now);
+    await act();
+    await clock.setSystemTime(now);
+    await clock.resume();
   }
 
   setWifi(on, phone) {
@@ -91,17 +132,26 @@ export class Phone {
   }
 
   // The script runs at every load. The mark keeps it from undoing what the app has saved since.
-  #store(items) {
+  #store(items, failing) {
     return this.#page.addInitScript(
-      ({ entries, origin, mark }) => {
+      ({ entries, origin, mark, broken }) => {
         if (location.origin !== origin || sessionStorage.getItem(mark)) return;
         sessionStorage.setItem(mark, "seeded");
         for (const [key, text] of entries) localStorage.setItem(key, text);
+        window.failing = broken;
+        for (const method of ["getItem", "setItem"]) {
+          const real = Storage.prototype[method];
+          Storage.prototype[method] = function (...details) {
+            if (window.failing === method) throw new Error("Disk error");
+            return real.apply(this, details);
+          };
+        }
       },
       {
         entries: Object.entries(items),
         origin: this.#stage.url,
         mark: randomUUID(),
+        broken: failing,
       },
     );
   }

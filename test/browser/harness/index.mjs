@@ -1,5 +1,6 @@
 import { test as base, expect } from "@playwright/test";
 
+import { App } from "./App.mjs";
 import { Phone } from "./Phone.mjs";
 import { startStage } from "./stage.mjs";
 
@@ -19,6 +20,7 @@ export const test = base.extend({
   baseURL: ({ stage }, provide) => provide(stage.url),
   school: ({ stage }, provide) => provide(stage.school),
   phone: ({ page, stage }, provide) => provide(new Phone(page, stage)),
+  app: ({ page }, provide) => provide(new App(page)),
 
   // A test that expects an error takes it out of this list.
   pageErrors: [

@@ -1,0 +1,51 @@
+import { expect, test } from "./harness/index.mjs";
+import { changesTo } from "./harness/samples.mjs";
+
+async function centreOf(control) {
+  await control.hover();
+  const { x, y, width, height } = await control.boundingBox();
+  return [x + width / 2, y + height / 2];
+}
+
+test("a double tap on a row does not press what Control has in that place", async ({
+  app,
+  page,
+  phone,
+  school,
+}) => {
+  await phone.open({ active: "Room 4", clock: true });
+  await app.expectRoom("Room 4");
+  const spot = await centreOf(app.button("Power off"));
+  await app.tap("Back");
+  await expect(app.row("Room 4")).toBeVisible();
+  await phone.withTimeStopped(async () => {
+    await page.mouse.click(...spot);
+    await expect(app.button("Power off")).toBeVisible();
+    await page.mouse.click(...spot);
+  });
+  await app.switch("Mute").click();
+  await expect
+    .poll(() => changesTo(school.panel("Room 4")))
+    .toEqual(["~0080 1"]);
+});
+
+test("a double tap neither skips a preview nor closes the sheet that it opened", async ({
+  app,
+  phone,
+}) => {
+  const doubleTap = async (name) => {
+    await app.button(name).hover();
+    await phone.withTimeStopped(() => app.button(name).dblclick({ delay: 40 }));
+  };
+  await phone.open({ clock: true });
+  await app.tap("Import");
+  await app.fill({ "Cells or a link": "Hall,192.168.1.70" });
+  await doubleTap("Preview");
+  await app.expectText("1 new");
+  expect((await phone.stored()).monitors).toEqual([]);
+
+  await doubleTap("Import 1 monitor");
+  await doubleTap("Options for Hall");
+  await expect(app.sheet("Hall")).toBeVisible();
+  expect((await phone.stored()).monitors).toHaveLength(1);
+});

@@ -1,0 +1,66 @@
+import { AxeBuilder } from "@axe-core/playwright";
+
+/** What axe finds, with every rule on. */
+export async function axeFindings(page) {
+  // The app has no frames, so axe needs no second page to join their results in.
+  const { violations } = await new AxeBuilder({ page })
+    .options({ resultTypes: ["violations"] })
+    .setLegacyMode()
+    .analyze();
+  return violations.flatMap(({ id, nodes }) =>
+    nodes.map(({ html }) => `${id}: ${html}`),
+  );
+}
+
+/** Words and controls that stick out of the window or of their own box. A row that scrolls sideways may hold more. */
+export const overflowing = (surface) =>
+  surface.evaluate((root) => {
+    const inStrip = (node) =>
+      node &&
+      ((getComputedStyle(node).overflowY === "hidden" &&
+        getComputedStyle(node).flexDirection === "row") ||
+        inStrip(node.parentElement));
+    return [...root.querySelectorAll("[dir], [role], input")]
+      .filter((node) => {
+        const { left, right, width } = node.getBoundingClientRect();
+        if (
+          node.matches("[dir]:not(input, textarea)") &&
+          node.scrollWidth > width + 1
+        )
+          return true;
+        return inStrip(node)
+          ? width > innerWidth
+          : left < 0 || right > innerWidth;
+      })
+      .map((node) => node.ariaLabel ?? node.textContent);
+  });
+
+/** The controls that the Tab key does not come to. */
+export async function beyondTheKeyboard(surface) {
+  const missed = await surface.evaluateHandle((root) => {
+    const roles = ["button", "checkbox", "radio", "slider", "switch"].map(
+      (role) => `[role=${role}]`,
+    );
+    const controls = new Set(
+      [...root.querySelectorAll(`input, textarea, ${roles}`)].filter(
+        (node) => node.checkVisibility() && node.ariaDisabled !== "true",
+      ),
+    );
+    root.addEventListener("focusin", ({ target }) => controls.delete(target));
+    return controls;
+  });
+  const names = () =>
+    missed.evaluate((controls) =>
+      [...controls]
+        .filter((node) => node.isConnected)
+        .map((node) => node.ariaLabel ?? node.textContent),
+    );
+
+  // Each round makes up for stops that are no controls, such as the end of the page.
+  let left = await names();
+  for (let round = 0; round < 8 && left.length > 0; round += 1) {
+    await Promise.all(left.map(() => surface.page().keyboard.press("Tab")));
+    left = await names();
+  }
+  return left;
+}
