@@ -1,3 +1,5 @@
+const { withMainActivity } = require("expo/config-plugins");
+
 const { version } = require("./package.json");
 
 // The top of the dark look's gradient, so that the splash melts into the app.
@@ -8,6 +10,24 @@ const [major, minor, patch] = version
   .split(".")
   .map((part) => parseInt(part, 10));
 const versionCode = major * 1_000_000 + minor * 1_000 + patch;
+
+const ON_CREATE = "override fun onCreate(savedInstanceState: Bundle?) {";
+const DROP_OLD_LINK = `
+    val fromRecents = (intent.flags and android.content.Intent.FLAG_ACTIVITY_LAUNCHED_FROM_HISTORY) != 0
+    if (savedInstanceState != null || fromRecents) intent.data = null`;
+
+// Android restores an activity with the link that first opened it, and JavaScript cannot
+// tell that from a new scan: the morning's room card would open its room again at noon.
+const withoutOldLinks = (config) =>
+  withMainActivity(config, (mod) => {
+    const { contents } = mod.modResults;
+    if (!contents.includes(ON_CREATE))
+      throw new Error("MainActivity's onCreate is not as expected");
+    mod.modResults.contents = contents
+      .replace(DROP_OLD_LINK, "")
+      .replace(ON_CREATE, ON_CREATE + DROP_OLD_LINK);
+    return mod;
+  });
 
 module.exports = {
   name: "Boardwand",
@@ -46,6 +66,7 @@ module.exports = {
     ],
   },
   plugins: [
+    withoutOldLinks,
     ["expo-dev-client", { addGeneratedScheme: false }],
     [
       "expo-localization",

@@ -9,13 +9,13 @@ const read = (...parts) =>
   fs.readFileSync(path.resolve(ROOT, ...parts), "utf8");
 const readJson = (...parts) => JSON.parse(read(...parts));
 
-async function run(command, args) {
+async function run(command, args, cwd = ROOT) {
   const { bin } = readJson("node_modules/expo/package.json");
   const { stdout } = await promisify(execFile)(
     process.execPath,
     [path.join(ROOT, "node_modules/expo", bin[command]), ...args],
     {
-      cwd: ROOT,
+      cwd,
       maxBuffer: Infinity,
       env: {
         ...process.env,
@@ -60,4 +60,4 @@ async function linkedLibraries() {
   ];
 }
 
-module.exports = { ROOT, expo, linkedLibraries, read, readJson };
+module.exports = { ROOT, expo, linkedLibraries, read, readJson, run };

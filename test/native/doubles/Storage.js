@@ -1,9 +1,11 @@
 /** AsyncStorageModule.java, as far as the app uses it. */
 export class Storage {
   items = new Map();
+  full = false;
 
   reset() {
     this.items.clear();
+    this.full = false;
   }
 
   module = {
@@ -14,6 +16,7 @@ export class Storage {
       );
     },
     multiSet: (pairs, callback) => {
+      if (this.full) return callback({ message: "database or disk is full" });
       // One transaction: a bad pair keeps the good ones out as well.
       if (pairs.flat().some((part) => typeof part !== "string")) {
         return callback({ message: "Invalid Value" });

@@ -3,8 +3,7 @@
 // would have crashed a phone.
 import { randomBytes } from "node:crypto";
 
-import { NativeModules } from "react-native";
-
+import { provideModules } from "./modules";
 import { Radios } from "./Radios";
 import { Storage } from "./Storage";
 import { TcpSockets } from "./TcpSockets";
@@ -21,7 +20,7 @@ const storage = new Storage();
 
 export const phone = { radios, tcp, udp, storage, faults };
 
-const modules = {
+provideModules({
   RNCAsyncStorage: storage.module,
   RNCNetInfo: radios.module,
   RNGetRandomValues: {
@@ -29,10 +28,7 @@ const modules = {
   },
   TcpSockets: tcp.module,
   UdpSockets: udp.module,
-};
-for (const [name, value] of Object.entries(modules)) {
-  Object.defineProperty(NativeModules, name, { configurable: true, value });
-}
+});
 
 // react-native-udp narrates each socket's life in a development build.
 const { log } = console;

@@ -1,6 +1,6 @@
 // The native halves of the file picker, share sheet and print dialog. Import this
 // before their libraries, whose own JavaScript then runs on top of it.
-import { NativeModules } from "react-native";
+import { provideExpoModules, provideModules } from "./modules";
 
 export const system = {
   pickDocument: jest.fn(async () => ({ canceled: true, assets: null })),
@@ -9,11 +9,11 @@ export const system = {
   print: jest.fn(async () => {}),
 };
 
-Object.assign(globalThis.expo.modules, {
+provideExpoModules({
   ExpoDocumentPicker: { getDocumentAsync: system.pickDocument },
   ExpoSharing: { shareAsync: system.shareFile },
   ExpoPrint: { print: system.print },
 });
-NativeModules.ShareModule = { share: system.shareText };
+provideModules({ ShareModule: { share: system.shareText } });
 
 afterEach(() => Object.values(system).forEach((call) => call.mockClear()));
