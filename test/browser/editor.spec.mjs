@@ -158,7 +158,7 @@ test("Test connection tells the failures apart, and can be stopped", async ({
   school,
 }) => {
   const panel = school.panel("Room 4");
-  await phone.open({ monitors: [panel] });
+  await phone.open({ monitors: [panel], clock: true });
   await app.tap("Options for Room 4", "Edit");
   for (const [fault, message] of Object.entries({
     refuseConnections: "The connection was refused.",
@@ -171,9 +171,15 @@ test("Test connection tells the failures apart, and can be stopped", async ({
     panel.clearFaults();
   }
 
+  panel.setFaults({ silent: true });
+  await phone.withTimeStopped(async () => {
+    await app.button("Test connection").press("Enter");
+    await app.expectText("Testing 192.168.1.40…");
+    await app.button("Stop the test").press("Enter");
+    await expect(app.text("Testing")).toBeHidden();
+  });
+
   panel.switchOff();
-  await app.tap("Test connection", "Stop the test");
-  await expect(app.text("Testing")).toBeHidden();
   await app.tap("Test connection");
   await app.expectText("The monitor can’t be reached.");
 });

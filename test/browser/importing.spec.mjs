@@ -77,6 +77,13 @@ test("a file that cannot be used says why, and pasting works instead", async ({
   );
   await app.tap("Paste", "Import 2 monitors");
   await app.expectText("Gym · 10.0.0.1:23", "Pool · 10.0.0.2:23");
+
+  await app.dismissToast("Imported 2 monitors");
+  await app.tap("Settings", "Import");
+  await app.chooseFile("Gym,10.0.1.1\nPool,10.0.1.2");
+  await expect(app.button("Import 0 monitors")).toBeDisabled();
+  await app.tap("Tick all conflicts", "Import 2 monitors");
+  await app.expectText("Gym · 10.0.1.1:23", "Pool · 10.0.1.2:23");
 });
 
 test("an export restores every setting on a fresh install", async ({

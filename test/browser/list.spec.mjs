@@ -64,6 +64,7 @@ test("Check all tells each monitor's state, and stays true as the user acts on i
 }) => {
   await phone.open({
     monitors: [...ALL_ROOMS.slice(0, -1), { panel: "Lab 2", mac: OTHER_MAC }],
+    clock: true,
   });
   await app.expectText("6 monitors");
   expect(stage.dials).toEqual([]);
@@ -95,7 +96,13 @@ test("Check all tells each monitor's state, and stays true as the user acts on i
   await expect(app.row("Room 4")).toContainText("Not used yet");
   await app.expectText("1 asleep · 2 in standby · 1 wrong MAC · 1 not checked");
 
-  await app.tap("Check all", "Cancel");
+  school.panel("Room 2").setFaults({ silent: true });
+  await phone.withTimeStopped(async () => {
+    await app.button("Check all").press("Enter");
+    await expect(app.row("Room 2")).toContainText("Checking…");
+    await app.button("Cancel").press("Enter");
+  });
+  await expect(app.row("Room 2")).toContainText("Not used yet");
   await app.expectText(/\d\snot\schecked/);
 });
 

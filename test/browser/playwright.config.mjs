@@ -9,6 +9,8 @@ export default defineConfig({
   // Workers load this file again, and inherit the name.
   outputDir: `test-results/${(process.env.BOARDWAND_RUN ??= String(process.pid))}`,
   fullyParallel: true,
+  // Much of a test is waiting for a monitor, so this suits two cores too.
+  workers: 3,
   forbidOnly: Boolean(process.env.CI),
   reporter: "list",
   // Generous, so that a busy machine slows the tests and fails none.

@@ -1,5 +1,5 @@
 import { expect, test } from "./harness/index.mjs";
-import { changesTo, minutesAgo } from "./harness/samples.mjs";
+import { ALL_ROOMS, changesTo, minutesAgo } from "./harness/samples.mjs";
 
 const lastIn = (minutes) => ({
   active: "Room 4",
@@ -39,6 +39,20 @@ test("the name in the header changes room, recent rooms first", async ({
   await app.tap("Back");
   await expect(app.row("Lab 1")).toContainText("Connected");
   await expect(app.row("Room 4")).toContainText("Last used");
+});
+
+test("with many rooms, the sheet leads on to the list", async ({
+  app,
+  phone,
+}) => {
+  const more = [70, 71].map((n) => ({
+    name: `Hall ${n}`,
+    host: `192.168.1.${n}`,
+  }));
+  await phone.open({ active: "Room 4", monitors: [...ALL_ROOMS, ...more] });
+  await app.tap("Room 4, change room", "All monitors");
+  await expect(app.row("Hall 71")).toBeVisible();
+  await expect(app.row("Room 4")).toContainText("Connected");
 });
 
 test("after half an hour away, the first command asks once", async ({

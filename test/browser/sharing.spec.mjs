@@ -95,6 +95,7 @@ test("a link with a saved name is added under another, or updates the saved one"
 test("a monitor is shared as a QR code, a link and a printed card", async ({
   app,
   context,
+  page,
   phone,
 }) => {
   await phone.open({ monitors: ["Room 4", "Lab 1"] });
@@ -104,6 +105,9 @@ test("a monitor is shared as a QR code, a link and a printed card", async ({
       scan(app.surface.getByRole("img", { name: "QR code for Lab 1" })),
     )
     .toBe(LAB_1);
+  await app.tap("Send link");
+  await expect.poll(() => phone.clipboard()).toBe(LAB_1);
+  await page.evaluate(() => navigator.clipboard.writeText(""));
   await app.tap("Copy link");
   await expect(app.button("Copied")).toBeVisible();
   expect(await phone.clipboard()).toBe(LAB_1);

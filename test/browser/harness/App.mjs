@@ -85,13 +85,13 @@ export class App {
     await this.#page.mouse.up();
   }
 
-  async chooseFile(content, name = "monitors.csv") {
+  async chooseFile(content) {
     const [chooser] = await Promise.all([
       this.#page.waitForEvent("filechooser"),
       this.tap("Choose file"),
     ]);
     await chooser.setFiles({
-      name,
+      name: "monitors.csv",
       mimeType: "text/csv",
       buffer: Buffer.from(content),
     });

@@ -16,9 +16,8 @@ export async function axeFindings(page) {
 export const overflowing = (surface) =>
   surface.evaluate((root) => {
     const inStrip = (node) =>
-      node &&
-      ((getComputedStyle(node).overflowY === "hidden" &&
-        getComputedStyle(node).flexDirection === "row") ||
+      root.contains(node) &&
+      (getComputedStyle(node).overflowX === "auto" ||
         inStrip(node.parentElement));
     return [...root.querySelectorAll("[dir], [role], input")]
       .filter((node) => {

@@ -52,7 +52,7 @@ export default function PresetButtons({ inCard, onManage }) {
       <ScrollView
         horizontal
         // A keyboard scrolls it by its buttons, which it cannot reach while they are disabled.
-        scrollEnabled={!taskButton().disabled}
+        tabIndex={taskButton().disabled ? 0 : undefined}
         showsHorizontalScrollIndicator={false}
         style={styles.strip}
         contentContainerStyle={styles.chips}
