@@ -26,6 +26,8 @@ export async function refreshNetwork() {
 
 /** Keeps the store current, until the returned function is called. */
 export function followPhone() {
+  // This store outlives an activity, and the next one comes to the front before it listens.
+  usePhoneStore.setState({ inFront: AppState.currentState !== "background" });
   const stopListening = runtime.services.network.subscribe(refreshNetwork);
   const appState = AppState.addEventListener("change", (state) => {
     // Timers stop in the background, so subscribers close their sockets within this call.

@@ -30,8 +30,8 @@ export async function startApp(services) {
       useSavedStore.getState().prefs.activeMonitorId,
   );
   const stops = [
-    followPhone(),
     followActiveMonitor(),
+    followPhone(),
     followRoom(),
     followTask(),
     followList(),

@@ -41,19 +41,16 @@ describe("the activity", () => {
     expect(connections).toMatchObject({ open: 1, peak: 1 });
   });
 
-  test.failing(
-    "a new one connects, in the JavaScript that the last one left",
-    async () => {
-      store(used("Room 4"));
-      await launch();
-      await see("Connected");
-      await destroyActivity();
+  test("a new one connects, in the JavaScript that the last one left", async () => {
+    store(used("Room 4"));
+    await launch();
+    await see("Connected");
+    await destroyActivity();
 
-      await launch();
-      await see("Connected");
-      expect(panel("Room 4").connections).toMatchObject({ open: 1, peak: 1 });
-    },
-  );
+    await launch();
+    await see("Connected");
+    expect(panel("Room 4").connections).toMatchObject({ open: 1, peak: 1 });
+  });
 });
 
 describe("links", () => {

@@ -22,15 +22,12 @@ import { TARGET } from "@/constants/metrics";
 
 beforeEach(() => store(used("Room 4")));
 
-test.failing(
-  "the SeekBar itself, which ignores the slider's style, fits a thumb",
-  async () => {
-    await launch();
-    expect(await slider("Volume")).toHaveProp("minHeight", TARGET);
-  },
-);
+test("the SeekBar itself, which ignores the slider's style, fits a thumb", async () => {
+  await launch();
+  expect(await slider("Volume")).toHaveProp("minHeight", TARGET);
+});
 
-test.failing("TalkBack calls a level that was not read unknown", async () => {
+test("TalkBack calls a level that was not read unknown", async () => {
   panel("Room 4").setFaults({ refuse: ["120"] });
   await launch();
   await control("radio", "HDMI 1", { checked: true });
@@ -39,7 +36,7 @@ test.failing("TalkBack calls a level that was not read unknown", async () => {
   });
 });
 
-test.failing("TalkBack hears why Power On failed", async () => {
+test("TalkBack hears why Power On failed", async () => {
   store({ ...used("Library"), mac: null });
   await launch();
   await tap("Power on");
@@ -50,39 +47,33 @@ test.failing("TalkBack hears why Power On failed", async () => {
   );
 });
 
-test.failing(
-  "a button says that it is enabled again, or Android leaves it disabled",
-  async () => {
-    await launch();
-    for (const name of ["More settings", "Monitor details", "Identify"]) {
-      await tap(name);
-    }
-    await see(/^The monitor is showing/);
-    const { props } = await control("button", "Identify");
-    expect(props.accessibilityState.disabled).toBe(false);
-  },
-);
+test("a button says that it is enabled again, or Android leaves it disabled", async () => {
+  await launch();
+  for (const name of ["More settings", "Monitor details", "Identify"]) {
+    await tap(name);
+  }
+  await see(/^The monitor is showing/);
+  const { props } = await control("button", "Identify");
+  expect(props.accessibilityState.disabled).toBe(false);
+});
 
-test.failing(
-  "a test's result is scrolled to once, though Android reports each move of it",
-  async () => {
-    const { scrollTo } = ScrollView.prototype;
-    await launch();
-    for (const name of ["More settings", "Edit", "Test connection"]) {
-      await tap(name);
-    }
-    const result = await see("The monitor answered");
-    const layOutAt = (y) =>
-      fireEvent(result, "layout", {
-        nativeEvent: { layout: { y, height: 300 } },
-      });
+test("a test's result is scrolled to once, though Android reports each move of it", async () => {
+  const { scrollTo } = ScrollView.prototype;
+  await launch();
+  for (const name of ["More settings", "Edit", "Test connection"]) {
+    await tap(name);
+  }
+  const result = await see("The monitor answered");
+  const layOutAt = (y) =>
+    fireEvent(result, "layout", {
+      nativeEvent: { layout: { y, height: 300 } },
+    });
 
-    layOutAt(500);
-    await tap("Optional fields");
-    layOutAt(800);
-    expect(scrollTo).toHaveBeenLastCalledWith({ y: 500, animated: false });
-  },
-);
+  layOutAt(500);
+  await tap("Optional fields");
+  layOutAt(800);
+  expect(scrollTo).toHaveBeenLastCalledWith({ y: 500, animated: false });
+});
 
 describe("a failed save's toast", () => {
   beforeEach(async () => {
@@ -101,12 +92,9 @@ describe("a failed save's toast", () => {
     expect(Keyboard.dismiss).toHaveBeenCalled();
   });
 
-  test.failing(
-    "goes on a tap, which its gesture takes from the button inside",
-    async () => {
-      const toast = await see(/^Could not save/);
-      await happen(() => tapGesture(toast));
-      expect(inReach().queryByText(/^Could not save/)).toBeNull();
-    },
-  );
+  test("goes on a tap, which its gesture takes from the button inside", async () => {
+    const toast = await see(/^Could not save/);
+    await happen(() => tapGesture(toast));
+    expect(inReach().queryByText(/^Could not save/)).toBeNull();
+  });
 });

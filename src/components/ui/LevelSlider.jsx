@@ -73,6 +73,10 @@ export default function LevelSlider({
           aria-valuemax={max}
           aria-valuenow={shown ?? min}
           aria-valuetext={shown === null ? t("common.unknown") : undefined}
+          // Android reads no aria-value here.
+          accessibilityValue={{
+            text: shown === null ? t("common.unknown") : "",
+          }}
           aria-disabled={disabled}
           tabIndex={disabled ? -1 : 0}
           disabled={disabled}
@@ -96,6 +100,9 @@ export default function LevelSlider({
             step(KEY_STEPS[event.key]);
           }}
           trackHeight={6}
+          thumbSize={20}
+          // `style` goes to a wrapper. Only a prop reaches the SeekBar, which takes the touches.
+          minHeight={TARGET}
           minimumTrackTintColor={palette.accent}
           maximumTrackTintColor={palette.track}
           thumbTintColor={shown === null ? palette.track : palette.accent}

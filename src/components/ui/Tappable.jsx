@@ -12,7 +12,8 @@ export default function Tappable({
   role = "button",
   label,
   checked,
-  disabled,
+  // Android enables a view again only when told false.
+  disabled = false,
   dimmed = disabled,
   repeatable = role === "switch" || role === "checkbox",
   onPress,

@@ -1,4 +1,4 @@
-import { useEffect, useState } from "react";
+import { useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, StyleSheet, View } from "react-native";
 
@@ -34,10 +34,18 @@ export default function ConnectionTest({ form, onNews }) {
     if (outdated) reset();
   }, [outdated, reset]);
 
+  // Android also reports a move, as when a field above opens or shows its error.
+  const shownHeight = useRef(0);
+  function showNews({ nativeEvent: { layout } }) {
+    if (Math.abs(layout.height - shownHeight.current) > 1) onNews(layout.y);
+    shownHeight.current = layout.height;
+  }
+
   async function start() {
     if (errors) return form.showErrors(errors);
     Keyboard.dismiss();
     setTested(values);
+    shownHeight.current = 0;
     const mac = (await test.run((signal) => tryAddress(values, signal)))?.value
       ?.mac;
     if (mac && !values.mac) form.change({ mac, learntAt: values.host });
@@ -46,10 +54,7 @@ export default function ConnectionTest({ form, onNews }) {
   return (
     <>
       {(test.running || test.error || test.value) && (
-        <View
-          style={styles.news}
-          onLayout={({ nativeEvent }) => onNews(nativeEvent.layout.y)}
-        >
+        <View style={styles.news} onLayout={showNews}>
           {test.running && (
             <Banner
               tone="accent"

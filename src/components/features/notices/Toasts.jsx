@@ -12,6 +12,7 @@ import { useNoticeStore } from "@/src/store/noticeStore";
 
 // Each message replaces the last: a refused drag fails many times over.
 const ID = "notice";
+const dismiss = () => toast.dismiss(ID);
 const FADE = { enter: FadeIn.duration(120), exit: FadeOut.duration(120) };
 
 /** Shows the stores' passing messages. */
@@ -32,10 +33,11 @@ export default function Toasts() {
             <Banner
               tone={failed ? "bad" : "good"}
               message={t(key, values)}
-              onDismiss={() => toast.dismiss(ID)}
+              onDismiss={dismiss}
             />
           </View>,
-          { id: ID },
+          // On Android the toast's own gesture takes every tap from its button.
+          { id: ID, onPress: dismiss },
         );
       }),
     [t, styles],

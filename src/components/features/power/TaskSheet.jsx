@@ -9,6 +9,7 @@ import PillButton from "@/src/components/ui/PillButton";
 import ProgressRing from "@/src/components/ui/ProgressRing";
 import StayAwake from "@/src/components/ui/StayAwake";
 import Words from "@/src/components/ui/Words";
+import useAnnouncement from "@/src/hooks/useAnnouncement";
 import useElapsed from "@/src/hooks/useElapsed";
 import useWording from "@/src/hooks/useWording";
 import { PARAMS } from "@/src/monitor/protocol/params";
@@ -29,6 +30,7 @@ export default function TaskSheet() {
   const { action, startedAt, progress, error } = useTaskStore();
   const elapsed = useElapsed(startedAt);
   const { stage, attempt, key, share } = progress ?? {};
+  useAnnouncement(error && say.problem(error));
 
   // Once up, it stays up through a Retry and from one stage to the next.
   const [shown, setShown] = useState(false);
