@@ -123,3 +123,13 @@ describe("a preset", () => {
     expect(changesOf(panel)).toEqual(["~0012 15", "~0081 35"]);
   });
 });
+
+test("a preset that starts in the middle of a poll has no read between its steps", async () => {
+  const { panel, run } = await settled({ watch: READABLE_KEYS });
+  await until(() => panel.lines.at(-1) === "~00121 1");
+  const before = panel.lines.length;
+  await finish(run(PRESET));
+  expect(
+    panel.lines.slice(before, before + 6).map((line) => line.split(" ")[0]),
+  ).toEqual(["~00124", "~00363", "~0012", "~0081", "~0080", "~0021"]);
+});

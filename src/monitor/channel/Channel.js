@@ -132,6 +132,9 @@ export default class Channel extends EventEmitter {
     if (reply) this.#answered(job, decodeReply(command, reply));
     else this.#unanswered(job, error);
     if (error) this.#lose(error, { opened: true, command: !reply && command });
+    // A task queues its next step a moment later, and should not find a read in its way.
+    if (job.urgent && this.#queue.next?.urgent === false)
+      await this.#nap.take(0);
   }
 
   #answered(job, outcome) {

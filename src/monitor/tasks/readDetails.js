@@ -15,6 +15,5 @@ export const DETAILS = [
 export async function readDetails(remote, onFact) {
   if ((await remote.read("power")) === "off") throw new MonitorError("standby");
   await remote.verify();
-  for (const key of DETAILS)
-    onFact(key, await remote.read(key, { urgent: false }));
+  for (const key of DETAILS) onFact(key, await remote.read(key));
 }
