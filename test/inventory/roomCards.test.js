@@ -33,9 +33,15 @@ function scan(svg) {
 }
 
 test("each card's QR code is its monitor's link", async () => {
-  const html = await roomCardsHtml(monitors, words);
+  const school = monitors.flatMap((monitor) =>
+    Array.from({ length: 8 }, (_, index) => ({
+      ...monitor,
+      host: `10.${index}.5.${index}`,
+    })),
+  );
+  const html = await roomCardsHtml(school, words);
   expect(html.match(/<svg.*?<\/svg>/g).map(scan)).toEqual(
-    monitors.map(monitorLink),
+    school.map(monitorLink),
   );
 });
 

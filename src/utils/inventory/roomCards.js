@@ -30,6 +30,8 @@ const escapeHtml = (text) =>
 async function card(monitor, help) {
   const code = await QRCode.toString(monitorLink(monitor), {
     type: "svg",
+    // Readers take any of the eight masks, and trying each is most of the work.
+    maskPattern: 2,
     color: { dark: PAPER.ink, light: PAPER.ground },
   });
   const size = monitor.name.length > LONG_NAME ? ' class="long"' : "";
