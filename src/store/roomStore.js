@@ -26,7 +26,7 @@ export function enterRoom(id) {
   useRoomStore.setState({ inDoubt: false, waiting: null });
   stopSelecting();
   activate(id);
-  if (useSessionStore.getState().lastError) reconnect();
+  if (useSessionStore.getState().status === "disconnected") reconnect();
   markUsed(id);
 }
 

@@ -5,7 +5,7 @@ import Errand from "@/src/store/Errand";
 import { tell } from "@/src/store/noticeStore";
 import { runtime } from "@/src/store/runtime";
 import { useSavedStore } from "@/src/store/savedStore";
-import { useSessionStore } from "@/src/store/sessionStore";
+import { panelOf, useSessionStore } from "@/src/store/sessionStore";
 
 const NO_TASK = { action: null, startedAt: null, progress: null, error: null };
 
@@ -43,8 +43,8 @@ export async function startTask(action) {
     tell("presets.done", { name: action.preset.name });
 }
 
-/** Ends the task on a change of monitor, until the returned function is called. */
+/** Ends the task on a change of monitor or address, until the returned function is called. */
 export const followTask = () =>
   useSessionStore.subscribe(({ monitor }, before) => {
-    if (monitor?.id !== before.monitor?.id) cancelTask();
+    if (panelOf(monitor) !== panelOf(before.monitor)) cancelTask();
   });

@@ -141,3 +141,24 @@ test("details tell the facts, identify and restart the monitor, and share its lo
   await app.expectText("Salle d’été is restarting.");
   expect(changesTo(panel)).toEqual(["~00210 Salle d'ete", "~0000 3"]);
 });
+
+test("a search typed far down a long list starts from the top, and keeps the keyboard", async ({
+  app,
+  page,
+  phone,
+}) => {
+  const monitors = Array.from({ length: 200 }, (_, index) => ({
+    name: `Room ${index}`,
+    host: `192.168.9.${index}`,
+  }));
+  await phone.open({ monitors });
+  await app.row("Room 3").hover();
+  await page.mouse.wheel(0, 3000);
+  await expect(app.row("Room 0")).toHaveCount(0);
+
+  await app.tap("Search");
+  await app.field("Search").press("r");
+  await expect(app.row("Room 0")).toBeInViewport();
+  await page.keyboard.type("oom 177");
+  await expect(app.row("Room 177")).toBeInViewport();
+});

@@ -81,3 +81,17 @@ test("a wake can be cancelled, stops in the background, gives up, and can be ret
   await app.expectRoom("Library");
   expect(packets()).toBe(12);
 });
+
+test("a room that was left switched off is looked at again when it is reopened", async ({
+  app,
+  phone,
+  school,
+}) => {
+  await phone.open({ active: "Room 4" });
+  await app.tap("Power off");
+  await expect(app.pill).toHaveText("Disconnected");
+  await app.tap("Back");
+  school.panel("Room 4").change({ power: "on" });
+  await app.row("Room 4").click();
+  await app.expectLevel("Volume", 20);
+});

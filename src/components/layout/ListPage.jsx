@@ -1,5 +1,5 @@
 import { FlashList } from "@shopify/flash-list";
-import { StyleSheet, View } from "react-native";
+import { Keyboard, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { GAP, GUTTER } from "@/constants/metrics";
@@ -25,7 +25,8 @@ export default function ListPage({
       {header}
       <FlashList
         keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
+        // Not keyboardDismissMode: in a browser, a search's own scroll to the top would end the typing.
+        onScrollBeginDrag={Keyboard.dismiss}
         maintainVisibleContentPosition={FROM_THE_TOP}
         contentContainerStyle={{
           paddingHorizontal: GUTTER,

@@ -24,7 +24,7 @@ export default function PowerCard({ monitor }) {
     <Card caption={t("param.power")}>
       <ButtonRow>
         <PillButton
-          text={t("common.on")}
+          text={t("power.on")}
           label={t("action.powerOn.name")}
           icon="power"
           // With no MAC it can't wake the monitor, but it takes the tap to say so.
@@ -33,7 +33,7 @@ export default function PowerCard({ monitor }) {
           {...taskButton({ type: "powerOn" })}
         />
         <PillButton
-          text={t("common.off")}
+          text={t("power.off")}
           label={t("action.powerOff.name")}
           icon="power-off"
           disabled={!connected}
