@@ -158,3 +158,11 @@ test("saves that overlap both count", async () => {
   );
   expect(phone.stored(MONITORS).monitors).toEqual([SALLE, ROOM_4]);
 });
+
+test("a save keeps what another tab of the preview has stored", async () => {
+  const phone = phoneWith({});
+  await phone.data.load();
+  phone.items[MONITORS] = JSON.stringify(listOf(SALLE)[MONITORS]);
+  await phone.data.update(adding(ROOM_4));
+  expect(phone.stored(MONITORS).monitors).toEqual([SALLE, ROOM_4]);
+});

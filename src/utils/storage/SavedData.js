@@ -7,6 +7,8 @@ export const NOTHING_SAVED = {
   prefs: FORMATS.prefs.empty,
 };
 
+const PARTS = Object.entries(FORMATS);
+
 function decode(format, text) {
   if (text === null) return { value: format.empty, whole: true };
   try {
@@ -17,14 +19,15 @@ function decode(format, text) {
 }
 
 /**
- * The monitors and preferences in storage. It never writes over what it could not read.
- * `onChange` gets `{ monitors, prefs }`, and after a read `trouble`: null, "unreadable"
- * or "damaged".
+ * The monitors and preferences in storage. It never writes over what it has not read.
+ * `onChange` gets `{ monitors, prefs }`, and after a read that found something new
+ * `trouble`: null, "unreadable" or "damaged".
  */
 export default class SavedData {
   #storage;
   #onChange;
   #inTurn = pLimit(1);
+  #texts = {};
   #data = null;
   #toSetAside = [];
 
@@ -44,18 +47,16 @@ export default class SavedData {
   /** Stores the parts that `change(data)` returns, in one transaction, or rejects. */
   update(change) {
     return this.#inTurn(async () => {
-      if (!this.#data) await this.#read();
+      await this.#read();
       const next = { ...this.#data, ...change(this.#data) };
       const repairing = this.#toSetAside.length > 0;
-      const entries = Object.entries(FORMATS)
-        .filter(([part]) => repairing || next[part] !== this.#data[part])
-        .map(([part, { key, wrap }]) => [
-          key,
-          JSON.stringify(wrap(next[part])),
-        ]);
+      const entries = PARTS.filter(
+        ([part]) => repairing || next[part] !== this.#data[part],
+      ).map(([part, { key, wrap }]) => [key, JSON.stringify(wrap(next[part]))]);
       if (entries.length === 0) return;
 
       await this.#storage.multiSet([...this.#toSetAside, ...entries]);
+      Object.assign(this.#texts, Object.fromEntries(entries));
       this.#toSetAside = [];
       this.#data = next;
       this.#onChange(next);
@@ -63,14 +64,20 @@ export default class SavedData {
   }
 
   async #read() {
+    const texts = {};
+    for (const [, { key }] of PARTS)
+      texts[key] = await this.#storage.getItem(key);
+    if (PARTS.every(([, { key }]) => texts[key] === this.#texts[key])) return;
+
     const data = {};
     const damaged = [];
-    for (const [part, format] of Object.entries(FORMATS)) {
-      const text = await this.#storage.getItem(format.key);
+    for (const [part, format] of PARTS) {
+      const text = texts[format.key];
       const { value, whole } = decode(format, text);
       data[part] = value;
       if (!whole) damaged.push([`${format.key}.damaged.${Date.now()}`, text]);
     }
+    this.#texts = texts;
     this.#data = data;
     this.#toSetAside = damaged;
     this.#onChange({ ...data, trouble: damaged.length > 0 ? "damaged" : null });

@@ -31,7 +31,7 @@ const valueOf = ({ kind, min, max, options }) =>
     choice: () => z.enum(options),
   })[kind]();
 
-// These only check. Fields that they don't know, such as a later release's, are kept.
+// These only check, so a field that they don't know is read as it was stored.
 const MONITOR = z.object({
   id: text,
   name: text,
