@@ -19,7 +19,8 @@ const zones = [
   })),
   {
     target: "./src/utils",
-    from: LAYERS.slice(0, -1).map((above) => `./src/${above}`),
+    from: LAYERS.map((above) => `./src/${above}`),
+    except: ["./protocol"],
   },
   {
     target: "./src/components/ui",
@@ -112,7 +113,7 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ["*.config.js", "dev/**", "test/**", "scripts/**", "plugins/**"],
+    files: ["*.config.js", "dev/**", "test/**", "scripts/**"],
     languageOptions: { globals: globals.node },
   },
   { files: ["test/**"], languageOptions: { globals: globals.jest } },

@@ -5,7 +5,6 @@ export const TEXT_SIZES = {
   lead: 18,
   heading: 20,
   title: 24,
-  display: 32,
 };
 
 export const FONTS = {

@@ -1,3 +1,5 @@
+import { useState } from "react";
+
 import useForm from "@/src/hooks/useForm";
 import { saveMonitor } from "@/src/store/monitorActions";
 import { draftOf } from "@/src/utils/monitors/draft";
@@ -17,12 +19,13 @@ function withoutStaleMac(draft) {
 
 /** The editor's form, for a saved monitor or for the values that a new one starts with. */
 export default function useMonitorForm(monitor = {}) {
+  const [original] = useState(monitor);
   const form = useForm(
     () => ({
       ...draftOf(monitor),
       learntAt: monitor.macLearnt ? monitor.host : null,
     }),
-    (draft) => saveMonitor(withoutStaleMac(draft), monitor.id),
+    (draft) => saveMonitor(withoutStaleMac(draft), original),
   );
   const draft = withoutStaleMac(form.draft);
   return {

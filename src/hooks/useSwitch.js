@@ -1,5 +1,5 @@
+import { UNKNOWN } from "@/constants/marks";
 import useParam from "@/src/hooks/useParam";
-import { UNKNOWN } from "@/src/hooks/useWording";
 
 /** A toggle of the active monitor, as props for a tile or a pill. */
 export default function useSwitch(key, label) {

@@ -1,5 +1,4 @@
 import { usePhoneStore } from "@/src/store/phoneStore";
-import { whenInRoom } from "@/src/store/roomStore";
 import { useSessionStore } from "@/src/store/sessionStore";
 import { startTask } from "@/src/store/taskStore";
 
@@ -9,6 +8,6 @@ export default function useTaskButton() {
   const stranger = useSessionStore((session) => session.strangerMac !== null);
   return (action) => ({
     disabled: !local || stranger,
-    onPress: () => whenInRoom(() => startTask(action)),
+    onPress: () => startTask(action),
   });
 }

@@ -1,10 +1,13 @@
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 
+import { UNKNOWN } from "@/constants/marks";
 import { PARAMS } from "@/src/monitor/protocol/params";
+import { problemKey } from "@/src/store/noticeStore";
 import { daysAgo, formatDate } from "@/src/utils/time/format";
 
-export const UNKNOWN = "—";
+/** "3 on · 1 asleep", which breaks nowhere between a number and its word. */
+const joined = (parts) => parts.join(" · ").replace(/(\d) (?!·)/g, "$1\u00A0");
 
 function wording(t, locale) {
   /** A parameter's value. Inputs take the names that they have on `monitor`. */
@@ -35,11 +38,12 @@ function wording(t, locale) {
   return {
     value,
     lastUsed,
+    totals: joined,
     moment: (date) =>
       formatDate(date, daysAgo(date) === 0 ? "time" : "dayAndTime", locale),
     /** What went wrong and what to do, and the same in a few words. */
     problem: (error) =>
-      t([`problem.${error.code}`, "problem.unexpected"], {
+      t(problemKey(error.code), {
         steps: steps(error),
       }),
     briefProblem: (error) =>
@@ -49,7 +53,7 @@ function wording(t, locale) {
         .map(([key, kept]) =>
           key === "input"
             ? (inputName ?? value(key, kept))
-            : `${t(PARAMS[key].label)}\u00A0${value(key, kept)}`,
+            : `${t(PARAMS[key].label)}:\u00A0${value(key, kept)}`,
         )
         .join(" · "),
   };

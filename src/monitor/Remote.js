@@ -24,10 +24,13 @@ const READ_BACK_MS = 500;
  */
 export default class Remote {
   #channel;
+  #onMac;
   #closing = new AbortController();
   #lastWrites = {};
 
-  constructor(channel, monitor) {
+  /** `onMac` gets the monitor and its MAC, on finding one that its record lacks. */
+  constructor(channel, monitor, onMac) {
+    this.#onMac = onMac;
     this.#channel = channel;
     this.monitor = monitor;
     channel.hold(this);
@@ -96,10 +99,9 @@ export default class Remote {
       if (!question) break;
       await this.read(question, options);
     }
-    return {
-      mac: this.#heard("wiredMac") ?? null,
-      stranger: isStranger(this.#heard, this.monitor.mac),
-    };
+    const mac = this.#heard("wiredMac") ?? null;
+    if (mac && !this.monitor.mac) this.#onMac(this.monitor, mac);
+    return { mac, stranger: isStranger(this.#heard, this.monitor.mac) };
   }
 
   async verify() {

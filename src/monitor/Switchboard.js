@@ -7,7 +7,8 @@ import { endpointOf } from "@/src/utils/network/address";
 
 /**
  * Gives everyone who talks to an address the same channel, so that a monitor never sees
- * two sockets. Emits "paced" with an endpoint that has proved to need a gap.
+ * two sockets. Emits "paced" with an endpoint that has proved to need a gap, and
+ * "mac" with a monitor and the MAC that its record lacks.
  */
 export default class Switchboard extends EventEmitter {
   #channels = new Map();
@@ -34,7 +35,9 @@ export default class Switchboard extends EventEmitter {
   remoteFor(monitor) {
     const channel = this.channelTo(monitor);
     if (monitor.paced) channel.pacer.slowDown();
-    return new Remote(channel, monitor);
+    return new Remote(channel, monitor, (...found) =>
+      this.emit("mac", ...found),
+    );
   }
 
   /** Runs `errand(remote)`, and leaves no socket behind however it ends. */

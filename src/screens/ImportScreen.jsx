@@ -11,7 +11,9 @@ export default function ImportScreen({ navigation }) {
     useImport();
 
   useEffect(() => {
-    if (done) navigation.popToTop();
+    const fromSettings =
+      navigation.getState().routes.at(-2)?.name === "Settings";
+    if (done) navigation.pop(fromSettings ? 2 : 1);
   }, [done, navigation]);
 
   if (done) return null;

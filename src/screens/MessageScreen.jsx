@@ -1,12 +1,12 @@
 import { useTranslation } from "react-i18next";
 
+import { UNKNOWN } from "@/constants/marks";
 import FormPage from "@/src/components/layout/FormPage";
 import Card from "@/src/components/ui/Card";
 import Field from "@/src/components/ui/Field";
 import Words from "@/src/components/ui/Words";
 import useForm from "@/src/hooks/useForm";
 import useSelectedMonitors from "@/src/hooks/useSelectedMonitors";
-import { UNKNOWN } from "@/src/hooks/useWording";
 import {
   SCREEN_TEXT_LIMIT,
   toScreenText,

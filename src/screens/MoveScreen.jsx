@@ -3,17 +3,20 @@ import { useTranslation } from "react-i18next";
 import GroupField from "@/src/components/features/editor/GroupField";
 import FormPage from "@/src/components/layout/FormPage";
 import Card from "@/src/components/ui/Card";
+import PillButton from "@/src/components/ui/PillButton";
 import useForm from "@/src/hooks/useForm";
 import useSelectedMonitors from "@/src/hooks/useSelectedMonitors";
 import { stopSelecting } from "@/src/store/listStore";
 import { reviseMonitors } from "@/src/store/monitorActions";
 import { FIELDS, formReader } from "@/src/utils/monitors/fields";
 
-const readGroup = formReader({ group: FIELDS.label });
+const readGroup = formReader({ group: FIELDS.name });
 
 export default function MoveScreen({ navigation }) {
   const { t } = useTranslation();
-  const ids = useSelectedMonitors().map(({ id }) => id);
+  const monitors = useSelectedMonitors();
+  const ids = monitors.map(({ id }) => id);
+  const count = ids.length;
   const form = useForm({ group: "" }, (draft) => {
     const { values, errors } = readGroup(draft);
     return errors ? { errors } : reviseMonitors(ids, values);
@@ -22,21 +25,28 @@ export default function MoveScreen({ navigation }) {
     stopSelecting();
     navigation.goBack();
   };
-  const verb = form.draft.group.trim()
-    ? "selection.moveCount"
-    : "selection.ungroupCount";
 
   return (
     <FormPage
       form={form}
       title={t("selection.move")}
-      submitText={t(verb, { count: ids.length })}
-      disabled={ids.length === 0}
+      submitText={t("selection.moveCount", { count })}
+      disabled={count === 0}
       onSaved={leave}
     >
       <Card>
         <GroupField {...form.field("group")} />
       </Card>
+      {monitors.some(({ group }) => group) && (
+        <PillButton
+          text={t("selection.ungroupCount", { count })}
+          icon="folder-off-outline"
+          look="faint"
+          onPress={() =>
+            form.finish(() => reviseMonitors(ids, { group: null }))
+          }
+        />
+      )}
     </FormPage>
   );
 }

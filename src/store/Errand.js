@@ -12,13 +12,13 @@ export default class Errand {
     this.cancel();
     const controller = new AbortController();
     this.#controller = controller;
-    let stoppedBy = null;
-    const heedPhone = () => {
-      stoppedBy ??= obstacle();
+    let stoppedBy = obstacle();
+    if (stoppedBy) controller.abort();
+    const unsubscribe = usePhoneStore.subscribe(() => {
+      // The message may still be on the screen when the network is back.
+      stoppedBy ??= obstacle() === "offline" ? "networkLost" : obstacle();
       if (stoppedBy) controller.abort();
-    };
-    heedPhone();
-    const unsubscribe = usePhoneStore.subscribe(heedPhone);
+    });
     const outcome = await work(controller.signal).then(
       (value) => ({ value }),
       (error) => ({ error }),

@@ -1,7 +1,8 @@
 import { shallow } from "zustand/shallow";
 
 import { useCheckStore } from "@/src/store/groupStore";
-import { panelOf, useSessionStore } from "@/src/store/sessionStore";
+import { useSessionStore } from "@/src/store/sessionStore";
+import { panelOf } from "@/src/utils/network/address";
 
 /** What a check found of a monitor, unless that has been given another address since. */
 export function findingOf({ results }, monitor) {
@@ -9,23 +10,27 @@ export function findingOf({ results }, monitor) {
   return result?.panel === panelOf(monitor) ? result : null;
 }
 
-function statusOf({ power, videoMute, input }) {
-  if (power === "off") return { state: "standby" };
+function resultOf({ lastError, values: { power, videoMute, input } }) {
+  if (lastError) return { error: { code: lastError } };
+  if (power === "off") return { value: { state: "standby" } };
   if (videoMute === null) return null;
-  return videoMute ? { state: "asleep" } : { state: "on", input };
+  return { value: videoMute ? { state: "asleep" } : { state: "on", input } };
 }
+
+const gist = ({ value, error }) => value ?? error.code;
 
 /** Has the active monitor's finding follow what Control sees, until the returned function is called. */
 export const followFindings = () =>
-  useSessionStore.subscribe(({ monitor, values }) => {
+  useSessionStore.subscribe((session) => {
+    const { monitor } = session;
     const check = useCheckStore.getState();
     const found = monitor && !check.running && findingOf(check, monitor);
-    const value = statusOf(values);
-    if (!found || !value || shallow(found.value, value)) return;
+    const result = resultOf(session);
+    if (!found || !result || shallow(gist(found), gist(result))) return;
     useCheckStore.setState({
       results: {
         ...check.results,
-        [monitor.id]: { value, panel: found.panel },
+        [monitor.id]: { ...result, panel: found.panel },
       },
     });
   });

@@ -2,11 +2,12 @@ import { create } from "zustand";
 
 import { runOnMany } from "@/src/monitor/tasks/runAction";
 import Errand from "@/src/store/Errand";
+import { obstacle } from "@/src/store/phoneStore";
 import { runtime } from "@/src/store/runtime";
 import { useSavedStore } from "@/src/store/savedStore";
-import { panelOf } from "@/src/store/sessionStore";
 import Throttle from "@/src/utils/async/Throttle";
 import { inListOrder } from "@/src/utils/monitors/listing";
+import { panelOf } from "@/src/utils/network/address";
 
 // Drawing each of hundreds of results would hold up the replies that are still to come.
 const REDRAW_MS = 80;
@@ -66,7 +67,7 @@ async function run(store, action, monitors, earlier = {}) {
 }
 
 export async function checkAll() {
-  if (useGroupRunStore.getState().running) return;
+  if (obstacle() || useGroupRunStore.getState().running) return;
   await run(
     useCheckStore,
     { type: "check" },

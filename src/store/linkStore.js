@@ -18,8 +18,10 @@ function follow(url) {
   const here = monitors.filter(
     (each) => endpointOf(each) === endpointOf(offer),
   );
+  // Panels on one serial line share an address. A link that names no ID means any of them.
   const saved =
-    here.find(({ deviceId }) => deviceId === offer.deviceId) ?? here[0];
+    here.find(({ deviceId }) => deviceId === offer.deviceId) ??
+    (offer.deviceId === 0 && here[0]);
   if (saved) return { savedId: saved.id };
   return {
     offer,

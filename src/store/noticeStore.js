@@ -8,3 +8,7 @@ export const tell = (key, values) =>
 
 export const tellFailure = (key, values) =>
   useNoticeStore.setState({ notice: { key, values, failed: true } });
+
+export const problemKey = (code) => [`problem.${code}`, "problem.unexpected"];
+
+export const tellProblem = (code) => tellFailure(problemKey(code));

@@ -1,8 +1,7 @@
 import { create } from "zustand";
 
 import Session, { NO_SESSION } from "@/src/monitor/session/Session";
-import { learnMac } from "@/src/store/monitorActions";
-import { tellFailure } from "@/src/store/noticeStore";
+import { tellProblem } from "@/src/store/noticeStore";
 import {
   obstacle,
   refreshNetwork,
@@ -10,17 +9,13 @@ import {
 } from "@/src/store/phoneStore";
 import { runtime } from "@/src/store/runtime";
 import { findMonitor, useSavedStore } from "@/src/store/savedStore";
-import { endpointOf } from "@/src/utils/network/address";
+import { panelOf } from "@/src/utils/network/address";
 
 /** The active monitor, its connection and its values. */
 export const useSessionStore = create(() => ({ monitor: null, ...NO_SESSION }));
 
 let session = null;
 let watchedKeys = [];
-
-/** Two records with the same result mean the same panel. */
-export const panelOf = (monitor) =>
-  monitor && `${monitor.id} ${endpointOf(monitor)} ${monitor.deviceId}`;
 
 function replaceSession(monitor) {
   session?.removeAllListeners().close();
@@ -33,8 +28,7 @@ function replaceSession(monitor) {
       // Leaving a Wi-Fi that has no internet fires no event either.
       if (state.lastError === "offline") refreshNetwork();
     })
-    .on("failure", (code) => tellFailure(`problem.${code}`))
-    .on("mac", (mac) => learnMac(monitor, mac));
+    .on("failure", tellProblem);
 }
 
 /** Makes a monitor, or none, the active one, connected whenever the phone allows. */

@@ -1,9 +1,9 @@
 import MonitorLink from "@/src/monitor/link/MonitorLink";
 import Switchboard from "@/src/monitor/Switchboard";
 import { followFindings } from "@/src/store/findings";
+import { learnMac, learnPacing } from "@/src/store/learning";
 import { receiveLink, useLinkStore } from "@/src/store/linkStore";
 import { followList } from "@/src/store/listStore";
-import { learnPacing } from "@/src/store/monitorActions";
 import { followPhone, refreshNetwork } from "@/src/store/phoneStore";
 import { followRoom } from "@/src/store/roomStore";
 import { runtime } from "@/src/store/runtime";
@@ -17,7 +17,7 @@ export async function startApp(services) {
   runtime.services = services;
   runtime.savedData = new SavedData(services.storage, useSavedStore.setState);
   runtime.switchboard = new Switchboard(() => new MonitorLink(services));
-  runtime.switchboard.on("paced", learnPacing);
+  runtime.switchboard.on("paced", learnPacing).on("mac", learnMac);
 
   const [link] = await Promise.all([
     services.links.initial(),

@@ -3,9 +3,11 @@ import { create } from "zustand";
 import { runOnOne } from "@/src/monitor/tasks/runAction";
 import Errand from "@/src/store/Errand";
 import { tell } from "@/src/store/noticeStore";
+import { whenInRoom } from "@/src/store/roomStore";
 import { runtime } from "@/src/store/runtime";
 import { useSavedStore } from "@/src/store/savedStore";
-import { panelOf, useSessionStore } from "@/src/store/sessionStore";
+import { useSessionStore } from "@/src/store/sessionStore";
+import { panelOf } from "@/src/utils/network/address";
 
 const NO_TASK = { action: null, startedAt: null, progress: null, error: null };
 
@@ -21,7 +23,9 @@ export function cancelTask() {
   useTaskStore.setState(NO_TASK);
 }
 
-export async function startTask(action) {
+export const startTask = (action) => whenInRoom(() => run(action));
+
+async function run(action) {
   const { monitor, lastError } = useSessionStore.getState();
   useTaskStore.setState({ ...NO_TASK, action, startedAt: Date.now() });
   // Say at once what is missing. The attempt goes on, in case the monitor is back.

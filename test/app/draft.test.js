@@ -102,6 +102,12 @@ describe("a change of address", () => {
     ).toBe(MAC);
   });
 
+  test("includes a change of device ID", () => {
+    expect(
+      revisedMonitor(saved({ macLearnt: true }), { deviceId: 2 }).mac,
+    ).toBeNull();
+  });
+
   test("is the only edit that drops anything", () => {
     expect(
       revisedMonitor(saved({ macLearnt: true }), { name: "Hall" }),

@@ -32,7 +32,7 @@ test("a monitor added by address alone goes into Eco standby and wakes again", a
   await app.dismissToast("MAC address saved.");
   await app.tap("Power off");
   await expect(app.pill).toHaveText("Disconnected");
-  await app.expectText("The monitor is off.");
+  await app.expectText("The monitor was switched off.");
   await expect(page.getByRole("alert")).toHaveCount(0);
   expect(panel.power).toBe("eco");
 
@@ -94,4 +94,18 @@ test("a room that was left switched off is looked at again when it is reopened",
   school.panel("Room 4").change({ power: "on" });
   await app.row("Room 4").click();
   await app.expectLevel("Volume", 20);
+});
+
+test("monitors that were never opened learn their MACs as a group switches them off", async ({
+  app,
+  phone,
+  school,
+}) => {
+  const panels = ["Room 4", "Lab 1"].map((name) => school.panel(name));
+  await phone.open({ monitors: panels.map((panel) => ({ panel, mac: null })) });
+  await app.tap("Select", "Select all", "Power off", "Power off");
+  await app.expectText("2 of 2 done");
+  await expect
+    .poll(async () => (await phone.stored()).monitors)
+    .toMatchObject(panels.map(({ mac }) => ({ mac, macLearnt: true })));
 });

@@ -1,5 +1,10 @@
 import { expect, test } from "./harness/index.mjs";
-import { ALL_ROOMS, changesTo, minutesAgo } from "./harness/samples.mjs";
+import {
+  ALL_ROOMS,
+  changesTo,
+  LESSON,
+  minutesAgo,
+} from "./harness/samples.mjs";
 
 const lastIn = (minutes) => ({
   active: "Room 4",
@@ -107,4 +112,37 @@ test("someone who uses one monitor is never asked", async ({
   });
   await app.radio("VGA").click();
   await expect.poll(() => school.panel("Room 4").values.input).toBe("vga");
+});
+
+test("so does the Retry of a preset that was left half an hour ago", async ({
+  app,
+  page,
+  phone,
+  school,
+}) => {
+  const panel = school.panel("Room 4");
+  panel.change({ power: "eco" });
+  panel.bootMs = 600_000;
+  await phone.open({ ...lastIn(1), prefs: { presets: [LESSON] }, clock: true });
+  await app.tap("Start lesson");
+  await expect.poll(() => panel.magicPackets).toHaveLength(3);
+  await phone.background();
+  await page.clock.fastForward("31:00");
+  await phone.foreground();
+  await app.tap("Retry");
+  await expect(app.sheet("Still in Room 4?")).toBeVisible();
+  expect(panel.magicPackets).toHaveLength(3);
+  await app.tap("Yes, I’m here");
+  await expect.poll(() => panel.magicPackets).toHaveLength(6);
+});
+
+test("a link to another device ID at a saved address is another monitor", async ({
+  app,
+  phone,
+}) => {
+  await phone.open({
+    monitors: ["Room 4"],
+    link: "boardwand://monitor?name=Right&ip=192.168.1.40&id=2",
+  });
+  await expect(app.sheet("Add this monitor?")).toBeVisible();
 });

@@ -56,7 +56,7 @@ test("every monitor gets its own result, and Retry failed repeats only the failu
     "1 of 4 done · 3 failed",
     result("Room 4", "Done"),
     result("Room 10", "In standby, skipped"),
-    result("Lab 2", "Wrong MAC, skipped"),
+    result("Lab 2", "Wrong MAC: another monitor"),
     result("Library", "No answer"),
   );
 
@@ -84,7 +84,7 @@ test("Cancel, Back, leaving the app and losing Wi-Fi stop a run, and show what w
       () => phone.background().then(() => phone.foreground()),
       "Stopped when you left the app.",
     ],
-    [() => phone.setWifi(false), "Not on a local network"],
+    [() => phone.setWifi(false), "Stopped when the network dropped."],
   ]) {
     await app.expectText(/^1 of 2 done$/, result("Library", "Working…"));
     await stop();
@@ -154,7 +154,8 @@ test("a selection is exported, printed, moved and deleted", async ({
   await app.tap("More actions", "Print room cards");
   expect(roomsIn(await phone.printed())).toEqual(["Room 4", "Lab 1"]);
 
-  await app.tap("More actions", "Move to group");
+  await app.tap("More actions", "Move to group", "Move 2 monitors");
+  await app.expectText("Enter a name.");
   await app.fill({ Group: "Annex" });
   await app.tap("Move 2 monitors", "Select");
   await app.checkbox("Annex").click();

@@ -124,3 +124,42 @@ test("while selecting, every button in sight is for the monitors that are ticked
     school.panels.filter(({ message }) => message).map(({ name }) => name),
   ).toEqual(["Room 4", "Lab 2"]);
 });
+
+test("an open editor keeps its draft through an import, and undoes none of it", async ({
+  app,
+  phone,
+}) => {
+  await app.tap("Options for Lab 1", "Edit");
+  await app.fill({ Name: "Physics" });
+  await app.tap("Settings", "Import");
+  await app.chooseFile("name,ip,group\nLab 1,192.168.1.61,Annex");
+  await app.tap("Import 1 monitor", "Save");
+  await app.expectRoom("Room 4");
+  expect((await phone.stored()).monitors).toContainEqual(
+    expect.objectContaining({ name: "Physics", group: "Annex" }),
+  );
+});
+
+test("turning to portrait while selecting shows Control", async ({
+  app,
+  page,
+}) => {
+  await app.tap("Select");
+  await page.setViewportSize(SIZES.phone);
+  await app.expectRoom("Room 4");
+});
+
+test("after Check all, the active row still tells when its monitor goes", async ({
+  app,
+  school,
+}) => {
+  await app.tap("Check all");
+  await app.expectText(/^Checked/);
+  await expect(app.row("Room 4")).toContainText("On · HDMI 1");
+  school.panel("Room 4").setFaults({ refuseConnections: true });
+  school.panel("Room 4").dropConnections();
+  await expect(app.row("Room 4")).toContainText("Connection refused");
+  school.panel("Room 4").clearFaults();
+  await app.tap("Try again");
+  await expect(app.row("Room 4")).toContainText("On · HDMI 1");
+});

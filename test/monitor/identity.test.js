@@ -16,8 +16,12 @@ const OTHER = "AA:BB:CC:DD:EE:FF";
 
 describe("with no MAC saved", () => {
   test("the wired one is learnt, once", async () => {
-    const { session, monitor, app } = room({ saved: { mac: null } });
-    session.on("mac", (mac) => session.update({ ...monitor, mac }));
+    const { session, switchboard, monitor, app } = room({
+      saved: { mac: null },
+    });
+    switchboard.on("mac", (_monitor, mac) =>
+      session.update({ ...monitor, mac }),
+    );
     session.open();
     await wait(3000);
     session.reconnect();

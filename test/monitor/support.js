@@ -45,7 +45,7 @@ export function truthOf({ running, values }) {
   ]);
 }
 
-export const isQuery = (line) => QUERY.test(line);
+const isQuery = (line) => QUERY.test(line);
 
 /** The lines that a panel, or a FakeMonitorLink's monitor, got to change something. */
 export const changesOf = ({ lines }) => lines.filter((line) => !isQuery(line));
@@ -61,7 +61,7 @@ export function follow(switchboard, monitor) {
     macs: [],
   };
   session.on("failure", (code) => app.failures.push(code));
-  session.on("mac", (mac) => app.macs.push(mac));
+  switchboard.on("mac", (_monitor, mac) => app.macs.push(mac));
   session.on("change", (state) => {
     if (state.status !== app.state.status) app.statuses.push(state.status);
     app.state = state;

@@ -3,13 +3,13 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { UNKNOWN } from "@/constants/marks";
 import { DIMMED, TARGET } from "@/constants/metrics";
 import RoundButton from "@/src/components/ui/RoundButton";
 import Tag from "@/src/components/ui/Tag";
 import Words from "@/src/components/ui/Words";
 import useHoldToRepeat from "@/src/hooks/useHoldToRepeat";
 import usePalette from "@/src/hooks/usePalette";
-import { UNKNOWN } from "@/src/hooks/useWording";
 
 // prettier-ignore
 const KEY_STEPS = {
@@ -30,7 +30,6 @@ export default function LevelSlider({
   disabled,
   onSlide,
   onChange,
-  style,
 }) {
   const { t } = useTranslation();
   const palette = usePalette();
@@ -48,7 +47,7 @@ export default function LevelSlider({
   const plus = useHoldToRepeat(() => step(1), cannotStep);
 
   return (
-    <View style={[styles.frame, style]}>
+    <View style={styles.frame}>
       <View style={styles.heading}>
         <View style={styles.titles}>
           <Words weight="strong">{label}</Words>
@@ -134,6 +133,7 @@ const styles = StyleSheet.create({
     columnGap: 10,
   },
   controls: { flexDirection: "row", alignItems: "center", gap: 6 },
-  slider: { flex: 1, height: TARGET },
+  // A browser that took a drag over for scrolling would never report its end.
+  slider: { flex: 1, height: TARGET, touchAction: "none" },
   dimmed: { opacity: DIMMED },
 });

@@ -14,7 +14,6 @@ export default function Tappable({
   checked,
   // Android enables a view again only when told false.
   disabled = false,
-  dimmed = disabled,
   repeatable = role === "switch" || role === "checkbox",
   onPress,
   style,
@@ -42,7 +41,7 @@ export default function Tappable({
       onKeyDown={pressOnSpace}
       style={({ pressed }) => [
         style,
-        dimmed && styles.dimmed,
+        disabled && styles.dimmed,
         pressed && styles.pressed,
       ]}
       {...rest}

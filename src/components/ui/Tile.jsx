@@ -40,7 +40,7 @@ const useStyles = themedStyles((palette) => ({
     minHeight: 68,
     borderRadius: 18,
     paddingVertical: 6,
-    paddingHorizontal: 3,
+    paddingHorizontal: 1,
     alignItems: "center",
     justifyContent: "center",
     gap: 2,

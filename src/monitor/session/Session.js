@@ -23,8 +23,8 @@ export const NO_SESSION = {
 
 /**
  * Keeps the active monitor's state true. It hears every reply on the monitor's channel,
- * whoever asked. Emits "change" with the state, "failure" with the code of a tap that
- * came to nothing, and "mac" with a MAC that the monitor's record lacks.
+ * whoever asked. Emits "change" with the state, and "failure" with the code of a tap
+ * that came to nothing.
  */
 export default class Session extends EventEmitter {
   reading = new ReadingList();
@@ -94,7 +94,10 @@ export default class Session extends EventEmitter {
 
   #change(key, wanted, schedule) {
     const remote = this.#remote;
-    if (!remote) return;
+    if (!remote) {
+      if (this.#state.lastError) this.#report(this.#state.lastError);
+      return;
+    }
     const value = clamp(key, wanted);
     const withdraw = this.#values.want(key, value);
     this.#publish();
@@ -161,7 +164,6 @@ export default class Session extends EventEmitter {
       const { mac, stranger } = await remote.identify({ urgent: false });
       if (remote !== this.#remote) return;
       if (stranger) this.#publish({ strangerMac: mac });
-      else if (mac && !this.#monitor.mac) this.emit("mac", mac);
       return;
     }
     const query = { deviceId: this.#monitor.deviceId, key };

@@ -17,8 +17,10 @@ async function readStatus(remote) {
 }
 
 async function switchOff(remote) {
-  if ((await remote.read("power")) !== "off")
-    await remote.write("power", "off");
+  if ((await remote.read("power")) === "off") return;
+  // The last chance to learn the MAC that will wake it.
+  await remote.verify();
+  await remote.write("power", "off");
 }
 
 /** What can be done to one monitor or many, by `action.type`. Each takes `powerOn`'s means. */

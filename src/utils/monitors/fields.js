@@ -7,7 +7,7 @@ import {
   squeeze,
 } from "@/src/utils/network/address";
 
-export const NAME_LIMIT = 40;
+const NAME_LIMIT = 40;
 export const DEFAULT_PORT = 23;
 
 /** One line of text, without stray spaces or control characters. */

@@ -30,7 +30,9 @@ export function newMonitor(values) {
 
 /** Applies the user's changes. What was learnt at an address does not follow to another. */
 export function revisedMonitor(monitor, changes) {
-  const moved = (changes.host ?? monitor.host) !== monitor.host;
+  const moved = ["host", "deviceId"].some(
+    (field) => field in changes && changes[field] !== monitor[field],
+  );
   const next = {
     ...monitor,
     paced: monitor.paced && !moved,
@@ -43,4 +45,17 @@ export function revisedMonitor(monitor, changes) {
   return moved && next.macLearnt && !changes.macLearnt
     ? { ...next, mac: null, macLearnt: false }
     : next;
+}
+
+/** The values that differ, so that an open form undoes nothing that was saved meanwhile. */
+export function editsTo(original, values) {
+  const edits = Object.fromEntries(
+    Object.entries(values).filter(
+      ([field, value]) => value !== original[field],
+    ),
+  );
+  const { mac, macLearnt } = values;
+  return "host" in edits || "mac" in edits
+    ? { ...edits, mac, macLearnt }
+    : edits;
 }

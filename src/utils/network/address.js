@@ -32,6 +32,10 @@ export const EMPTY_MAC = "00:00:00:00:00:00";
 
 export const endpointOf = ({ host, port }) => `${host}:${port}`;
 
+/** Two versions of a saved monitor with the same result mean the same panel. */
+export const panelOf = (monitor) =>
+  monitor && `${monitor.id} ${endpointOf(monitor)} ${monitor.deviceId}`;
+
 /** True only when the phone's own subnet is known and does not hold `host`. */
 export function isOnOtherSubnet(host, { address, netmask }) {
   const { IPv4 } = ipaddr;

@@ -104,12 +104,15 @@ export class App {
 
   /** Reads a toast and puts it away, as it lies over the buttons at the foot of the screen. */
   async dismissToast(text) {
+    await this.expectText(text);
+    // It may go by itself first, so this waits for no button.
     await this.#page
       .getByRole("status")
       .or(this.#page.getByRole("alert"))
       .filter({ hasText: text })
       .getByRole("button", { name: "Dismiss" })
-      .click();
+      .evaluateAll((buttons) => buttons.forEach((button) => button.click()));
+    await expect(this.text(text)).toHaveCount(0);
   }
 
   expectLevel(name, value) {

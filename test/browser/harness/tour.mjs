@@ -94,7 +94,7 @@ const STOPS = [
   ["Group question", tap("Start lesson"), "on 4 monitors?"],
   ["Move", tap("Cancel", "More actions", "Move to group"), "A building or a floor"],
   ["Message", tap("Back", "More actions", "Message on screen"), "Show on 4 monitors"],
-  ["Results", tap("Back", "More actions", "Switch input", "VGA", "Switch input"), "Wrong MAC, skipped"],
+  ["Results", tap("Back", "More actions", "Switch input", "VGA", "Switch input"), "Wrong MAC: another monitor"],
   ["Checked list", tap("Close", "Check all"), "On · VGA"],
   ["Search", searchInVain, "No monitor matches"],
   ["Settings", tap("Close search", "Settings"), "Appearance"],

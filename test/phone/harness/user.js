@@ -5,7 +5,7 @@ import { auditText } from "./audit";
 import { eventually, tick } from "./clock";
 
 /** The native views of one type, whether or not their screen is in front. */
-export const viewsOf = (type, root = screen.UNSAFE_root) =>
+const viewsOf = (type, root = screen.UNSAFE_root) =>
   root.findAll((node) => node.type === type);
 
 export const topSheet = () => viewsOf("Modal").at(-1);

@@ -4,12 +4,14 @@ import ControlPage from "@/src/components/features/control/ControlPage";
 import OfflineBanner from "@/src/components/features/notices/OfflineBanner";
 import Page from "@/src/components/layout/Page";
 import EmptyState from "@/src/components/ui/EmptyState";
+import usePanes from "@/src/hooks/usePanes";
 import { useListStore } from "@/src/store/listStore";
 
 /** Control, or why there is none. Beside a selection, its buttons would seem to be for that. */
 export default function ControlPane({ monitor }) {
   const { t } = useTranslation();
-  const selecting = useListStore((list) => list.selected !== null);
+  const { twoPanes } = usePanes();
+  const selecting = useListStore((list) => twoPanes && list.selected !== null);
 
   // The key ends a drag or an open sheet with its monitor.
   if (monitor && !selecting)

@@ -2,12 +2,13 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { INPUT_ICONS } from "@/constants/inputIcons";
+import { UNKNOWN } from "@/constants/marks";
 import { GAP, GUTTER } from "@/constants/metrics";
 import Card from "@/src/components/ui/Card";
 import Tile from "@/src/components/ui/Tile";
 import Words from "@/src/components/ui/Words";
 import useParam from "@/src/hooks/useParam";
-import useWording, { UNKNOWN } from "@/src/hooks/useWording";
+import useWording from "@/src/hooks/useWording";
 import { useSessionStore } from "@/src/store/sessionStore";
 import { inputsToShow } from "@/src/utils/monitors/inputs";
 

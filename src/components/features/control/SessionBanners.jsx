@@ -7,7 +7,11 @@ import OfflineBanner from "@/src/components/features/notices/OfflineBanner";
 import Banner from "@/src/components/ui/Banner";
 import { reviseMonitors } from "@/src/store/monitorActions";
 import { savePrefs, useSavedStore } from "@/src/store/savedStore";
-import { dismissOverheating, useSessionStore } from "@/src/store/sessionStore";
+import {
+  dismissOverheating,
+  reconnect,
+  useSessionStore,
+} from "@/src/store/sessionStore";
 import { isUnderWay, useTaskStore } from "@/src/store/taskStore";
 
 /** Whatever stands between the user and the active monitor, and what to do about it. */
@@ -17,8 +21,9 @@ export default function SessionBanners({ monitor }) {
   const waking = useTaskStore(isUnderWay);
   // Once read, the warning comes back only when it may explain a failure.
   const subnetNoted = useSavedStore((saved) => saved.prefs.subnetNoted);
-  const [lastError, strangerMac, overheating, power] = useSessionStore(
+  const [status, lastError, strangerMac, overheating, power] = useSessionStore(
     useShallow((session) => [
+      session.status,
       session.lastError,
       session.strangerMac,
       session.overheating,
@@ -36,6 +41,8 @@ export default function SessionBanners({ monitor }) {
     onPress: () =>
       reviseMonitors([monitor.id], { mac: strangerMac, macLearnt: true }),
   };
+  const retry = { text: t("control.tryAgain"), onPress: reconnect };
+  const onWillDo = lastError === "unreachable" && monitor.mac;
 
   return (
     <>
@@ -60,10 +67,20 @@ export default function SessionBanners({ monitor }) {
         />
       )}
       {lastError && lastError !== "offline" && !waking && (
-        <Banner message={t(`problem.${lastError}`)} />
+        <Banner
+          message={t(`problem.${lastError}`)}
+          actions={onWillDo ? [] : [retry]}
+        />
       )}
       {power === "off" && !waking && (
-        <Banner tone="accent" icon="power-sleep" message={t("control.isOff")} />
+        <Banner
+          tone="accent"
+          icon="power-sleep"
+          // With no link, someone may have switched it on since.
+          message={t(
+            status === "disconnected" ? "control.wentOff" : "control.isOff",
+          )}
+        />
       )}
       {(!subnetNoted || lastError) && (
         <SubnetBanner

@@ -1,11 +1,12 @@
 import { useEffect, useEffectEvent, useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { UNKNOWN } from "@/constants/marks";
 import Banner from "@/src/components/ui/Banner";
 import Card from "@/src/components/ui/Card";
 import CardRow from "@/src/components/ui/CardRow";
 import useErrand from "@/src/hooks/useErrand";
-import useWording, { UNKNOWN } from "@/src/hooks/useWording";
+import useWording from "@/src/hooks/useWording";
 import { DETAILS } from "@/src/monitor/tasks/readDetails";
 import { fetchDetails } from "@/src/store/visits";
 import { endpointOf } from "@/src/utils/network/address";

@@ -7,7 +7,9 @@ import Card from "@/src/components/ui/Card";
 import CardRow from "@/src/components/ui/CardRow";
 import useErrand from "@/src/hooks/useErrand";
 import { toScreenText } from "@/src/monitor/protocol/screenText";
-import { tell, tellFailure } from "@/src/store/noticeStore";
+import { tell, tellProblem } from "@/src/store/noticeStore";
+import { whenInRoom } from "@/src/store/roomStore";
+import { useSessionStore } from "@/src/store/sessionStore";
 import { perform } from "@/src/store/visits";
 
 /** A technician's tools for one monitor. */
@@ -16,15 +18,19 @@ export default function ServiceCard({ monitor }) {
   const { running, run } = useErrand();
   const [sheet, setSheet] = useState(null);
   const close = () => setSheet(null);
+  const active = useSessionStore(
+    (session) => session.monitor?.id === monitor.id,
+  );
   const { name } = monitor;
   // A name in another script has nothing that the monitor can show.
   const text = toScreenText(name) || monitor.host;
 
   async function send(action, success) {
     const outcome = await run((signal) => perform(monitor, action, signal));
-    if (outcome?.error) tellFailure(`problem.${outcome.error.code}`);
+    if (outcome?.error) tellProblem(outcome.error.code);
     else if (outcome) tell(success, { name, text });
   }
+  const identify = () => send({ type: "message", text }, "details.identified");
 
   return (
     <>
@@ -34,7 +40,7 @@ export default function ServiceCard({ monitor }) {
           title={t("details.identify")}
           detail={t("details.identifyHelp", { text })}
           disabled={running}
-          onPress={() => send({ type: "message", text }, "details.identified")}
+          onPress={active ? () => whenInRoom(identify) : identify}
         />
         <CardRow
           icon="restart"

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from "react";
+import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, StyleSheet, View } from "react-native";
 
@@ -34,6 +34,12 @@ export default function ConnectionTest({ form, onNews }) {
     if (outdated) reset();
   }, [outdated, reset]);
 
+  const fillIn = useEffectEvent((mac) => {
+    if (mac && !form.draft.mac.trim())
+      form.change({ mac, learntAt: form.host });
+  });
+  useEffect(() => fillIn(test.value?.mac), [test.value]);
+
   // Android also reports a move, as when a field above opens or shows its error.
   const shownHeight = useRef(0);
   function showNews({ nativeEvent: { layout } }) {
@@ -41,14 +47,12 @@ export default function ConnectionTest({ form, onNews }) {
     shownHeight.current = layout.height;
   }
 
-  async function start() {
+  function start() {
     if (errors) return form.showErrors(errors);
     Keyboard.dismiss();
     setTested(values);
     shownHeight.current = 0;
-    const mac = (await test.run((signal) => tryAddress(values, signal)))?.value
-      ?.mac;
-    if (mac && !values.mac) form.change({ mac, learntAt: values.host });
+    test.run((signal) => tryAddress(values, signal));
   }
 
   return (

@@ -8,10 +8,12 @@ import HeaderBar from "@/src/components/layout/HeaderBar";
 import ListPage from "@/src/components/layout/ListPage";
 import Banner from "@/src/components/ui/Banner";
 import PillButton from "@/src/components/ui/PillButton";
+import useWording from "@/src/hooks/useWording";
 
 /** What an import would do. `ticked` is the set of rows that it will save. */
 export default function ImportPreview({ rows, ticked, onTick, onConfirm }) {
   const { t } = useTranslation();
+  const say = useWording();
   const focused = useIsFocused();
   if (!focused) return null;
 
@@ -20,8 +22,7 @@ export default function ImportPreview({ rows, ticked, onTick, onConfirm }) {
     .filter((kind) => ofKind(kind).length > 0)
     .map((kind) =>
       t(`importing.totals.${kind}`, { count: ofKind(kind).length }),
-    )
-    .join(" · ");
+    );
   const conflicts = ofKind("conflict");
   const acceptAll = {
     text: t("importing.acceptConflicts"),
@@ -34,7 +35,7 @@ export default function ImportPreview({ rows, ticked, onTick, onConfirm }) {
       intro={
         <Banner
           tone="accent"
-          title={totals}
+          title={say.totals(totals)}
           message={t(
             conflicts.length > 0
               ? "importing.conflictHelp"

@@ -1,13 +1,13 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { UNKNOWN } from "@/constants/marks";
 import { CARD_RADIUS, GAP } from "@/constants/metrics";
 import Mark from "@/src/components/ui/Mark";
 import StatusLine from "@/src/components/ui/StatusLine";
 import Tappable from "@/src/components/ui/Tappable";
 import Words from "@/src/components/ui/Words";
 import themedStyles from "@/src/hooks/themedStyles";
-import { UNKNOWN } from "@/src/hooks/useWording";
 import { endpointOf } from "@/src/utils/network/address";
 
 /** Each kind of row, with its tone. */

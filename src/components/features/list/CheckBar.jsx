@@ -19,8 +19,6 @@ import { useSavedStore } from "@/src/store/savedStore";
 
 const STATES = ["on", "asleep", "standby", "stranger", "noAnswer"];
 
-const NO_BREAK = "\u00A0";
-
 const stateOf = ({ value, error }) =>
   value?.state ?? (error.code === "stranger" ? "stranger" : "noAnswer");
 
@@ -38,16 +36,14 @@ export default function CheckBar() {
     .flatMap((monitor) => findingOf(check, monitor) ?? [])
     .map(stateOf);
   const unchecked = startedAt && !running ? monitors.length - states.length : 0;
-  const totals = STATES.map((state) => [
+  const counts = STATES.map((state) => [
     state,
     states.filter((each) => each === state).length,
   ])
     .concat([["unchecked", unchecked]])
     .filter(([, total]) => total > 0)
-    .map(([state, total]) =>
-      t(`check.totals.${state}`, { total }).replaceAll(" ", NO_BREAK),
-    )
-    .join(" · ");
+    .map(([state, total]) => t(`check.totals.${state}`, { total }));
+  const totals = say.totals(counts);
   useAnnouncement(!running && totals);
 
   return (
@@ -92,7 +88,7 @@ const styles = StyleSheet.create({
   },
   text: {
     flexGrow: 1,
-    flexBasis: 130,
+    flexBasis: 110,
     marginLeft: 14,
     paddingVertical: 4,
     gap: 1,

@@ -21,10 +21,13 @@ export default function RowStatus({ monitor }) {
   const active = useSessionStore(
     (session) => session.monitor?.id === monitor.id,
   );
+  const outOfTouch = useSessionStore(
+    (session) => active && session.status !== "connected",
+  );
 
   if (result?.error)
     return <StatusLine tone="bad" text={say.briefProblem(result.error)} />;
-  if (result) {
+  if (result && !outOfTouch) {
     const { state, input } = result.value;
     const text = input
       ? t("check.onInput", { input: say.value("input", input, monitor) })

@@ -1,10 +1,11 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { UNKNOWN } from "@/constants/marks";
 import PickerSheet from "@/src/components/layout/PickerSheet";
 import CardRow from "@/src/components/ui/CardRow";
 import LevelSlider from "@/src/components/ui/LevelSlider";
-import useWording, { UNKNOWN } from "@/src/hooks/useWording";
+import useWording from "@/src/hooks/useWording";
 import { PARAMS } from "@/src/monitor/protocol/params";
 
 /** A slider, switch or picker, as the parameter's row in the table says. */

@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
 import ButtonRow from "@/src/components/ui/ButtonRow";
 import Card from "@/src/components/ui/Card";
@@ -15,6 +16,7 @@ export default function PowerCard({ monitor }) {
   const connected = useSessionStore(takesCommands);
   const taskButton = useTaskButton();
   const lit = (state) =>
+    connected &&
     power.value === state && {
       look: "filled",
       accessibilityHint: t("power.present"),
@@ -24,6 +26,7 @@ export default function PowerCard({ monitor }) {
     <Card caption={t("param.power")}>
       <ButtonRow>
         <PillButton
+          style={styles.button}
           text={t("power.on")}
           label={t("action.powerOn.name")}
           icon="power"
@@ -33,6 +36,7 @@ export default function PowerCard({ monitor }) {
           {...taskButton({ type: "powerOn" })}
         />
         <PillButton
+          style={styles.button}
           text={t("power.off")}
           label={t("action.powerOff.name")}
           icon="power-off"
@@ -41,6 +45,7 @@ export default function PowerCard({ monitor }) {
           {...lit("off")}
         />
         <PillButton
+          style={styles.button}
           text={t("power.wakeDisplay")}
           icon="white-balance-sunny"
           disabled={!connected}
@@ -50,3 +55,6 @@ export default function PowerCard({ monitor }) {
     </Card>
   );
 }
+
+// The three stay on one line in every language.
+const styles = StyleSheet.create({ button: { paddingHorizontal: 7 } });

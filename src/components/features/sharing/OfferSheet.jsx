@@ -28,7 +28,8 @@ export default function OfferSheet({ offer, namesake, onClose }) {
       deviceId: 0,
       ...Object.fromEntries(given),
     };
-    const { id, errors } = await saveMonitor(draftOf(values), namesake?.id);
+    const { id, errors } = await saveMonitor(draftOf(values), namesake);
+    if (errors?.name) rename();
     if (errors) return;
     onClose();
     open(id);

@@ -45,7 +45,9 @@ export default function ShareSheet({ monitor, onClose }) {
           compact
           text={t(copied ? "sharing.copied" : "sharing.copy")}
           icon={copied ? "check" : "content-copy"}
-          onPress={() => setStringAsync(link).then(setCopied)}
+          onPress={() =>
+            setStringAsync(link).then(setCopied, () => setCopied(false))
+          }
         />
         <PillButton
           compact
