@@ -24,5 +24,5 @@ export default function PictureCard() {
 
 const styles = StyleSheet.create({
   card: { paddingTop: 4, gap: 2 },
-  blank: { minWidth: 140 },
+  blank: { minWidth: 124 },
 });
