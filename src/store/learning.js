@@ -6,6 +6,7 @@ import { endpointOf, panelOf } from "@/src/utils/network/address";
 // A group action can learn of hundreds at once, so one write takes all that is waiting.
 const macs = new Map();
 const pacedEndpoints = new Set();
+let nextWrite = null;
 
 function withLessons(monitor) {
   // The user may have typed a MAC since the monitor was asked.
@@ -19,7 +20,7 @@ function withLessons(monitor) {
 }
 
 function takeLessons({ monitors }) {
-  if (macs.size + pacedEndpoints.size === 0) return {};
+  nextWrite = null;
   const taught = monitors.map(withLessons);
   macs.clear();
   pacedEndpoints.clear();
@@ -28,14 +29,24 @@ function takeLessons({ monitors }) {
     : {};
 }
 
+function storeLessons() {
+  if (nextWrite) return nextWrite;
+  const write = remember(takeLessons).then(() => {
+    // After a failed read, the lessons were never taken.
+    if (nextWrite === write) nextWrite = null;
+  });
+  nextWrite = write;
+  return write;
+}
+
 export async function learnMac(monitor, mac) {
   macs.set(panelOf(monitor), mac);
-  await remember(takeLessons);
+  await storeLessons();
   if (findMonitor(monitor.id)?.mac === mac)
     tell("control.macLearnt", { name: monitor.name });
 }
 
 export function learnPacing(endpoint) {
   pacedEndpoints.add(endpoint);
-  return remember(takeLessons);
+  return storeLessons();
 }
