@@ -5,7 +5,7 @@ export default class Errand {
   #controller = null;
 
   /**
-   * Runs `work(signal)` to `{ value }` or `{ error }`. The error's code is the obstacle's
+   * Runs `work(signal)` to `{ value }` or `{ error }`. The error's code says why
    * if the phone stopped it. Gives null if it was cancelled or replaced.
    */
   async run(work) {

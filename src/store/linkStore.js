@@ -2,7 +2,7 @@ import { create } from "zustand";
 
 import { useSavedStore } from "@/src/store/savedStore";
 import { isMonitorLink, readLink } from "@/src/utils/inventory/link";
-import { nameKey } from "@/src/utils/monitors/fields";
+import { findNamesake } from "@/src/utils/monitors/fields";
 import { endpointOf } from "@/src/utils/network/address";
 
 const NO_LINK = { savedId: null, offer: null, namesake: null, problem: null };
@@ -23,12 +23,7 @@ function follow(url) {
     here.find(({ deviceId }) => deviceId === offer.deviceId) ??
     (offer.deviceId === 0 && here[0]);
   if (saved) return { savedId: saved.id };
-  return {
-    offer,
-    namesake: monitors.find(
-      ({ name }) => nameKey(name) === nameKey(offer.name),
-    ),
-  };
+  return { offer, namesake: findNamesake(offer.name, monitors) };
 }
 
 export function receiveLink(url) {

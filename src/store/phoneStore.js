@@ -14,7 +14,8 @@ export const usePhoneStore = create(() => ({
 }));
 
 /** Why no monitor may be contacted now, as a problem code, or null. */
-export function obstacle({ inFront, local } = usePhoneStore.getState()) {
+export function obstacle() {
+  const { inFront, local } = usePhoneStore.getState();
   if (!inFront) return "interrupted";
   return local ? null : "offline";
 }

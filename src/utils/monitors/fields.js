@@ -20,10 +20,15 @@ export const tidy = (text) =>
 /** Names are the same when their keys are. */
 export const nameKey = (name) => tidy(name).toLowerCase();
 
-export const isNameTaken = (name, named, ownId) =>
-  named.some(
-    (other) => other.id !== ownId && nameKey(other.name) === nameKey(name),
+export function findNamesake(name, named, ownId) {
+  const key = nameKey(name);
+  return named.find(
+    (other) => other.id !== ownId && nameKey(other.name) === key,
   );
+}
+
+export const isNameTaken = (name, named, ownId) =>
+  Boolean(findNamesake(name, named, ownId));
 
 /**
  * A field that is typed as text. `read` gives the clean value, or calls `fail` with

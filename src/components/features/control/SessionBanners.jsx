@@ -5,6 +5,7 @@ import { useShallow } from "zustand/react/shallow";
 import SubnetBanner from "@/src/components/features/editor/SubnetBanner";
 import OfflineBanner from "@/src/components/features/notices/OfflineBanner";
 import Banner from "@/src/components/ui/Banner";
+import useWording from "@/src/hooks/useWording";
 import { reviseMonitors } from "@/src/store/monitorActions";
 import { savePrefs, useSavedStore } from "@/src/store/savedStore";
 import {
@@ -17,6 +18,7 @@ import { isUnderWay, useTaskStore } from "@/src/store/taskStore";
 /** Whatever stands between the user and the active monitor, and what to do about it. */
 export default function SessionBanners({ monitor }) {
   const { t } = useTranslation();
+  const say = useWording();
   const navigation = useNavigation();
   const waking = useTaskStore(isUnderWay);
   // Once read, the warning comes back only when it may explain a failure.
@@ -68,7 +70,7 @@ export default function SessionBanners({ monitor }) {
       )}
       {lastError && lastError !== "offline" && !waking && (
         <Banner
-          message={t(`problem.${lastError}`)}
+          message={say.problem({ code: lastError })}
           actions={onWillDo ? [] : [retry]}
         />
       )}

@@ -6,10 +6,12 @@ import Card from "@/src/components/ui/Card";
 import ProgressBar from "@/src/components/ui/ProgressBar";
 import Words from "@/src/components/ui/Words";
 import useAnnouncement from "@/src/hooks/useAnnouncement";
+import useWording from "@/src/hooks/useWording";
 import { useGroupRunStore } from "@/src/store/groupStore";
 
 export default function RunSummary() {
   const { t } = useTranslation();
+  const say = useWording();
   const { monitors, results, running, stoppedBy } = useGroupRunStore();
   const total = monitors.length;
   const reported = monitors.filter(({ id }) => results[id]).length;
@@ -28,7 +30,9 @@ export default function RunSummary() {
 
   return (
     <>
-      {stoppedBy && <Banner tone="busy" message={t(`problem.${stoppedBy}`)} />}
+      {stoppedBy && (
+        <Banner tone="busy" message={say.problem({ code: stoppedBy })} />
+      )}
       <Card style={styles.card}>
         <Words weight="strong">{summary}</Words>
         <ProgressBar
