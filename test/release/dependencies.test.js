@@ -20,19 +20,23 @@ test("Expo is at SDK 57", () => {
   expect(installed("expo")).toMatch(/^57\./);
 });
 
+const PINNED = {
+  "react-native-tcp-socket": "6.4.7",
+  "react-native-udp": "4.1.7",
+  // The SDK's own 4.5.1 can lose an open sheet while the app is in the background.
+  "react-native-reanimated": "4.5.5",
+  "react-test-renderer": installed("react"),
+};
+
 test.each(
   Object.entries(
     readJson("node_modules/expo/bundledNativeModules.json"),
-  ).filter(([name]) => name in declared),
+  ).filter(([name]) => name in declared && !(name in PINNED)),
 )("%s is within the SDK's %s", (name, range) => {
   expect(isWithin(range, installed(name))).toBe(true);
 });
 
-test.each([
-  ["react-native-tcp-socket", "6.4.7"],
-  ["react-native-udp", "4.1.7"],
-  ["react-test-renderer", installed("react")],
-])("%s is pinned at %s", (name, version) => {
+test.each(Object.entries(PINNED))("%s is pinned at %s", (name, version) => {
   expect([declared[name], installed(name)]).toEqual([version, version]);
 });
 
