@@ -1,5 +1,5 @@
-const expo = require("eslint-config-expo/flat");
 const { defineConfig, globalIgnores } = require("eslint/config");
+const expo = require("eslint-config-expo/flat");
 const globals = require("globals");
 
 // A layer imports only from the layers after it.
@@ -20,7 +20,6 @@ const zones = [
   {
     target: "./src/utils",
     from: LAYERS.map((above) => `./src/${above}`),
-    except: ["./protocol"],
   },
   {
     target: "./src/components/ui",
@@ -80,6 +79,14 @@ module.exports = defineConfig([
   {
     files: ["src/**", "index.js"],
     rules: {
+      "import/order": [
+        "error",
+        {
+          groups: ["builtin", "external", "internal", ["parent", "sibling"]],
+          pathGroups: [{ pattern: "@/**", group: "internal" }],
+          alphabetize: { order: "asc", caseInsensitive: true },
+        },
+      ],
       "no-restricted-globals": [
         "error",
         "Buffer",

@@ -8,7 +8,7 @@ import Toasts from "@/src/components/features/notices/Toasts";
 import Backdrop from "@/src/components/layout/Backdrop";
 import TapShield from "@/src/components/ui/TapShield";
 import PaletteContext from "@/src/context/PaletteContext";
-import useStartup from "@/src/hooks/useStartup";
+import useStartup from "@/src/hooks/app/useStartup";
 import Navigator from "@/src/Navigator";
 import { useSavedStore } from "@/src/store/savedStore";
 import { noteTouch } from "@/src/store/sessionStore";

@@ -1,3 +1,4 @@
+import { PARAMS } from "@/constants/params";
 import { isStranger, nextQuestion } from "@/src/monitor/identity";
 import MonitorError, {
   isLostReply,
@@ -11,7 +12,6 @@ import {
   restartCommand,
   setCommand,
 } from "@/src/monitor/protocol/commands";
-import { PARAMS } from "@/src/monitor/protocol/params";
 import { pause } from "@/src/utils/async/waits";
 
 const NO_VALUE = ["refused", "unreadable", "standby"];

@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { ADVANCED_KEYS, keysWhere } from "@/constants/params";
 import SessionBanners from "@/src/components/features/control/SessionBanners";
 import SessionHeader from "@/src/components/features/control/SessionHeader";
 import LiveParam from "@/src/components/features/params/LiveParam";
@@ -8,10 +9,9 @@ import ShareSheet from "@/src/components/features/sharing/ShareSheet";
 import Page from "@/src/components/layout/Page";
 import Card from "@/src/components/ui/Card";
 import CardRow from "@/src/components/ui/CardRow";
-import useMonitorLinks from "@/src/hooks/useMonitorLinks";
-import useScreenMonitor from "@/src/hooks/useScreenMonitor";
-import useWatchedKeys from "@/src/hooks/useWatchedKeys";
-import { ADVANCED_KEYS, keysWhere } from "@/src/monitor/protocol/params";
+import useWatchedKeys from "@/src/hooks/control/useWatchedKeys";
+import useMonitorLinks from "@/src/hooks/navigation/useMonitorLinks";
+import useScreenMonitor from "@/src/hooks/navigation/useScreenMonitor";
 
 const SECTIONS = ["picture", "sound", "system"];
 

@@ -1,9 +1,9 @@
 import { useLayoutEffect } from "react";
 
 import ControlPane from "@/src/components/features/control/ControlPane";
-import useBackEndsListMode from "@/src/hooks/useBackEndsListMode";
-import usePanes from "@/src/hooks/usePanes";
-import useScreenMonitor from "@/src/hooks/useScreenMonitor";
+import useBackEndsListMode from "@/src/hooks/navigation/useBackEndsListMode";
+import usePanes from "@/src/hooks/navigation/usePanes";
+import useScreenMonitor from "@/src/hooks/navigation/useScreenMonitor";
 import { enterRoom } from "@/src/store/roomStore";
 
 export default function ControlScreen({ route: { params } }) {

@@ -4,7 +4,7 @@ import FactsCard from "@/src/components/features/details/FactsCard";
 import ServiceCard from "@/src/components/features/details/ServiceCard";
 import HeaderBar from "@/src/components/layout/HeaderBar";
 import Page from "@/src/components/layout/Page";
-import useScreenMonitor from "@/src/hooks/useScreenMonitor";
+import useScreenMonitor from "@/src/hooks/navigation/useScreenMonitor";
 import { panelOf } from "@/src/utils/network/address";
 
 export default function DetailsScreen() {

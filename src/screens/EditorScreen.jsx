@@ -1,5 +1,5 @@
 import MonitorForm from "@/src/components/features/editor/MonitorForm";
-import useScreenMonitor from "@/src/hooks/useScreenMonitor";
+import useScreenMonitor from "@/src/hooks/navigation/useScreenMonitor";
 
 export default function EditorScreen({ route }) {
   const monitor = useScreenMonitor();

@@ -3,7 +3,7 @@ import { useEffect, useState } from "react";
 import ImportPreview from "@/src/components/features/importing/ImportPreview";
 import ImportSource from "@/src/components/features/importing/ImportSource";
 import LeaveGuard from "@/src/components/layout/LeaveGuard";
-import useImport from "@/src/hooks/useImport";
+import useImport from "@/src/hooks/inventory/useImport";
 
 export default function ImportScreen({ navigation }) {
   const [text, setText] = useState("");

@@ -1,5 +1,5 @@
 import InputsForm from "@/src/components/features/editor/InputsForm";
-import useScreenMonitor from "@/src/hooks/useScreenMonitor";
+import useScreenMonitor from "@/src/hooks/navigation/useScreenMonitor";
 
 export default function InputsScreen() {
   const monitor = useScreenMonitor();

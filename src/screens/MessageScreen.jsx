@@ -5,8 +5,8 @@ import FormPage from "@/src/components/layout/FormPage";
 import Card from "@/src/components/ui/Card";
 import Field from "@/src/components/ui/Field";
 import Words from "@/src/components/ui/Words";
-import useForm from "@/src/hooks/useForm";
-import useSelectedMonitors from "@/src/hooks/useSelectedMonitors";
+import useForm from "@/src/hooks/forms/useForm";
+import useSelectedMonitors from "@/src/hooks/list/useSelectedMonitors";
 import {
   SCREEN_TEXT_LIMIT,
   toScreenText,

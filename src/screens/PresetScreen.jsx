@@ -1,6 +1,6 @@
 import PresetForm from "@/src/components/features/presets/PresetForm";
-import useScreenMonitor from "@/src/hooks/useScreenMonitor";
-import useWatchedKeys from "@/src/hooks/useWatchedKeys";
+import useWatchedKeys from "@/src/hooks/control/useWatchedKeys";
+import useScreenMonitor from "@/src/hooks/navigation/useScreenMonitor";
 import { PRESET_KEYS } from "@/src/utils/monitors/presets";
 
 export default function PresetScreen({ route }) {

@@ -7,7 +7,7 @@ import Page from "@/src/components/layout/Page";
 import Card from "@/src/components/ui/Card";
 import CardRow from "@/src/components/ui/CardRow";
 import ChoiceBar from "@/src/components/ui/ChoiceBar";
-import useDocuments from "@/src/hooks/useDocuments";
+import useDocuments from "@/src/hooks/inventory/useDocuments";
 import { savePrefs, useSavedStore } from "@/src/store/savedStore";
 import { APPEARANCES } from "@/src/utils/storage/formats";
 

@@ -4,7 +4,7 @@ import FormPage from "@/src/components/layout/FormPage";
 import Card from "@/src/components/ui/Card";
 import Field from "@/src/components/ui/Field";
 import Paragraph from "@/src/components/ui/Paragraph";
-import useForm from "@/src/hooks/useForm";
+import useForm from "@/src/hooks/forms/useForm";
 import { savePrefs, useSavedStore } from "@/src/store/savedStore";
 import { FIELDS, formReader } from "@/src/utils/monitors/fields";
 import { DEFAULT_PREFS } from "@/src/utils/storage/formats";

@@ -2,7 +2,7 @@ import fs from "node:fs";
 import path from "node:path";
 
 import i18n, { LANGUAGES, localeFor } from "@/src/i18n";
-import { PARAMS } from "@/src/monitor/protocol/params";
+import { PARAMS } from "@/constants/params";
 
 const SOURCE = path.join(__dirname, "../../src");
 

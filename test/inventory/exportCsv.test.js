@@ -1,7 +1,7 @@
 import fc from "fast-check";
 import Papa from "papaparse";
 
-import { INPUTS } from "@/src/monitor/protocol/inputs";
+import { INPUTS } from "@/constants/inputs";
 import { exportCsv } from "@/src/utils/inventory/exportCsv";
 import { FIELDS, nameKey, tidy } from "@/src/utils/monitors/fields";
 import { newMonitor } from "@/src/utils/monitors/record";

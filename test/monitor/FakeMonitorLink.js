@@ -1,7 +1,7 @@
 import EventEmitter from "eventemitter3";
 
 import MonitorError from "@/src/monitor/MonitorError";
-import { PARAMS } from "@/src/monitor/protocol/params";
+import { PARAMS } from "@/constants/params";
 
 const REPLY_MS = 10;
 const REPLY_TIMEOUT_MS = 1500;

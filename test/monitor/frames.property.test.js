@@ -8,7 +8,7 @@ import {
   setCommand,
 } from "@/src/monitor/protocol/commands";
 import { FACTS } from "@/src/monitor/protocol/facts";
-import { PARAMS, READABLE_KEYS } from "@/src/monitor/protocol/params";
+import { PARAMS, READABLE_KEYS } from "@/constants/params";
 import ReplyReader from "@/src/monitor/protocol/ReplyReader";
 
 import { seeded } from "./properties";

@@ -1,4 +1,4 @@
-import { READABLE_KEYS } from "@/src/monitor/protocol/params";
+import { READABLE_KEYS } from "@/constants/params";
 
 import { finish, until, wait } from "./clock";
 import {

@@ -5,7 +5,7 @@ import {
   restartCommand,
   setCommand,
 } from "@/src/monitor/protocol/commands";
-import { PARAMS } from "@/src/monitor/protocol/params";
+import { PARAMS } from "@/constants/params";
 import { decodeReply } from "@/src/monitor/protocol/replies";
 
 const LEVELS = [

@@ -1,6 +1,6 @@
 import fc from "fast-check";
 
-import { READABLE_KEYS } from "@/src/monitor/protocol/params";
+import { READABLE_KEYS } from "@/constants/params";
 
 import { until, wait } from "./clock";
 import { habits, seeded } from "./properties";

@@ -1,5 +1,5 @@
 import MonitorLink from "@/src/monitor/link/MonitorLink";
-import { CONTROL_KEYS } from "@/src/monitor/protocol/params";
+import { CONTROL_KEYS } from "@/constants/params";
 import Session, { NO_SESSION } from "@/src/monitor/session/Session";
 import Switchboard from "@/src/monitor/Switchboard";
 import { runOnOne } from "@/src/monitor/tasks/runAction";

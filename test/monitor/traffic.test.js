@@ -1,4 +1,4 @@
-import { ADVANCED_KEYS, CONTROL_KEYS } from "@/src/monitor/protocol/params";
+import { ADVANCED_KEYS, CONTROL_KEYS } from "@/constants/params";
 
 import { until, wait } from "./clock";
 import {

@@ -1,4 +1,4 @@
-import { CONTROL_KEYS } from "@/src/monitor/protocol/params";
+import { CONTROL_KEYS } from "@/constants/params";
 
 import { wait } from "./clock";
 import { openRoom, room, truthOf, whenSent } from "./support";

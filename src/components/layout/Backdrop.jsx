@@ -3,7 +3,7 @@ import { StatusBar } from "expo-status-bar";
 import { StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import usePalette from "@/src/hooks/usePalette";
+import usePalette from "@/src/hooks/theme/usePalette";
 
 /** The gradient behind everything. It keeps clear of every inset but the bottom one, which content scrolls under. */
 export default function Backdrop({ children, ...rest }) {

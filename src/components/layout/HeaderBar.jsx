@@ -5,7 +5,7 @@ import { View } from "react-native";
 import { GAP, GUTTER } from "@/constants/metrics";
 import HeaderTitle from "@/src/components/layout/HeaderTitle";
 import RoundButton from "@/src/components/ui/RoundButton";
-import themedStyles from "@/src/hooks/themedStyles";
+import themedStyles from "@/src/hooks/theme/themedStyles";
 
 /**
  * The floating pill on top of a screen. `start` replaces the Back button, or with false

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 
 import { GAP } from "@/constants/metrics";
-import usePanes from "@/src/hooks/usePanes";
+import usePanes from "@/src/hooks/navigation/usePanes";
 
 /** Puts `side` beside its children when there is room. They stay mounted as the phone turns. */
 export default function Panes({ side, children }) {

@@ -9,7 +9,7 @@ import SheetFailure from "@/src/components/layout/SheetFailure";
 import RoundButton from "@/src/components/ui/RoundButton";
 import TapShield, { shieldTap } from "@/src/components/ui/TapShield";
 import Words from "@/src/components/ui/Words";
-import themedStyles from "@/src/hooks/themedStyles";
+import themedStyles from "@/src/hooks/theme/themedStyles";
 
 const SLIDE_IN = { duration: 180 };
 

@@ -7,8 +7,8 @@ import Glyph from "@/src/components/ui/Glyph";
 import PillButton from "@/src/components/ui/PillButton";
 import RoundButton from "@/src/components/ui/RoundButton";
 import Words from "@/src/components/ui/Words";
-import themedStyles from "@/src/hooks/themedStyles";
-import useAnnouncement from "@/src/hooks/useAnnouncement";
+import useAnnouncement from "@/src/hooks/interaction/useAnnouncement";
+import themedStyles from "@/src/hooks/theme/themedStyles";
 
 const ICONS = {
   bad: "alert-circle-outline",

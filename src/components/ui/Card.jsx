@@ -3,7 +3,7 @@ import { View } from "react-native";
 
 import { CARD_RADIUS, GUTTER } from "@/constants/metrics";
 import Caption from "@/src/components/ui/Caption";
-import themedStyles from "@/src/hooks/themedStyles";
+import themedStyles from "@/src/hooks/theme/themedStyles";
 
 /** A rounded ground under a caption. With `ruled`, a line divides its children. */
 export default function Card({ caption, ruled, style, children, ...rest }) {

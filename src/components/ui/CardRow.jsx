@@ -5,7 +5,7 @@ import Mark from "@/src/components/ui/Mark";
 import Tag from "@/src/components/ui/Tag";
 import Tappable from "@/src/components/ui/Tappable";
 import Words from "@/src/components/ui/Words";
-import themedStyles from "@/src/hooks/themedStyles";
+import themedStyles from "@/src/hooks/theme/themedStyles";
 
 /** A row of a ruled card: a fact, or with `onPress` a button, switch, radio or checkbox. */
 export default function CardRow({

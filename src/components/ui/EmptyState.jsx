@@ -2,7 +2,7 @@ import { View } from "react-native";
 
 import Glyph from "@/src/components/ui/Glyph";
 import Words from "@/src/components/ui/Words";
-import themedStyles from "@/src/hooks/themedStyles";
+import themedStyles from "@/src/hooks/theme/themedStyles";
 
 /** Says why there is nothing here. Its children are the ways on. */
 export default function EmptyState({ icon, title, message, children }) {

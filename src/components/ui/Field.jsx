@@ -4,9 +4,9 @@ import { TextInput, View } from "react-native";
 
 import { FONTS, TEXT_SIZES } from "@/constants/metrics";
 import Words from "@/src/components/ui/Words";
-import themedStyles from "@/src/hooks/themedStyles";
-import useAnnouncement from "@/src/hooks/useAnnouncement";
-import usePalette from "@/src/hooks/usePalette";
+import useAnnouncement from "@/src/hooks/interaction/useAnnouncement";
+import themedStyles from "@/src/hooks/theme/themedStyles";
+import usePalette from "@/src/hooks/theme/usePalette";
 
 /**
  * A labelled text input. `error` is a key of `invalid` in the locales, and replaces the

@@ -1,6 +1,6 @@
 import MaterialCommunityIcons from "@expo/vector-icons/MaterialCommunityIcons";
 
-import usePalette from "@/src/hooks/usePalette";
+import usePalette from "@/src/hooks/theme/usePalette";
 
 export default function Glyph({ name, size = 22, tone = "ink" }) {
   return (

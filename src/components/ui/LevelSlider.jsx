@@ -8,8 +8,8 @@ import { DIMMED, TARGET } from "@/constants/metrics";
 import RoundButton from "@/src/components/ui/RoundButton";
 import Tag from "@/src/components/ui/Tag";
 import Words from "@/src/components/ui/Words";
-import useHoldToRepeat from "@/src/hooks/useHoldToRepeat";
-import usePalette from "@/src/hooks/usePalette";
+import useHoldToRepeat from "@/src/hooks/interaction/useHoldToRepeat";
+import usePalette from "@/src/hooks/theme/usePalette";
 
 // prettier-ignore
 const KEY_STEPS = {

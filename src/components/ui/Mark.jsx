@@ -1,7 +1,7 @@
 import { View } from "react-native";
 
 import Glyph from "@/src/components/ui/Glyph";
-import themedStyles from "@/src/hooks/themedStyles";
+import themedStyles from "@/src/hooks/theme/themedStyles";
 
 const GLYPHS = {
   button: ["chevron-right"],

@@ -4,7 +4,7 @@ import { TARGET } from "@/constants/metrics";
 import Glyph from "@/src/components/ui/Glyph";
 import Tappable from "@/src/components/ui/Tappable";
 import Words from "@/src/components/ui/Words";
-import themedStyles from "@/src/hooks/themedStyles";
+import themedStyles from "@/src/hooks/theme/themedStyles";
 
 const TONES = {
   plain: "ink",

@@ -1,6 +1,6 @@
 import { View } from "react-native";
 
-import themedStyles from "@/src/hooks/themedStyles";
+import themedStyles from "@/src/hooks/theme/themedStyles";
 
 export default function ProgressBar({ label, done, total }) {
   const styles = useStyles();

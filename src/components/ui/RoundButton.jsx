@@ -1,7 +1,7 @@
 import { TARGET } from "@/constants/metrics";
 import Glyph from "@/src/components/ui/Glyph";
 import Tappable from "@/src/components/ui/Tappable";
-import themedStyles from "@/src/hooks/themedStyles";
+import themedStyles from "@/src/hooks/theme/themedStyles";
 
 /** An icon with a `label` for TalkBack. `look` is "bare", "plain" or "filled". */
 export default function RoundButton({

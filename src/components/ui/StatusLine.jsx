@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 
 import Words from "@/src/components/ui/Words";
-import usePalette from "@/src/hooks/usePalette";
+import usePalette from "@/src/hooks/theme/usePalette";
 
 /** A coloured dot, and the word that says the same. */
 export default function StatusLine({ tone, text, weight = "regular" }) {

@@ -1,5 +1,5 @@
 import Words from "@/src/components/ui/Words";
-import themedStyles from "@/src/hooks/themedStyles";
+import themedStyles from "@/src/hooks/theme/themedStyles";
 
 export default function Tag({ children }) {
   return (

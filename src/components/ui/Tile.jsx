@@ -1,7 +1,7 @@
 import Glyph from "@/src/components/ui/Glyph";
 import Tappable from "@/src/components/ui/Tappable";
 import Words from "@/src/components/ui/Words";
-import themedStyles from "@/src/hooks/themedStyles";
+import themedStyles from "@/src/hooks/theme/themedStyles";
 
 /** An icon over a word, lit while `checked`. */
 export default function Tile({

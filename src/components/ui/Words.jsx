@@ -1,7 +1,7 @@
 import { Text } from "react-native";
 
 import { FONTS, TEXT_SIZES } from "@/constants/metrics";
-import usePalette from "@/src/hooks/usePalette";
+import usePalette from "@/src/hooks/theme/usePalette";
 
 /** All text. `tone` is a key of the palette. */
 export default function Words({

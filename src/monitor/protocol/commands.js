@@ -1,5 +1,5 @@
+import { PARAMS } from "@/constants/params";
 import { FACTS } from "@/src/monitor/protocol/facts";
-import { PARAMS } from "@/src/monitor/protocol/params";
 import { toScreenText } from "@/src/monitor/protocol/screenText";
 
 // A command is a "query", a "set" or an "action". Only an action is unsafe to repeat.

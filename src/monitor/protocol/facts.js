@@ -1,4 +1,4 @@
-import { PARAMS } from "@/src/monitor/protocol/params";
+import { PARAMS } from "@/constants/params";
 
 /** What a monitor can tell about itself. They are read like parameters, and never set. */
 export const FACTS = {

@@ -1,5 +1,5 @@
+import { PARAMS, READABLE_KEYS } from "@/constants/params";
 import { BUSY_MS } from "@/src/monitor/channel/Activity";
-import { PARAMS, READABLE_KEYS } from "@/src/monitor/protocol/params";
 
 const SETTLE_MS = 3000;
 const SHUTDOWN_MS = 30_000;

@@ -1,4 +1,4 @@
-import { CONTROL_KEYS, READABLE_KEYS } from "@/src/monitor/protocol/params";
+import { CONTROL_KEYS, READABLE_KEYS } from "@/constants/params";
 import Nap from "@/src/utils/async/Nap";
 
 const POLL_MS = 1000;

@@ -1,8 +1,8 @@
 import EventEmitter from "eventemitter3";
 
+import { PARAMS } from "@/constants/params";
 import { isLinkFailure, tolerate } from "@/src/monitor/MonitorError";
 import { clamp } from "@/src/monitor/protocol/commands";
-import { PARAMS } from "@/src/monitor/protocol/params";
 import LiveValues, { DEFAULT_VALUES } from "@/src/monitor/session/LiveValues";
 import ReadingList, { IDENTITY } from "@/src/monitor/session/ReadingList";
 import ReconnectBudget from "@/src/monitor/session/ReconnectBudget";

@@ -1,6 +1,6 @@
 import * as z from "zod/mini";
 
-import { INPUTS } from "@/src/monitor/protocol/inputs";
+import { INPUTS } from "@/constants/inputs";
 import { FIELDS } from "@/src/utils/monitors/fields";
 
 const SOURCES = INPUTS.map(({ value }) => value);

@@ -1,4 +1,4 @@
-import { INPUTS } from "@/src/monitor/protocol/inputs";
+import { INPUTS } from "@/constants/inputs";
 import { FIELDS, formReader, nameKey } from "@/src/utils/monitors/fields";
 
 const isInputShown = (monitor, { value, standard }) =>

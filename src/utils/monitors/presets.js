@@ -1,4 +1,4 @@
-import { keysWhere, PARAMS } from "@/src/monitor/protocol/params";
+import { keysWhere, PARAMS } from "@/constants/params";
 import { nameKey } from "@/src/utils/monitors/fields";
 
 // A preset always switches the monitor on and wakes its display.

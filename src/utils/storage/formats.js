@@ -1,6 +1,6 @@
 import * as z from "zod/mini";
 
-import { PARAMS } from "@/src/monitor/protocol/params";
+import { PARAMS } from "@/constants/params";
 import { PRESET_KEYS } from "@/src/utils/monitors/presets";
 import { MONITOR_DEFAULTS } from "@/src/utils/monitors/record";
 

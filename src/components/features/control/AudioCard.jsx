@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import LiveParam from "@/src/components/features/params/LiveParam";
 import Card from "@/src/components/ui/Card";
 import Tile from "@/src/components/ui/Tile";
-import useSwitch from "@/src/hooks/useSwitch";
+import useSwitch from "@/src/hooks/control/useSwitch";
 
 export default function AudioCard() {
   const { t } = useTranslation();

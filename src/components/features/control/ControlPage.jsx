@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { GAP, GUTTER } from "@/constants/metrics";
+import { CONTROL_KEYS } from "@/constants/params";
 import AudioCard from "@/src/components/features/control/AudioCard";
 import InputCard from "@/src/components/features/control/InputCard";
 import MenuKeysSheet from "@/src/components/features/control/MenuKeysSheet";
@@ -18,9 +19,8 @@ import RoomTitle from "@/src/components/features/rooms/RoomTitle";
 import Page from "@/src/components/layout/Page";
 import ButtonRow from "@/src/components/ui/ButtonRow";
 import PillButton from "@/src/components/ui/PillButton";
-import usePanes from "@/src/hooks/usePanes";
-import useWatchedKeys from "@/src/hooks/useWatchedKeys";
-import { CONTROL_KEYS } from "@/src/monitor/protocol/params";
+import useWatchedKeys from "@/src/hooks/control/useWatchedKeys";
+import usePanes from "@/src/hooks/navigation/usePanes";
 
 const TWO_COLUMN_WIDTH = 720;
 

@@ -4,7 +4,7 @@ import ControlPage from "@/src/components/features/control/ControlPage";
 import OfflineBanner from "@/src/components/features/notices/OfflineBanner";
 import Page from "@/src/components/layout/Page";
 import EmptyState from "@/src/components/ui/EmptyState";
-import usePanes from "@/src/hooks/usePanes";
+import usePanes from "@/src/hooks/navigation/usePanes";
 import { useListStore } from "@/src/store/listStore";
 
 /** Control, or why there is none. Beside a selection, its buttons would seem to be for that. */

@@ -7,8 +7,8 @@ import { GAP, GUTTER } from "@/constants/metrics";
 import Card from "@/src/components/ui/Card";
 import Tile from "@/src/components/ui/Tile";
 import Words from "@/src/components/ui/Words";
-import useParam from "@/src/hooks/useParam";
-import useWording from "@/src/hooks/useWording";
+import useWording from "@/src/hooks/app/useWording";
+import useParam from "@/src/hooks/control/useParam";
 import { useSessionStore } from "@/src/store/sessionStore";
 import { inputsToShow } from "@/src/utils/monitors/inputs";
 

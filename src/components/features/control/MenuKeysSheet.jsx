@@ -7,9 +7,9 @@ import ButtonRow from "@/src/components/ui/ButtonRow";
 import Card from "@/src/components/ui/Card";
 import PillButton from "@/src/components/ui/PillButton";
 import RoundButton from "@/src/components/ui/RoundButton";
-import useControlsEnabled from "@/src/hooks/useControlsEnabled";
-import useMenuKeys from "@/src/hooks/useMenuKeys";
-import useWording from "@/src/hooks/useWording";
+import useWording from "@/src/hooks/app/useWording";
+import useControlsEnabled from "@/src/hooks/control/useControlsEnabled";
+import useMenuKeys from "@/src/hooks/control/useMenuKeys";
 
 const KEY_SIZE = 72;
 

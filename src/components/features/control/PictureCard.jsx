@@ -5,7 +5,7 @@ import LiveParam from "@/src/components/features/params/LiveParam";
 import ButtonRow from "@/src/components/ui/ButtonRow";
 import Card from "@/src/components/ui/Card";
 import PillButton from "@/src/components/ui/PillButton";
-import useSwitch from "@/src/hooks/useSwitch";
+import useSwitch from "@/src/hooks/control/useSwitch";
 
 export default function PictureCard() {
   const { t } = useTranslation();

@@ -5,7 +5,7 @@ import { useShallow } from "zustand/react/shallow";
 import SubnetBanner from "@/src/components/features/editor/SubnetBanner";
 import OfflineBanner from "@/src/components/features/notices/OfflineBanner";
 import Banner from "@/src/components/ui/Banner";
-import useWording from "@/src/hooks/useWording";
+import useWording from "@/src/hooks/app/useWording";
 import { reviseMonitors } from "@/src/store/monitorActions";
 import { savePrefs, useSavedStore } from "@/src/store/savedStore";
 import {

@@ -4,7 +4,7 @@ import { View } from "react-native";
 import ConnectionStatus from "@/src/components/features/control/ConnectionStatus";
 import HeaderBar from "@/src/components/layout/HeaderBar";
 import RoundButton from "@/src/components/ui/RoundButton";
-import themedStyles from "@/src/hooks/themedStyles";
+import themedStyles from "@/src/hooks/theme/themedStyles";
 import { reconnect } from "@/src/store/sessionStore";
 
 /** A header with the status pill and Reconnect. */

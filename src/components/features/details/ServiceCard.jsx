@@ -5,7 +5,7 @@ import LogSheet from "@/src/components/features/details/LogSheet";
 import ConfirmSheet from "@/src/components/layout/ConfirmSheet";
 import Card from "@/src/components/ui/Card";
 import CardRow from "@/src/components/ui/CardRow";
-import useErrand from "@/src/hooks/useErrand";
+import useErrand from "@/src/hooks/work/useErrand";
 import { toScreenText } from "@/src/monitor/protocol/screenText";
 import { tell, tellProblem } from "@/src/store/noticeStore";
 import { whenInRoom } from "@/src/store/roomStore";

@@ -6,8 +6,8 @@ import { GAP } from "@/constants/metrics";
 import TestReport from "@/src/components/features/editor/TestReport";
 import Banner from "@/src/components/ui/Banner";
 import PillButton from "@/src/components/ui/PillButton";
-import useErrand from "@/src/hooks/useErrand";
-import useWording from "@/src/hooks/useWording";
+import useWording from "@/src/hooks/app/useWording";
+import useErrand from "@/src/hooks/work/useErrand";
 import { tryAddress } from "@/src/store/visits";
 import { readDraft } from "@/src/utils/monitors/draft";
 

@@ -1,14 +1,14 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { INPUTS } from "@/constants/inputs";
 import FormPage from "@/src/components/layout/FormPage";
 import Card from "@/src/components/ui/Card";
 import Field from "@/src/components/ui/Field";
 import Mark from "@/src/components/ui/Mark";
 import Paragraph from "@/src/components/ui/Paragraph";
 import Tappable from "@/src/components/ui/Tappable";
-import useForm from "@/src/hooks/useForm";
-import { INPUTS } from "@/src/monitor/protocol/inputs";
+import useForm from "@/src/hooks/forms/useForm";
 import { reviseMonitors } from "@/src/store/monitorActions";
 import {
   inputsDraftOf,

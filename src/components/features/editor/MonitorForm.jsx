@@ -9,7 +9,7 @@ import FormPage from "@/src/components/layout/FormPage";
 import Card from "@/src/components/ui/Card";
 import Field from "@/src/components/ui/Field";
 import PillButton from "@/src/components/ui/PillButton";
-import useMonitorForm from "@/src/hooks/useMonitorForm";
+import useMonitorForm from "@/src/hooks/forms/useMonitorForm";
 import { deleteMonitors } from "@/src/store/monitorActions";
 import { parseAddress } from "@/src/utils/network/address";
 

@@ -4,7 +4,7 @@ import { UNKNOWN } from "@/constants/marks";
 import Banner from "@/src/components/ui/Banner";
 import Card from "@/src/components/ui/Card";
 import CardRow from "@/src/components/ui/CardRow";
-import useWording from "@/src/hooks/useWording";
+import useWording from "@/src/hooks/app/useWording";
 
 /** What a monitor that answered has told, with an offer wherever it differs from what is `entered`. */
 export default function TestReport({ report, entered, onAdopt }) {

@@ -8,7 +8,7 @@ import HeaderBar from "@/src/components/layout/HeaderBar";
 import ListPage from "@/src/components/layout/ListPage";
 import Banner from "@/src/components/ui/Banner";
 import PillButton from "@/src/components/ui/PillButton";
-import useWording from "@/src/hooks/useWording";
+import useWording from "@/src/hooks/app/useWording";
 
 /** What an import would do. `ticked` is the set of rows that it will save. */
 export default function ImportPreview({ rows, ticked, onTick, onConfirm }) {

@@ -7,7 +7,7 @@ import Mark from "@/src/components/ui/Mark";
 import StatusLine from "@/src/components/ui/StatusLine";
 import Tappable from "@/src/components/ui/Tappable";
 import Words from "@/src/components/ui/Words";
-import themedStyles from "@/src/hooks/themedStyles";
+import themedStyles from "@/src/hooks/theme/themedStyles";
 import { endpointOf } from "@/src/utils/network/address";
 
 /** Each kind of row, with its tone. */

@@ -5,8 +5,8 @@ import Card from "@/src/components/ui/Card";
 import PillButton from "@/src/components/ui/PillButton";
 import StayAwake from "@/src/components/ui/StayAwake";
 import Words from "@/src/components/ui/Words";
-import useAnnouncement from "@/src/hooks/useAnnouncement";
-import useWording from "@/src/hooks/useWording";
+import useWording from "@/src/hooks/app/useWording";
+import useAnnouncement from "@/src/hooks/interaction/useAnnouncement";
 import { findingOf } from "@/src/store/findings";
 import {
   cancelRun,

@@ -16,7 +16,7 @@ import SelectionBar from "@/src/components/features/selection/SelectionBar";
 import ListPage from "@/src/components/layout/ListPage";
 import EmptyState from "@/src/components/ui/EmptyState";
 import RoundButton from "@/src/components/ui/RoundButton";
-import useOpenMonitor from "@/src/hooks/useOpenMonitor";
+import useOpenMonitor from "@/src/hooks/navigation/useOpenMonitor";
 import { checkAll } from "@/src/store/groupStore";
 import { setTopRow, useListStore } from "@/src/store/listStore";
 import { useSavedStore } from "@/src/store/savedStore";

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import DeleteSheet from "@/src/components/features/list/DeleteSheet";
 import ShareSheet from "@/src/components/features/sharing/ShareSheet";
 import MenuSheet from "@/src/components/layout/MenuSheet";
-import useMonitorLinks from "@/src/hooks/useMonitorLinks";
+import useMonitorLinks from "@/src/hooks/navigation/useMonitorLinks";
 import { deleteMonitors } from "@/src/store/monitorActions";
 
 export default function MonitorMenu({ monitor, onClose }) {

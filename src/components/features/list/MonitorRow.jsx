@@ -9,7 +9,7 @@ import Mark from "@/src/components/ui/Mark";
 import RoundButton from "@/src/components/ui/RoundButton";
 import Tappable from "@/src/components/ui/Tappable";
 import Words from "@/src/components/ui/Words";
-import themedStyles from "@/src/hooks/themedStyles";
+import themedStyles from "@/src/hooks/theme/themedStyles";
 import { toggleSelected, useListStore } from "@/src/store/listStore";
 import { useSessionStore } from "@/src/store/sessionStore";
 import { endpointOf } from "@/src/utils/network/address";

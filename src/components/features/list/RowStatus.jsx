@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import ConnectionStatus from "@/src/components/features/control/ConnectionStatus";
 import StatusLine from "@/src/components/ui/StatusLine";
 import Words from "@/src/components/ui/Words";
-import useWording from "@/src/hooks/useWording";
+import useWording from "@/src/hooks/app/useWording";
 import { findingOf } from "@/src/store/findings";
 import { useCheckStore } from "@/src/store/groupStore";
 import { useSessionStore } from "@/src/store/sessionStore";

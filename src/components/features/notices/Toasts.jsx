@@ -7,7 +7,7 @@ import { toast, Toaster } from "sonner-native";
 
 import { CARD_RADIUS } from "@/constants/metrics";
 import Banner from "@/src/components/ui/Banner";
-import themedStyles from "@/src/hooks/themedStyles";
+import themedStyles from "@/src/hooks/theme/themedStyles";
 import { useNoticeStore } from "@/src/store/noticeStore";
 
 // Each message replaces the last: a refused drag fails many times over.

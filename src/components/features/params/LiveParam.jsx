@@ -1,5 +1,5 @@
 import ParamControl from "@/src/components/features/params/ParamControl";
-import useParam from "@/src/hooks/useParam";
+import useParam from "@/src/hooks/control/useParam";
 
 /** The control for one of the active monitor's parameters. */
 export default function LiveParam({ name }) {

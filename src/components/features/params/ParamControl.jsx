@@ -2,11 +2,11 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { UNKNOWN } from "@/constants/marks";
+import { PARAMS } from "@/constants/params";
 import PickerSheet from "@/src/components/layout/PickerSheet";
 import CardRow from "@/src/components/ui/CardRow";
 import LevelSlider from "@/src/components/ui/LevelSlider";
-import useWording from "@/src/hooks/useWording";
-import { PARAMS } from "@/src/monitor/protocol/params";
+import useWording from "@/src/hooks/app/useWording";
 
 /** A slider, switch or picker, as the parameter's row in the table says. */
 export default function ParamControl({

@@ -4,9 +4,9 @@ import { StyleSheet } from "react-native";
 import ButtonRow from "@/src/components/ui/ButtonRow";
 import Card from "@/src/components/ui/Card";
 import PillButton from "@/src/components/ui/PillButton";
-import { takesCommands } from "@/src/hooks/useControlsEnabled";
-import useParam from "@/src/hooks/useParam";
-import useTaskButton from "@/src/hooks/useTaskButton";
+import { takesCommands } from "@/src/hooks/control/useControlsEnabled";
+import useParam from "@/src/hooks/control/useParam";
+import useTaskButton from "@/src/hooks/control/useTaskButton";
 import { useSessionStore } from "@/src/store/sessionStore";
 
 export default function PowerCard({ monitor }) {

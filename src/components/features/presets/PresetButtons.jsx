@@ -7,7 +7,7 @@ import Card from "@/src/components/ui/Card";
 import PillButton from "@/src/components/ui/PillButton";
 import RoundButton from "@/src/components/ui/RoundButton";
 import Words from "@/src/components/ui/Words";
-import useTaskButton from "@/src/hooks/useTaskButton";
+import useTaskButton from "@/src/hooks/control/useTaskButton";
 import { useSavedStore } from "@/src/store/savedStore";
 
 /** A button for each preset: a row of chips, or where there is room a card of their own. */

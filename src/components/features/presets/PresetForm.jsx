@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { PARAMS } from "@/constants/params";
 import ParamControl from "@/src/components/features/params/ParamControl";
 import ConfirmSheet from "@/src/components/layout/ConfirmSheet";
 import FormPage from "@/src/components/layout/FormPage";
@@ -8,8 +9,7 @@ import ButtonRow from "@/src/components/ui/ButtonRow";
 import Card from "@/src/components/ui/Card";
 import Field from "@/src/components/ui/Field";
 import PillButton from "@/src/components/ui/PillButton";
-import useForm from "@/src/hooks/useForm";
-import { PARAMS } from "@/src/monitor/protocol/params";
+import useForm from "@/src/hooks/forms/useForm";
 import { deletePreset, savePreset } from "@/src/store/presetActions";
 import { useSavedStore } from "@/src/store/savedStore";
 import { useSessionStore } from "@/src/store/sessionStore";

@@ -6,7 +6,7 @@ import Card from "@/src/components/ui/Card";
 import CardRow from "@/src/components/ui/CardRow";
 import Paragraph from "@/src/components/ui/Paragraph";
 import PillButton from "@/src/components/ui/PillButton";
-import useWording from "@/src/hooks/useWording";
+import useWording from "@/src/hooks/app/useWording";
 import { useSavedStore } from "@/src/store/savedStore";
 
 export default function PresetsSheet({ onClose }) {

@@ -3,8 +3,8 @@ import { useTranslation } from "react-i18next";
 
 import Card from "@/src/components/ui/Card";
 import CardRow from "@/src/components/ui/CardRow";
-import useOpenMonitor from "@/src/hooks/useOpenMonitor";
-import useWording from "@/src/hooks/useWording";
+import useWording from "@/src/hooks/app/useWording";
+import useOpenMonitor from "@/src/hooks/navigation/useOpenMonitor";
 import { useSavedStore } from "@/src/store/savedStore";
 import { useSessionStore } from "@/src/store/sessionStore";
 import { inRecentOrder } from "@/src/utils/monitors/listing";

@@ -5,7 +5,7 @@ import { GAP } from "@/constants/metrics";
 import Card from "@/src/components/ui/Card";
 import StatusLine from "@/src/components/ui/StatusLine";
 import Words from "@/src/components/ui/Words";
-import useWording from "@/src/hooks/useWording";
+import useWording from "@/src/hooks/app/useWording";
 import { useGroupRunStore } from "@/src/store/groupStore";
 
 export default function ResultRow({ monitor }) {

@@ -5,8 +5,8 @@ import Banner from "@/src/components/ui/Banner";
 import Card from "@/src/components/ui/Card";
 import ProgressBar from "@/src/components/ui/ProgressBar";
 import Words from "@/src/components/ui/Words";
-import useAnnouncement from "@/src/hooks/useAnnouncement";
-import useWording from "@/src/hooks/useWording";
+import useWording from "@/src/hooks/app/useWording";
+import useAnnouncement from "@/src/hooks/interaction/useAnnouncement";
 import { useGroupRunStore } from "@/src/store/groupStore";
 
 export default function RunSummary() {

@@ -7,7 +7,7 @@ import ConfirmSheet from "@/src/components/layout/ConfirmSheet";
 import ButtonRow from "@/src/components/ui/ButtonRow";
 import Card from "@/src/components/ui/Card";
 import PillButton from "@/src/components/ui/PillButton";
-import useSelectedMonitors from "@/src/hooks/useSelectedMonitors";
+import useSelectedMonitors from "@/src/hooks/list/useSelectedMonitors";
 import { runOnGroup, useGroupRunStore } from "@/src/store/groupStore";
 import { stopSelecting } from "@/src/store/listStore";
 

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import HeaderBar from "@/src/components/layout/HeaderBar";
 import PillButton from "@/src/components/ui/PillButton";
 import RoundButton from "@/src/components/ui/RoundButton";
-import useSelectedMonitors from "@/src/hooks/useSelectedMonitors";
+import useSelectedMonitors from "@/src/hooks/list/useSelectedMonitors";
 import {
   allSelected,
   stopSelecting,

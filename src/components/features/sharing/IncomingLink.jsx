@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import OfferSheet from "@/src/components/features/sharing/OfferSheet";
 import Sheet from "@/src/components/layout/Sheet";
 import Banner from "@/src/components/ui/Banner";
-import useOpenMonitor from "@/src/hooks/useOpenMonitor";
+import useOpenMonitor from "@/src/hooks/navigation/useOpenMonitor";
 import { dismissLink, useLinkStore } from "@/src/store/linkStore";
 
 /** Acts on the link that the app was opened with. */

@@ -8,7 +8,7 @@ import Card from "@/src/components/ui/Card";
 import CardRow from "@/src/components/ui/CardRow";
 import Paragraph from "@/src/components/ui/Paragraph";
 import PillButton from "@/src/components/ui/PillButton";
-import useOpenMonitor from "@/src/hooks/useOpenMonitor";
+import useOpenMonitor from "@/src/hooks/navigation/useOpenMonitor";
 import { saveMonitor } from "@/src/store/monitorActions";
 import { draftOf } from "@/src/utils/monitors/draft";
 import { endpointOf } from "@/src/utils/network/address";

@@ -11,7 +11,7 @@ import ButtonRow from "@/src/components/ui/ButtonRow";
 import Paragraph from "@/src/components/ui/Paragraph";
 import PillButton from "@/src/components/ui/PillButton";
 import Words from "@/src/components/ui/Words";
-import useDocuments from "@/src/hooks/useDocuments";
+import useDocuments from "@/src/hooks/inventory/useDocuments";
 import { shareText } from "@/src/store/inventoryActions";
 import { monitorLink } from "@/src/utils/inventory/link";
 

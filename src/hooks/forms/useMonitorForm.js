@@ -1,6 +1,6 @@
 import { useState } from "react";
 
-import useForm from "@/src/hooks/useForm";
+import useForm from "@/src/hooks/forms/useForm";
 import { saveMonitor } from "@/src/store/monitorActions";
 import { draftOf } from "@/src/utils/monitors/draft";
 import { parseAddress } from "@/src/utils/network/address";

@@ -1,5 +1,5 @@
 import { UNKNOWN } from "@/constants/marks";
-import useParam from "@/src/hooks/useParam";
+import useParam from "@/src/hooks/control/useParam";
 
 /** A toggle of the active monitor, as props for a tile or a pill. */
 export default function useSwitch(key, label) {

@@ -1,4 +1,4 @@
-import useControlsEnabled from "@/src/hooks/useControlsEnabled";
+import useControlsEnabled from "@/src/hooks/control/useControlsEnabled";
 import { whenInRoom } from "@/src/store/roomStore";
 import {
   setValue,

@@ -1,4 +1,4 @@
-import { INPUTS } from "@/src/monitor/protocol/inputs";
+import { INPUTS } from "@/constants/inputs";
 
 /** `{ value: code }`, or `{ value: [setCode, readCode] }` where the two differ. */
 const coded = (table) =>

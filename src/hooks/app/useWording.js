@@ -2,7 +2,7 @@ import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 
 import { UNKNOWN } from "@/constants/marks";
-import { PARAMS } from "@/src/monitor/protocol/params";
+import { PARAMS } from "@/constants/params";
 import { problemKey } from "@/src/store/noticeStore";
 import { daysAgo, formatDate } from "@/src/utils/time/format";
 

@@ -1,8 +1,8 @@
+import MaterialCommunityIcons from "@expo/vector-icons/MaterialCommunityIcons";
 import { Urbanist_400Regular } from "@expo-google-fonts/urbanist/400Regular";
 import { Urbanist_500Medium } from "@expo-google-fonts/urbanist/500Medium";
 import { Urbanist_600SemiBold } from "@expo-google-fonts/urbanist/600SemiBold";
 import { Urbanist_700Bold } from "@expo-google-fonts/urbanist/700Bold";
-import MaterialCommunityIcons from "@expo/vector-icons/MaterialCommunityIcons";
 import { useFonts } from "expo-font";
 import { useLocales } from "expo-localization";
 import * as SplashScreen from "expo-splash-screen";

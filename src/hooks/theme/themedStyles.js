@@ -1,7 +1,7 @@
 import { StyleSheet } from "react-native";
 
 import { PALETTES } from "@/constants/palettes";
-import usePalette from "@/src/hooks/usePalette";
+import usePalette from "@/src/hooks/theme/usePalette";
 
 /** Makes a hook that gives a component its StyleSheet in the present palette. */
 export default function themedStyles(describe) {
