@@ -1,7 +1,6 @@
 import { create } from "zustand";
 
 import { runtime } from "@/src/store/runtime";
-import { useSavedStore } from "@/src/store/savedStore";
 
 /** The list's search text and selected ids, each null while that mode is off, and the row that it is scrolled to. */
 export const useListStore = create(() => ({
@@ -43,10 +42,9 @@ export function endListModeOnBack() {
   return () => listener.remove();
 }
 
-/** Ends both when too few monitors are left, and a search that could hide a new one, until the returned function is called. */
-export const followList = () =>
-  useSavedStore.subscribe(({ monitors }, before) => {
-    if (monitors.length > before.monitors.length) setQuery(null);
-    if (monitors.length < 2)
-      useListStore.setState({ query: null, selected: null });
-  });
+/** Ends both modes when too few monitors are left, and a search that could hide a new monitor. */
+export function fitListModes(monitors, before) {
+  if (monitors.length > before.length) setQuery(null);
+  if (monitors.length < 2)
+    useListStore.setState({ query: null, selected: null });
+}

@@ -2,7 +2,6 @@ import { create } from "zustand";
 
 import { stopSelecting } from "@/src/store/listStore";
 import { markUsed } from "@/src/store/monitorActions";
-import { usePhoneStore } from "@/src/store/phoneStore";
 import { useSavedStore } from "@/src/store/savedStore";
 import {
   activate,
@@ -50,7 +49,8 @@ export function confirmRoom() {
 export const dropWaitingCommand = () =>
   useRoomStore.setState({ waiting: null });
 
-function reconsider() {
+/** Decides, on a return to the app, whether to ask which room the user is in. */
+export function reconsiderRoom() {
   const monitor = activeMonitor();
   const used = useSavedStore
     .getState()
@@ -60,13 +60,8 @@ function reconsider() {
   useRoomStore.setState({ inDoubt, waiting: null });
 }
 
-/** Judges the room now and on every return to the app, until the returned function is called. */
-export function followRoom() {
-  reconsider();
-  return usePhoneStore.subscribe(({ inFront }, before) => {
-    if (inFront === before.inFront) return;
-    if (inFront) reconsider();
-    else if (activeMonitor() && !useRoomStore.getState().inDoubt)
-      markUsed(activeMonitor().id);
-  });
+/** Time away is counted from leaving the app. */
+export function leaveRoom() {
+  if (activeMonitor() && !useRoomStore.getState().inDoubt)
+    markUsed(activeMonitor().id);
 }

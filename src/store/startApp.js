@@ -3,9 +3,9 @@ import Switchboard from "@/src/monitor/Switchboard";
 import { followFindings } from "@/src/store/findings";
 import { learnMac, learnPacing } from "@/src/store/learning";
 import { receiveLink, useLinkStore } from "@/src/store/linkStore";
-import { followList } from "@/src/store/listStore";
 import { followPhone, refreshNetwork } from "@/src/store/phoneStore";
-import { followRoom } from "@/src/store/roomStore";
+import { startReactions } from "@/src/store/reactions";
+import { reconsiderRoom } from "@/src/store/roomStore";
 import { runtime } from "@/src/store/runtime";
 import { useSavedStore } from "@/src/store/savedStore";
 import { activate, followActiveMonitor } from "@/src/store/sessionStore";
@@ -29,12 +29,12 @@ export async function startApp(services) {
     useLinkStore.getState().savedId ??
       useSavedStore.getState().prefs.activeMonitorId,
   );
+  reconsiderRoom();
   const stops = [
     followActiveMonitor(),
     followPhone(),
-    followRoom(),
+    ...startReactions(),
     followTask(),
-    followList(),
     followFindings(),
     services.links.subscribe(receiveLink),
   ];
