@@ -32,9 +32,13 @@ export const EMPTY_MAC = "00:00:00:00:00:00";
 
 export const endpointOf = ({ host, port }) => `${host}:${port}`;
 
+/** Where a panel is reached. Panels on one serial line differ only in their device ID. */
+export const addressOf = (monitor) =>
+  `${endpointOf(monitor)} ${monitor.deviceId}`;
+
 /** Two versions of a saved monitor with the same result mean the same panel. */
 export const panelOf = (monitor) =>
-  monitor && `${monitor.id} ${endpointOf(monitor)} ${monitor.deviceId}`;
+  monitor && `${monitor.id} ${addressOf(monitor)}`;
 
 /** True only when the phone's own subnet is known and does not hold `host`. */
 export function isOnOtherSubnet(host, { address, netmask }) {
