@@ -1,10 +1,10 @@
 import { tellFailure } from "@/src/store/noticeStore";
 import { findMonitor, remember, save } from "@/src/store/savedStore";
-import { MAX_MONITORS } from "@/src/utils/inventory/limits";
 import { readDraft } from "@/src/utils/monitors/draft";
 import { isNameTaken } from "@/src/utils/monitors/fields";
 import {
   editsTo,
+  MAX_MONITORS,
   newMonitor,
   revisedMonitor,
 } from "@/src/utils/monitors/record";
@@ -20,9 +20,8 @@ function revise({ monitors }, ids, changes) {
 
 /** Saves typed text as a new monitor, or as changes to the `original` it began as. Gives `{ id }` or `{ errors }`. */
 export async function saveMonitor(draft, original) {
-  const read = readDraft(draft);
-  if (read.errors) return read;
-  const values = { ...read.values, macLearnt: Boolean(draft.macLearnt) };
+  const { values, errors } = readDraft(draft);
+  if (errors) return { errors };
   const id = original?.id;
   const added = id ? null : newMonitor(values);
   const outcome = await save((data) => {

@@ -16,6 +16,7 @@ test("a name and an address are enough", () => {
     group: null,
     deviceId: 0,
     wakeAddress: null,
+    note: null,
   });
 });
 
@@ -37,6 +38,7 @@ test.each([
   [{ mac: "0200.5e10.002a" }, { mac: MAC }],
   [{ mac: " 02005e10002a " }, { mac: MAC }],
   [{ mac: "02 00 5e 10 00 2a" }, { mac: MAC }],
+  [{ note: " Loose\nHDMI socket " }, { note: "Loose HDMI socket" }],
   [{ deviceId: "001" }, { deviceId: 1 }],
   [{ wakeAddress: "10,0,020,255" }, { wakeAddress: "10.0.20.255" }],
 ])("%j is read as %j", (typed, values) => {
@@ -62,6 +64,7 @@ test.each([
   [{ mac: "O2:00:5E:10:00:2A" }, { mac: "mac" }],
   [{ mac: "000000000000" }, { mac: "macZeros" }],
   [{ mac: "2.00051E+10" }, { mac: "macNumber" }],
+  [{ note: "x".repeat(201) }, { note: "noteTooLong" }],
   [{ deviceId: "100" }, { deviceId: "deviceId" }],
   [
     { name: "", port: "x" },
@@ -78,40 +81,33 @@ test("a name is taken whatever its case, except by its own monitor", () => {
   expect(isNameTaken("Salle d'ete", saved)).toBe(false);
 });
 
-describe("a change of address", () => {
+describe("an edit", () => {
+  const finding = { status: "on", at: 1 };
   const saved = (fields) =>
-    newMonitor({ ...read({ mac: MAC }).values, paced: true, ...fields });
-  const move = { host: "192.168.1.41" };
-
-  test("drops what was learnt at the old one", () => {
-    expect(revisedMonitor(saved({ macLearnt: true }), move)).toMatchObject({
-      mac: null,
-      macLearnt: false,
-      paced: false,
+    newMonitor({
+      ...read({ mac: MAC }).values,
+      paced: true,
+      finding,
+      ...fields,
     });
-  });
 
-  test("keeps a MAC that the user typed, or that was learnt again at the new one", () => {
-    expect(revisedMonitor(saved(), move).mac).toBe(MAC);
-    expect(
-      revisedMonitor(saved({ macLearnt: true }), {
-        ...move,
+  test.each([{ host: "192.168.1.41" }, { port: 4023 }, { deviceId: 2 }])(
+    "to %j keeps what is known of the panel, and drops the finding",
+    (move) => {
+      expect(revisedMonitor(saved(), move)).toMatchObject({
         mac: MAC,
-        macLearnt: true,
-      }).mac,
-    ).toBe(MAC);
-  });
+        paced: true,
+        finding: null,
+      });
+    },
+  );
 
-  test("includes a change of device ID", () => {
-    expect(
-      revisedMonitor(saved({ macLearnt: true }), { deviceId: 2 }).mac,
-    ).toBeNull();
-  });
-
-  test("is the only edit that drops anything", () => {
-    expect(
-      revisedMonitor(saved({ macLearnt: true }), { name: "Hall" }),
-    ).toMatchObject({ mac: MAC, macLearnt: true, paced: true });
+  test("of a saved MAC drops the finding, which a first MAC or a new name keeps", () => {
+    expect(revisedMonitor(saved(), { mac: null }).finding).toBeNull();
+    expect(revisedMonitor(saved({ mac: null }), { mac: MAC }).finding).toBe(
+      finding,
+    );
+    expect(revisedMonitor(saved(), { name: "Hall" }).finding).toBe(finding);
   });
 });
 

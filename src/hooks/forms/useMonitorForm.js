@@ -23,7 +23,7 @@ export default function useMonitorForm(monitor = {}) {
   const form = useForm(
     () => ({
       ...draftOf(monitor),
-      learntAt: monitor.macLearnt ? monitor.host : null,
+      learntAt: null,
     }),
     (draft) => saveMonitor(withoutStaleMac(draft), original),
   );

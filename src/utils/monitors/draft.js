@@ -10,6 +10,7 @@ const readFields = formReader({
   group: FIELDS.label,
   deviceId: FIELDS.deviceId,
   wakeAddress: FIELDS.optionalAddress(null),
+  note: FIELDS.note,
 });
 
 /**
@@ -41,4 +42,5 @@ export const draftOf = (monitor = {}) => ({
   group: monitor.group ?? "",
   deviceId: String(monitor.deviceId ?? 0),
   wakeAddress: monitor.wakeAddress ?? "",
+  note: monitor.note ?? "",
 });

@@ -8,6 +8,7 @@ import {
 } from "@/src/utils/network/address";
 
 const NAME_LIMIT = 40;
+const NOTE_LIMIT = 200;
 export const DEFAULT_PORT = 23;
 
 /** One line of text, without stray spaces or control characters. */
@@ -63,6 +64,9 @@ export const FIELDS = {
     text ? withinLimit(text, fail) : fail("nameMissing"),
   ),
   label: typed((text, fail) => (text ? withinLimit(text, fail) : null)),
+  note: typed((text, fail) =>
+    [...text].length <= NOTE_LIMIT ? text || null : fail("noteTooLong"),
+  ),
   address: typed((text, fail) =>
     text ? (parseAddress(text) ?? fail("address")) : fail("addressMissing"),
   ),

@@ -2,11 +2,11 @@ import { v4 as uuid } from "uuid";
 
 import { DEFAULT_PORT } from "@/src/utils/monitors/fields";
 
+export const MAX_MONITORS = 2000;
+
 export const MONITOR_DEFAULTS = {
   port: DEFAULT_PORT,
   mac: null,
-  // True when the MAC came from the monitor itself, not from the user.
-  macLearnt: false,
   group: null,
   deviceId: 0,
   wakeAddress: null,
@@ -14,6 +14,10 @@ export const MONITOR_DEFAULTS = {
   paced: false,
   // Only what the user changed: { hdmi1: { name: "Laptop" }, vga: { shown: false } }.
   inputs: {},
+  note: null,
+  starred: false,
+  // What was last found at the monitor's address, and when.
+  finding: null,
   lastUsedAt: null,
 };
 
@@ -28,34 +32,32 @@ export function newMonitor(values) {
   };
 }
 
-/** Applies the user's changes. What was learnt at an address does not follow to another. */
+const changesAny = (fields, monitor, changes) =>
+  fields.some((field) => field in changes && changes[field] !== monitor[field]);
+
+/**
+ * Applies the user's changes. The MAC stays when the address changes, so that a mistyped
+ * address is caught. A finding does not outlast the address or the MAC that it was made with.
+ */
 export function revisedMonitor(monitor, changes) {
-  const moved = ["host", "deviceId"].some(
-    (field) => field in changes && changes[field] !== monitor[field],
-  );
-  const next = {
+  const identity = [
+    "host",
+    "port",
+    "deviceId",
+    ...(monitor.mac ? ["mac"] : []),
+  ];
+  return {
     ...monitor,
-    paced: monitor.paced && !moved,
+    ...(changesAny(identity, monitor, changes) && { finding: null }),
     ...changes,
     updatedAt: new Date().toISOString(),
   };
-  if (next.mac !== monitor.mac) {
-    return { ...next, macLearnt: changes.macLearnt ?? false };
-  }
-  return moved && next.macLearnt && !changes.macLearnt
-    ? { ...next, mac: null, macLearnt: false }
-    : next;
 }
 
 /** The values that differ, so that an open form undoes nothing that was saved meanwhile. */
-export function editsTo(original, values) {
-  const edits = Object.fromEntries(
+export const editsTo = (original, values) =>
+  Object.fromEntries(
     Object.entries(values).filter(
       ([field, value]) => value !== original[field],
     ),
   );
-  const { mac, macLearnt } = values;
-  return "host" in edits || "mac" in edits
-    ? { ...edits, mac, macLearnt }
-    : edits;
-}

@@ -17,6 +17,9 @@ export const DEFAULT_PREFS = {
   language: null,
   // The user has dismissed Control's warning about another subnet.
   subnetNoted: false,
+  // On a tablet, Control has the whole screen.
+  listHidden: false,
+  keepScreenOn: false,
   presets: [],
 };
 
@@ -31,14 +34,27 @@ const valueOf = ({ kind, min, max, options }) =>
     choice: () => z.enum(options),
   })[kind]();
 
+const mac = z.string().check(z.regex(/^[0-9A-F]{2}(:[0-9A-F]{2}){5}$/));
+
+const FINDING = z.object({
+  status: text,
+  at: z.number(),
+  input: z.nullish(text),
+  cause: z.nullish(text),
+  otherMac: z.nullish(mac),
+  answeredAt: z.nullish(z.number()),
+  offAt: z.nullish(z.number()),
+  overheating: z.nullish(z.boolean()),
+  standbyMode: z.nullish(text),
+});
+
 // These only check, so a field that they don't know is read as it was stored.
 const MONITOR = z.object({
   id: text,
   name: text,
   host: z.ipv4(),
   port: between(1, 65535),
-  mac: z.nullable(z.string().check(z.regex(/^[0-9A-F]{2}(:[0-9A-F]{2}){5}$/))),
-  macLearnt: z.boolean(),
+  mac: z.nullable(mac),
   group: z.nullable(text),
   deviceId: between(0, 99),
   wakeAddress: z.nullable(z.ipv4()),
@@ -47,6 +63,8 @@ const MONITOR = z.object({
     z.string(),
     z.partial(z.object({ name: text, shown: z.boolean() })),
   ),
+  note: z.nullable(text),
+  starred: z.boolean(),
   createdAt: time,
   updatedAt: time,
   lastUsedAt: z.nullable(time),
@@ -70,6 +88,8 @@ const PREFS = {
   appearance: z.enum(APPEARANCES),
   language: z.nullable(text),
   subnetNoted: z.boolean(),
+  listHidden: z.boolean(),
+  keepScreenOn: z.boolean(),
   presets: z.array(z.unknown()),
 };
 
@@ -88,7 +108,12 @@ export const FORMATS = {
       if (!Array.isArray(monitors)) return { value: [], whole: false };
       const good = monitors
         .map((monitor) => ({ ...MONITOR_DEFAULTS, ...monitor }))
-        .filter(fits(MONITOR));
+        .filter(fits(MONITOR))
+        .map((monitor) =>
+          !monitor.finding || fits(FINDING)(monitor.finding)
+            ? monitor
+            : { ...monitor, finding: null },
+        );
       const value = [
         ...new Map(good.map((monitor) => [monitor.id, monitor])).values(),
       ];
