@@ -23,14 +23,16 @@ export async function importRows(rows) {
   return outcome;
 }
 
+/** Offers `{ name, mimeType, text }` in the share sheet, and tells the user of a failure. */
+export const shareFile = (file) =>
+  runtime.services.sharing.file(file).catch(notShared);
+
 export const exportMonitors = (monitors, { decimalSeparator }) =>
-  runtime.services.sharing
-    .file({
-      name: "boardwand-monitors.csv",
-      mimeType: "text/csv",
-      text: exportCsv(inListOrder(monitors), { decimalSeparator }),
-    })
-    .catch(notShared);
+  shareFile({
+    name: "boardwand-monitors.csv",
+    mimeType: "text/csv",
+    text: exportCsv(inListOrder(monitors), { decimalSeparator }),
+  });
 
 export const shareText = (text) =>
   runtime.services.sharing.text(text).catch(notShared);
