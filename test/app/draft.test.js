@@ -1,7 +1,10 @@
 import { draftOf, readDraft } from "@/src/utils/monitors/draft";
 import { isNameTaken } from "@/src/utils/monitors/fields";
 import { newMonitor, revisedMonitor } from "@/src/utils/monitors/record";
-import { isOnOtherSubnet } from "@/src/utils/network/address";
+import {
+  isOnOtherSubnet,
+  isSubnetBroadcast,
+} from "@/src/utils/network/address";
 
 const MAC = "02:00:5E:10:00:2A";
 const read = (fields) =>
@@ -39,6 +42,10 @@ test.each([
   [{ mac: " 02005e10002a " }, { mac: MAC }],
   [{ mac: "02 00 5e 10 00 2a" }, { mac: MAC }],
   [{ note: " Loose\nHDMI socket " }, { note: "Loose HDMI socket" }],
+  [{ mac: "02005e-10002a" }, { mac: MAC }],
+  [{ mac: "02: 00: 5e: 10: 00: 2a" }, { mac: MAC }],
+  [{ host: "10.0.1.255" }, { host: "10.0.1.255" }],
+  [{ wakeAddress: "255.255.255.255" }, { wakeAddress: "255.255.255.255" }],
   [{ deviceId: "001" }, { deviceId: 1 }],
   [{ wakeAddress: "10,0,020,255" }, { wakeAddress: "10.0.20.255" }],
 ])("%j is read as %j", (typed, values) => {
@@ -62,6 +69,12 @@ test.each([
   [{ mac: "02:00:5E:10:00" }, { mac: "mac" }],
   [{ mac: "02:00:5E:10:00:2" }, { mac: "mac" }],
   [{ mac: "O2:00:5E:10:00:2A" }, { mac: "mac" }],
+  [{ host: "0.0.0.0" }, { host: "notOneDevice" }],
+  [{ host: "224.0.0.251" }, { host: "notOneDevice" }],
+  [{ host: "255.255.255.255" }, { host: "notOneDevice" }],
+  [{ mac: "ff-ff-ff-ff-ff-ff" }, { mac: "macBroadcast" }],
+  [{ mac: "2:00:5E:10:00:2A1" }, { mac: "macUneven" }],
+  [{ mac: "02 00 5 E10 00 2A" }, { mac: "macUneven" }],
   [{ mac: "000000000000" }, { mac: "macZeros" }],
   [{ mac: "2.00051E+10" }, { mac: "macNumber" }],
   [{ note: "x".repeat(201) }, { note: "noteTooLong" }],
@@ -121,5 +134,19 @@ test.each([
   "%s from %s/%s is on another subnet: %s",
   (host, address, netmask, expected) => {
     expect(isOnOtherSubnet(host, { address, netmask })).toBe(expected);
+  },
+);
+
+test.each([
+  ["192.168.1.255", "255.255.255.0", true],
+  ["192.168.1.255", "255.255.252.0", false],
+  ["192.168.1.127", "255.255.255.128", true],
+  ["192.168.1.255", null, false],
+])(
+  "%s with the mask %s is the phone's broadcast address: %s",
+  (host, netmask, expected) => {
+    expect(isSubnetBroadcast(host, { address: "192.168.1.9", netmask })).toBe(
+      expected,
+    );
   },
 );

@@ -1,7 +1,10 @@
 import * as z from "zod/mini";
 
 import {
+  BROADCAST_MAC,
   EMPTY_MAC,
+  isHostAddress,
+  macGroups,
   parseAddress,
   parseMac,
   squeeze,
@@ -67,9 +70,12 @@ export const FIELDS = {
   note: typed((text, fail) =>
     [...text].length <= NOTE_LIMIT ? text || null : fail("noteTooLong"),
   ),
-  address: typed((text, fail) =>
-    text ? (parseAddress(text) ?? fail("address")) : fail("addressMissing"),
-  ),
+  address: typed((text, fail) => {
+    if (!text) return fail("addressMissing");
+    const address = parseAddress(text);
+    if (!address) return fail("address");
+    return isHostAddress(address) ? address : fail("notOneDevice");
+  }),
   optionalAddress: (fallback) =>
     typed((text, fail) =>
       text ? (parseAddress(text) ?? fail("address")) : fallback,
@@ -85,7 +91,11 @@ export const FIELDS = {
     if (!text) return null;
     if (SPREADSHEET_NUMBER.test(text)) return fail("macNumber");
     const mac = parseMac(text);
-    return mac === EMPTY_MAC ? fail("macZeros") : (mac ?? fail("mac"));
+    if (mac === EMPTY_MAC) return fail("macZeros");
+    if (mac === BROADCAST_MAC) return fail("macBroadcast");
+    return (
+      mac ?? fail(parseMac(macGroups(text).join("")) ? "macUneven" : "mac")
+    );
   }),
 };
 

@@ -1,9 +1,13 @@
 import ipaddr from "ipaddr.js";
 
-const BLANKS = /[\s\u200B-\u200F\u202A-\u202E\u2060]/g;
+const { IPv4 } = ipaddr;
+
+const INVISIBLE = /[\u200B-\u200F\u202A-\u202E\u2060]/g;
+
+const visible = (text) => text.normalize("NFKC").replace(INVISIBLE, "");
 
 /** Drops spaces and the invisible marks that come along with pasted text. */
-export const squeeze = (text) => text.normalize("NFKC").replace(BLANKS, "");
+export const squeeze = (text) => visible(text).replace(/\s/g, "");
 
 /**
  * An IPv4 address as people type it, in plain decimal, or null. Leading zeros are
@@ -19,16 +23,32 @@ export function parseAddress(text) {
   return valid ? parts.map(Number).join(".") : null;
 }
 
-/** A MAC address as AA:BB:CC:DD:EE:FF, or null. */
+/** False for what no one device can have: 0.x.x.x, and multicast and broadcast, from 224 up. */
+export function isHostAddress(address) {
+  const first = parseInt(address, 10);
+  return first > 0 && first < 224;
+}
+
+/** The runs of characters between the separators that MAC addresses are written with. */
+export const macGroups = (text) =>
+  visible(text)
+    .toUpperCase()
+    .match(/[^\s:.\-\u2010-\u2015]+/g) ?? [];
+
+/** A MAC address as AA:BB:CC:DD:EE:FF, or null. In uneven groups, a digit has slipped. */
 export function parseMac(text) {
-  const digits = squeeze(text)
-    .replace(/[:.\-\u2010-\u2015]/g, "")
-    .toUpperCase();
-  return /^[0-9A-F]{12}$/.test(digits) ? digits.match(/../g).join(":") : null;
+  const groups = macGroups(text);
+  const digits = groups.join("");
+  const even = groups.every(({ length }) => length === groups[0].length);
+  return even && /^[0-9A-F]{12}$/.test(digits)
+    ? digits.match(/../g).join(":")
+    : null;
 }
 
 /** What a panel reports for a network port that it lacks or has switched off. */
 export const EMPTY_MAC = "00:00:00:00:00:00";
+
+export const BROADCAST_MAC = "FF:FF:FF:FF:FF:FF";
 
 export const endpointOf = ({ host, port }) => `${host}:${port}`;
 
@@ -40,14 +60,24 @@ export const addressOf = (monitor) =>
 export const panelOf = (monitor) =>
   monitor && `${monitor.id} ${addressOf(monitor)}`;
 
-/** True only when the phone's own subnet is known and does not hold `host`. */
-export function isOnOtherSubnet(host, { address, netmask }) {
-  const { IPv4 } = ipaddr;
-  if (![address, netmask].every((part) => part && IPv4.isValid(part))) {
-    return false;
-  }
+/** The phone's subnet as "address/prefix", or null if it is not known. */
+function subnetOf({ address, netmask }) {
+  if (![address, netmask].every((part) => part && IPv4.isValid(part)))
+    return null;
   const prefix = IPv4.parse(netmask).prefixLengthFromSubnetMask();
+  return prefix === null ? null : `${address}/${prefix}`;
+}
+
+/** True only when the phone's own subnet is known and does not hold `host`. */
+export function isOnOtherSubnet(host, phone) {
+  const subnet = subnetOf(phone);
+  return subnet !== null && !IPv4.parse(host).match(IPv4.parseCIDR(subnet));
+}
+
+/** Only the subnet tells whether an address that ends in 255 is a broadcast or a device's. */
+export function isSubnetBroadcast(host, phone) {
+  const subnet = subnetOf(phone);
   return (
-    prefix !== null && !IPv4.parse(host).match(IPv4.parse(address), prefix)
+    subnet !== null && IPv4.broadcastAddressFromCIDR(subnet).toString() === host
   );
 }
