@@ -77,3 +77,60 @@ test.each([
 ])("searching for %j finds %j", (query, found) => {
   expect(names(search(MONITORS, query))).toEqual(found);
 });
+
+describe("whole words come first", () => {
+  const SITE = [
+    { name: "Room 1", group: "Building A", host: "10.0.0.4" },
+    { name: "Room 10", group: "Building A", host: "10.0.0.40" },
+    { name: "Room 1.2", group: "Building A", note: "Remote lost, tag A-0042." },
+    { name: "Lab B", group: "Building A" },
+    { name: "Old building", group: "B wing" },
+    { name: "Hall (east)", group: "Building B" },
+  ].map((fields) => newMonitor({ host: "10.9.9.9", ...fields }));
+
+  test.each([
+    ["Building B", ["Hall (east)"]],
+    ["room  1", ["Room 1"]],
+    ["10.0.0.4", ["Room 1"]],
+    ["hall east", ["Hall (east)"]],
+    ["remote lost", ["Room 1.2"]],
+    ["a-0042", ["Room 1.2"]],
+    ["0042", ["Room 1.2"]],
+    ["oom 1", ["Room 1", "Room 10", "Room 1.2"]],
+    ["lab build", ["Lab B"]],
+    ["Building D", []],
+  ])("%j finds %j", (query, found) => {
+    expect(names(search(SITE, query))).toEqual(found);
+  });
+
+  test("a building that does not exist finds no other by its first letter", () => {
+    expect(search(SITE.slice(0, 2), "Building B")).toEqual([]);
+  });
+});
+
+test("starred monitors lead, and remain members of their groups", () => {
+  const monitors = MONITORS.map((monitor) => ({
+    ...monitor,
+    id: monitor.name,
+    starred: ["Étude", "Hall"].includes(monitor.name),
+  }));
+  expect(
+    withHeadings(inListOrder(monitors)).map(
+      (item) => item.name ?? item.members,
+    ),
+  ).toEqual([
+    ["Étude", "Hall"],
+    "Étude",
+    "Hall",
+    ["room 2", "Room 10"],
+    "room 2",
+    "Room 10",
+    ["Étude", "Salle d’été"],
+    "Salle d’été",
+  ]);
+  expect(names(inRecentOrder(monitors)).slice(0, 3)).toEqual([
+    "Étude",
+    "Hall",
+    "Salle d’été",
+  ]);
+});

@@ -9,8 +9,14 @@ const fold = (text) =>
     .replace(/ß/g, "ss");
 
 // Padded numbers put Room 2 before Room 10. Hermes' Collator calls into Java for every comparison.
-const sortKey = (text) =>
-  fold(text).replace(/\d+/g, (digits) => digits.padStart(12, "0"));
+const sortKey = (folded) =>
+  folded.replace(/\d+/g, (digits) => digits.padStart(12, "0"));
+
+// Punctuation inside a word belongs to it, so that "Room 1" is not found in "Room 1.2".
+const wordsOf = (folded) =>
+  folded.split(/(?:[\s,;()"!?]|[.:](?!\S))+/).filter(Boolean);
+
+const phraseOf = (words) => ` ${words.join(" ")} `;
 
 const compare = (a, b) => Number(a > b) - Number(a < b);
 
@@ -18,13 +24,18 @@ const indexed = new WeakMap();
 
 function indexOf(monitor) {
   if (!indexed.has(monitor)) {
-    const { name, group, mac } = monitor;
+    const texts = [monitor.name, monitor.group, monitor.note].map((text) =>
+      text ? fold(text) : "",
+    );
+    const [name, group] = texts;
+    const fields = texts.map(wordsOf);
     indexed.set(monitor, {
       name: sortKey(name),
       // Monitors with no group come last.
       group: group ? `0${sortKey(group)}` : "1",
-      words: fold(`${name} ${group ?? ""}`),
-      macDigits: mac?.replaceAll(":", "").toLowerCase() ?? "",
+      phrases: fields.map(phraseOf).join("\n"),
+      words: fields.flat(),
+      macDigits: monitor.mac?.replaceAll(":", "").toLowerCase() ?? "",
     });
   }
   return indexed.get(monitor);
@@ -37,44 +48,88 @@ export const inListOrder = (monitors) =>
     return compare(a.group, b.group) || compare(a.name, b.name);
   });
 
-/** The most recently used first, then those never used in list order. */
+/** The starred first, then the most recently used, then those never used in list order. */
 export const inRecentOrder = (monitors) =>
-  inListOrder(monitors).sort((a, b) =>
-    compare(b.lastUsedAt ?? "", a.lastUsedAt ?? ""),
+  inListOrder(monitors).sort(
+    (a, b) =>
+      compare(b.starred, a.starred) ||
+      compare(b.lastUsedAt ?? "", a.lastUsedAt ?? ""),
   );
 
-/** Those with every word of the query in their name or group, or all of it in an address. */
+/** Whether each of `wanted`, longest first, begins a word of its own: the "b" of "building b" needs a second word. */
+function beginWords(wanted, words) {
+  const free = [...words];
+  return wanted.every((start) => {
+    const at = free.findIndex((word) => word.startsWith(start));
+    return at >= 0 && free.splice(at, 1);
+  });
+}
+
+/**
+ * Those with the query as their address, or as consecutive whole words of their name, group or
+ * note. Only if there are none, those with it as part of one, or with words that its words begin.
+ */
 export function search(monitors, query) {
   const text = fold(query).trim();
   if (!text) return monitors;
-  const words = text.split(/\s+/);
+  const words = wordsOf(text);
+  if (words.length === 0) return [];
+  const phrase = phraseOf(words);
   const address = parseAddress(text) ?? text;
+  const whole = monitors.filter(
+    (monitor) =>
+      indexOf(monitor).phrases.includes(phrase) || monitor.host === address,
+  );
+  if (whole.length > 0) return whole;
+
+  const part = phrase.trim();
+  const starts = words.sort((a, b) => b.length - a.length);
   // Fewer digits would match most MACs by chance.
   const macDigits = /^[0-9a-f]{4,}$/.exec(text.replace(/[:.-]/g, ""))?.[0];
   return monitors.filter((monitor) => {
     const index = indexOf(monitor);
     return (
-      words.every((word) => index.words.includes(word)) ||
+      index.phrases.includes(part) ||
+      beginWords(starts, index.words) ||
       endpointOf(monitor).includes(address) ||
       (macDigits && index.macDigits.includes(macDigits))
     );
   });
 }
 
-/** Puts a `{ id, group, members }` heading before each group of an ordered list that has any. */
-export function withHeadings(monitors) {
-  if (!monitors[0]?.group) return monitors;
-  let heading = null;
-  return monitors.flatMap((monitor) => {
+/** An ordered list as `{ id, group, monitors }` for each group, and for those with none. */
+export function inGroups(monitors) {
+  const groups = [];
+  for (const monitor of monitors) {
     const id = indexOf(monitor).group;
-    const starts = id !== heading?.id;
-    if (starts) heading = { id, group: monitor.group, members: [] };
-    heading.members.push(monitor.id);
-    return starts ? [heading, monitor] : [monitor];
-  });
+    if (id !== groups.at(-1)?.id)
+      groups.push({ id, group: monitor.group, monitors: [] });
+    groups.at(-1).monitors.push(monitor);
+  }
+  return groups;
+}
+
+/**
+ * The rows of an ordered list: the starred under `{ id, starred, members }`, then the others
+ * under `{ id, group, members }`. A group's `members` include the ids of its starred monitors.
+ */
+export function withHeadings(monitors) {
+  const starred = monitors.filter((monitor) => monitor.starred);
+  if (starred.length === 0 && !monitors[0]?.group) return monitors;
+  const section = ({ monitors: members, ...heading }, rows) =>
+    rows.length > 0
+      ? [{ ...heading, members: members.map(({ id }) => id) }, ...rows]
+      : [];
+  return [
+    ...section({ id: "starred", starred: true, monitors: starred }, starred),
+    ...inGroups(monitors).flatMap((group) =>
+      section(
+        group,
+        group.monitors.filter((monitor) => !monitor.starred),
+      ),
+    ),
+  ];
 }
 
 export const groupsOf = (monitors) =>
-  withHeadings(inListOrder(monitors))
-    .filter(({ members, group }) => members && group)
-    .map(({ group }) => group);
+  inGroups(inListOrder(monitors)).flatMap(({ group }) => group ?? []);
