@@ -6,9 +6,11 @@ const ES_MODULES = [
   "@react-native",
   "@react-navigation",
   "@?expo",
+  "@exodus/bytes",
   "@gorhom",
   "@shopify/flash-list",
   "p-limit",
+  "qr/",
   "sonner-native",
   "standard-navigation",
   "uuid",
@@ -17,6 +19,7 @@ const ES_MODULES = [
 
 module.exports = {
   preset: "jest-expo/android",
+  setupFiles: ["<rootDir>/test/setup.js"],
   testMatch: ["<rootDir>/test/**/*.test.{js,jsx}"],
   testPathIgnorePatterns: ["<rootDir>/test/release/"],
   modulePathIgnorePatterns: ["<rootDir>/dev/package.json"],
