@@ -5,7 +5,7 @@ import ButtonRow from "@/src/components/ui/ButtonRow";
 import Paragraph from "@/src/components/ui/Paragraph";
 import PillButton from "@/src/components/ui/PillButton";
 
-/** One question. It closes on either answer. */
+/** One question, with its children under the message. It closes on either answer. */
 export default function ConfirmSheet({
   title,
   message,
@@ -14,6 +14,7 @@ export default function ConfirmSheet({
   danger,
   onConfirm,
   onClose,
+  children,
 }) {
   const { t } = useTranslation();
   const confirm = () => {
@@ -23,6 +24,7 @@ export default function ConfirmSheet({
   return (
     <Sheet title={title} onClose={onClose}>
       {message && <Paragraph>{message}</Paragraph>}
+      {children}
       <ButtonRow>
         <PillButton text={cancelText ?? t("common.cancel")} onPress={onClose} />
         <PillButton

@@ -8,8 +8,12 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { GAP, GUTTER, READING_WIDTH } from "@/constants/metrics";
 import Footer from "@/src/components/layout/Footer";
 
-// Room between a field and the keyboard, for the field's hint or error and for the footer.
-const KEYBOARD_AWARE = { bottomOffset: 120 };
+const KEYBOARD_AWARE = {
+  // Room between a field and the keyboard, for the field's hint or error and for the footer.
+  bottomOffset: 120,
+  // With insets, Android would not drag a form shorter than the screen out from under the keyboard.
+  mode: "layout",
+};
 
 /** A screen: its header over a column that scrolls. One with fields has a `footer`, which rides on the keyboard. */
 export default function Page({ ref, header, footer, fullWidth, children }) {
