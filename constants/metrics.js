@@ -18,6 +18,7 @@ export const TARGET = 48;
 export const GUTTER = 12;
 export const GAP = 8;
 export const CARD_RADIUS = 25;
+export const HEADER_HEIGHT = 60;
 export const DIMMED = 0.45;
 
 /** From this window width the list stands beside the other screens. */

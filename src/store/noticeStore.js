@@ -3,8 +3,9 @@ import { create } from "zustand";
 /** The latest passing message, as a key in the locales. */
 export const useNoticeStore = create(() => ({ notice: null }));
 
-export const tell = (key, values) =>
-  useNoticeStore.setState({ notice: { key, values } });
+/** `action` is a button beside the message: `{ key, onPress }`. */
+export const tell = (key, values, action) =>
+  useNoticeStore.setState({ notice: { key, values, action } });
 
 export const tellFailure = (key, values) =>
   useNoticeStore.setState({ notice: { key, values, failed: true } });

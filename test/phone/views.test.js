@@ -1,6 +1,6 @@
 // Where Android's views need more than a browser's do.
 import { fireEvent } from "@testing-library/react-native";
-import { AccessibilityInfo, Keyboard, ScrollView } from "react-native";
+import { AccessibilityInfo, ScrollView } from "react-native";
 
 import {
   control,
@@ -8,17 +8,15 @@ import {
   inReach,
   launch,
   panel,
-  phone,
   see,
   slider,
   store,
   tap,
-  tapGesture,
-  type,
   used,
 } from "./harness";
 
 import { TARGET } from "@/constants/metrics";
+import { tell } from "@/src/store/noticeStore";
 
 beforeEach(() => store(used("Room 4")));
 
@@ -75,26 +73,13 @@ test("a test's result is scrolled to once, though Android reports each move of i
   expect(scrollTo).toHaveBeenLastCalledWith({ y: 500, animated: false });
 });
 
-describe("a failed save's toast", () => {
-  beforeEach(async () => {
-    jest.spyOn(Keyboard, "dismiss");
-    await launch();
-    await tap("More settings");
-    await tap("Edit");
-    await type("Name", "Hall");
-    Keyboard.dismiss.mockClear();
-    phone.storage.full = true;
-    await tap("Save");
-  });
-
-  test("is not left behind the keyboard", async () => {
-    await see(/^Could not save/);
-    expect(Keyboard.dismiss).toHaveBeenCalled();
-  });
-
-  test("goes on a tap, which its gesture takes from the button inside", async () => {
-    const toast = await see(/^Could not save/);
-    await happen(() => tapGesture(toast));
-    expect(inReach().queryByText(/^Could not save/)).toBeNull();
-  });
+test("a toast's button acts once, and takes the toast away", async () => {
+  const onPress = jest.fn();
+  await launch();
+  await happen(() =>
+    tell("presets.done", { name: "Film" }, { key: "common.retry", onPress }),
+  );
+  await tap("Retry");
+  expect(onPress).toHaveBeenCalledTimes(1);
+  expect(inReach().queryByText(/Film/)).toBeNull();
 });

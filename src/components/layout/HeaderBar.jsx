@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { GAP, GUTTER } from "@/constants/metrics";
+import { GAP, GUTTER, HEADER_HEIGHT } from "@/constants/metrics";
 import HeaderTitle from "@/src/components/layout/HeaderTitle";
 import RoundButton from "@/src/components/ui/RoundButton";
 import themedStyles from "@/src/hooks/theme/themedStyles";
@@ -42,13 +42,13 @@ export default function HeaderBar({
 
 const useStyles = themedStyles((palette) => ({
   bar: {
-    minHeight: 60,
+    minHeight: HEADER_HEIGHT,
     marginHorizontal: GUTTER,
     marginVertical: GAP,
     padding: 4,
     flexDirection: "row",
     alignItems: "center",
-    borderRadius: 30,
+    borderRadius: HEADER_HEIGHT / 2,
     borderWidth: 1,
     borderColor: palette.line,
     backgroundColor: palette.glass,

@@ -1,7 +1,7 @@
-import { selectionAsync } from "expo-haptics";
 import { Pressable, StyleSheet } from "react-native";
 
 import { DIMMED } from "@/constants/metrics";
+import { feelTap } from "@/src/components/ui/haptics";
 import { shieldTap } from "@/src/components/ui/TapShield";
 
 /**
@@ -22,7 +22,7 @@ export default function Tappable({
   const press = (event) => {
     if (!repeatable) shieldTap(event);
     onPress();
-    selectionAsync().catch(() => {});
+    feelTap();
   };
   // Pressable takes the space bar for buttons only.
   const pressOnSpace = (event) => {

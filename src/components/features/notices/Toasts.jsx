@@ -1,59 +1,45 @@
-import { notificationAsync, NotificationFeedbackType } from "expo-haptics";
-import { useEffect } from "react";
+import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard, View } from "react-native";
-import { FadeIn, FadeOut } from "react-native-reanimated";
-import { toast, Toaster } from "sonner-native";
 
-import { CARD_RADIUS } from "@/constants/metrics";
-import Banner from "@/src/components/ui/Banner";
-import themedStyles from "@/src/hooks/theme/themedStyles";
+import Toast from "@/src/components/layout/Toast";
+import { feelFailure } from "@/src/components/ui/haptics";
 import { useNoticeStore } from "@/src/store/noticeStore";
 
-// Each message replaces the last: a refused drag fails many times over.
-const ID = "notice";
-const dismiss = () => toast.dismiss(ID);
-const FADE = { enter: FadeIn.duration(120), exit: FadeOut.duration(120) };
+const BRIEF_MS = 3000;
+// A failure takes longer to read, and a button to reach.
+const LONG_MS = 8000;
 
-/** Shows the stores' passing messages. */
+/** Shows the stores' passing messages. Each replaces the last. */
 export default function Toasts() {
   const { t } = useTranslation();
-  const styles = useStyles();
+  const [notice, setNotice] = useState(null);
 
   useEffect(
-    () =>
-      useNoticeStore.subscribe(({ notice: { key, values, failed } }) => {
-        if (failed) {
-          notificationAsync(NotificationFeedbackType.Error).catch(() => {});
-          // It would cover the toast.
-          Keyboard.dismiss();
-        }
-        toast.custom(
-          <View style={styles.toast}>
-            <Banner
-              tone={failed ? "bad" : "good"}
-              message={t(key, values)}
-              onDismiss={dismiss}
-            />
-          </View>,
-          // On Android the toast's own gesture takes every tap from its button.
-          { id: ID, onPress: dismiss },
-        );
-      }),
-    [t, styles],
+    () => useNoticeStore.subscribe((state) => setNotice(state.notice)),
+    [],
   );
 
-  return <Toaster position="bottom-center" animation={FADE} />;
-}
+  useEffect(() => {
+    if (!notice) return undefined;
+    if (notice.failed) feelFailure();
+    const timer = setTimeout(
+      () => setNotice(null),
+      notice.failed || notice.action ? LONG_MS : BRIEF_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [notice]);
 
-const useStyles = themedStyles((palette) => ({
-  toast: {
-    width: "92%",
-    maxWidth: 420,
-    alignSelf: "center",
-    borderRadius: CARD_RADIUS,
-    borderWidth: 1,
-    borderColor: palette.muted,
-    backgroundColor: palette.sheet,
-  },
-}));
+  if (!notice) return null;
+  const { key, values, failed, action } = notice;
+  const act = () => {
+    setNotice(null);
+    action.onPress();
+  };
+  return (
+    <Toast
+      message={t(key, values)}
+      failed={failed}
+      action={action && { text: t(action.key), onPress: act }}
+    />
+  );
+}
