@@ -1,0 +1,90 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import Banner from "@/src/components/ui/Banner";
+import ButtonRow from "@/src/components/ui/ButtonRow";
+import Card from "@/src/components/ui/Card";
+import CardRow from "@/src/components/ui/CardRow";
+import Paragraph from "@/src/components/ui/Paragraph";
+import PillButton from "@/src/components/ui/PillButton";
+import { fixAddresses, knownMoves } from "@/src/store/identityActions";
+import { useSavedStore } from "@/src/store/savedStore";
+import { findClashes } from "@/src/utils/monitors/moves";
+
+// A sheet draws all its rows at once, and a whole district's addresses can move.
+const ROWS_AT_A_TIME = 60;
+const CLASHES_NAMED = 5;
+
+/** Each move with its tick, what the ticked ones would leave on one address, and the confirmation. */
+export default function MoveList({ onClose }) {
+  const { t } = useTranslation();
+  const monitors = useSavedStore((saved) => saved.monitors);
+  // A check that is still running must not add a move that the user has not read.
+  const [moves] = useState(() => knownMoves());
+  const [unticked, setUnticked] = useState({});
+  const [rows, setRows] = useState(ROWS_AT_A_TIME);
+  const ticked = moves.filter(({ monitor }) => !unticked[monitor.id]);
+  const clashes = findClashes(ticked, monitors);
+
+  async function confirm() {
+    const { errors } = await fixAddresses(ticked);
+    if (!errors) onClose();
+  }
+
+  return (
+    <>
+      <Paragraph>{t("identity.fixHelp")}</Paragraph>
+      <Card ruled>
+        {moves
+          .slice(0, rows)
+          .map(({ monitor: { id, name, host }, foundAt }) => (
+            <CardRow
+              key={id}
+              role="checkbox"
+              title={name}
+              detail={t("identity.move", {
+                other: foundAt.name,
+                from: host,
+                to: foundAt.host,
+              })}
+              checked={!unticked[id]}
+              onPress={() => setUnticked({ ...unticked, [id]: !unticked[id] })}
+            />
+          ))}
+        {moves.length > rows && (
+          <CardRow
+            title={t("identity.more", { number: moves.length - rows })}
+            onPress={() => setRows(rows + ROWS_AT_A_TIME)}
+          />
+        )}
+      </Card>
+      {clashes.length > 0 && (
+        <Banner
+          tone="busy"
+          title={t("identity.clashes", { count: clashes.length })}
+          message={[
+            ...clashes
+              .slice(0, CLASHES_NAMED)
+              .map(({ monitor, staying }) =>
+                t("identity.clash", {
+                  name: staying.name,
+                  other: monitor.name,
+                  host: staying.host,
+                }),
+              ),
+            t("identity.clashHelp"),
+          ].join("\n")}
+        />
+      )}
+      <ButtonRow>
+        <PillButton text={t("common.cancel")} onPress={onClose} />
+        <PillButton
+          text={t("identity.confirm", { count: ticked.length })}
+          look="filled"
+          disabled={ticked.length === 0}
+          onPress={confirm}
+        />
+      </ButtonRow>
+    </>
+  );
+}
