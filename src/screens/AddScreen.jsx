@@ -1,6 +1,9 @@
 import MonitorForm from "@/src/components/features/editor/MonitorForm";
+import useOpenMonitor from "@/src/hooks/navigation/useOpenMonitor";
 
-/** A new monitor, blank or from a link's `offer`. */
+/** A new monitor, blank or from a card's `offer`. Whoever opened a card wants to control its monitor. */
 export default function AddScreen({ route }) {
-  return <MonitorForm monitor={route.params?.offer} focus="name" />;
+  const open = useOpenMonitor();
+  const offer = route.params?.offer;
+  return <MonitorForm monitor={offer} focus="name" onSaved={offer && open} />;
 }

@@ -1,35 +1,33 @@
 import { create } from "zustand";
 
+import { reviseMonitors } from "@/src/store/monitorActions";
 import { useSavedStore } from "@/src/store/savedStore";
 import { isMonitorLink, readLink } from "@/src/utils/inventory/link";
-import { findNamesake } from "@/src/utils/monitors/fields";
-import { endpointOf } from "@/src/utils/network/address";
+import { openedBy } from "@/src/utils/monitors/cards";
 
-const NO_LINK = { savedId: null, offer: null, namesake: null, problem: null };
+const NO_LINK = { savedId: null, offer: null, problem: null };
 
-/** What the latest link led to: a saved monitor, a new one to accept, or a problem. */
-export const useLinkStore = create(() => NO_LINK);
+/**
+ * What the latest link led to: a saved monitor to open, an offer to ask about, or a problem.
+ * `opened` is `{ id, card }` from when a card opens a saved monitor until its panel has answered.
+ */
+export const useLinkStore = create(() => ({ ...NO_LINK, opened: null }));
 
 export const dismissLink = () => useLinkStore.setState(NO_LINK);
 
-function follow(url) {
-  const offer = readLink(url);
-  const { monitors } = useSavedStore.getState();
-  const here = monitors.filter(
-    (each) => endpointOf(each) === endpointOf(offer),
-  );
-  // Panels on one serial line share an address. A link that names no ID means any of them.
-  const saved =
-    here.find(({ deviceId }) => deviceId === offer.deviceId) ??
-    (offer.deviceId === 0 && here[0]);
-  if (saved) return { savedId: saved.id };
-  return { offer, namesake: findNamesake(offer.name, monitors) };
+export const forgetCard = () => useLinkStore.setState({ opened: null });
+
+function follow(card) {
+  const saved = openedBy(card, useSavedStore.getState().monitors);
+  if (!saved) return { offer: card };
+  if (card.mac && !saved.mac) reviseMonitors([saved.id], { mac: card.mac });
+  return { savedId: saved.id, opened: { id: saved.id, card } };
 }
 
 export function receiveLink(url) {
   if (!isMonitorLink(url)) return;
   try {
-    useLinkStore.setState({ ...NO_LINK, ...follow(url) });
+    useLinkStore.setState({ ...NO_LINK, ...follow(readLink(url)) });
   } catch (error) {
     if (!error.problem) throw error;
     useLinkStore.setState({ ...NO_LINK, problem: error.problem });

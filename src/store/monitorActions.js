@@ -1,7 +1,6 @@
 import { tellFailure } from "@/src/store/noticeStore";
 import { findMonitor, remember, save } from "@/src/store/savedStore";
-import { readDraft } from "@/src/utils/monitors/draft";
-import { isNameTaken } from "@/src/utils/monitors/fields";
+import { otherWithSame } from "@/src/utils/monitors/matching";
 import {
   editsTo,
   MAX_MONITORS,
@@ -18,22 +17,27 @@ function revise({ monitors }, ids, changes) {
   };
 }
 
-/** Saves typed text as a new monitor, or as changes to the `original` it began as. Gives `{ id }` or `{ errors }`. */
-export async function saveMonitor(draft, original) {
-  const { values, errors } = readDraft(draft);
-  if (errors) return { errors };
-  const id = original?.id;
-  const added = id ? null : newMonitor(values);
+function withinLimit(monitors) {
+  if (monitors.length <= MAX_MONITORS) return { monitors };
+  tellFailure("storage.full", { limit: MAX_MONITORS });
+  return { errors: {} };
+}
+
+/**
+ * Saves clean values as changes to the `original` that they began as, or as a new monitor
+ * if that has no id. Gives `{ id }` or `{ errors }`.
+ */
+export async function saveMonitor(values, original = {}) {
+  const added = original.id ? null : newMonitor({ ...original, ...values });
+  const { id } = added ?? original;
   const outcome = await save((data) => {
-    if (isNameTaken(values.name, data.monitors, id))
+    if (otherWithSame("name", { id, name: values.name }, data.monitors))
       return { errors: { name: "nameTaken" } };
-    if (id) return revise(data, [id], editsTo(original, values));
-    if (data.monitors.length < MAX_MONITORS)
-      return { monitors: [...data.monitors, added] };
-    tellFailure("storage.full", { limit: MAX_MONITORS });
-    return { errors: {} };
+    return added
+      ? withinLimit([...data.monitors, added])
+      : revise(data, [id], editsTo(original, values));
   });
-  return { id: id ?? added.id, ...outcome };
+  return { id, ...outcome };
 }
 
 export const reviseMonitors = (ids, changes) =>

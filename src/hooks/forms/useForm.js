@@ -8,6 +8,7 @@ export default function useForm(initialDraft, store) {
   // A new object for each refusal, so that its first wrong field takes the focus each time.
   const [blame, setBlame] = useState(null);
   const [stage, setStage] = useState("editing");
+  const [outcome, setOutcome] = useState(null);
 
   function change(changes) {
     setDraft((current) => ({ ...current, ...changes }));
@@ -27,15 +28,17 @@ export default function useForm(initialDraft, store) {
   async function finish(work) {
     if (stage !== "editing") return;
     setStage("saving");
-    const outcome = await work();
-    setStage(outcome.errors ? "editing" : "saved");
-    if (outcome.errors) showErrors(outcome.errors);
+    const result = await work();
+    setOutcome(result);
+    setStage(result.errors ? "editing" : "saved");
+    if (result.errors) showErrors(result.errors);
   }
   const submit = () => finish(() => store(draft));
 
   return {
     draft,
     errors,
+    outcome,
     saved: stage === "saved",
     unsaved:
       stage === "editing" &&

@@ -33,6 +33,14 @@ export function readDraft(draft) {
   return differs ? { errors: { port: "twoPorts" } } : result;
 }
 
+/** A draft's `{ host, port, deviceId }` whatever its other fields hold, or `{}` while they are not valid. */
+export function readAddress({ host, port, deviceId }) {
+  const { values } = readDraft({ name: "any", host, port, deviceId });
+  return values
+    ? { host: values.host, port: values.port, deviceId: values.deviceId }
+    : {};
+}
+
 /** The editor's text for a monitor, or for a new one. */
 export const draftOf = (monitor = {}) => ({
   name: monitor.name ?? "",

@@ -8,11 +8,9 @@ import Banner from "@/src/components/ui/Banner";
 import PillButton from "@/src/components/ui/PillButton";
 import useWording from "@/src/hooks/app/useWording";
 import useErrand from "@/src/hooks/work/useErrand";
+import { useSavedStore } from "@/src/store/savedStore";
 import { tryAddress } from "@/src/store/visits";
-import { readDraft } from "@/src/utils/monitors/draft";
-
-// A test needs no name.
-const readAddress = (draft) => readDraft({ ...draft, name: "test" });
+import { otherWithSame } from "@/src/utils/monitors/matching";
 
 /** `onNews` gets the height on the page of anything new, which may be out of sight. */
 export default function ConnectionTest({ form, onNews }) {
@@ -20,7 +18,11 @@ export default function ConnectionTest({ form, onNews }) {
   const say = useWording();
   const test = useErrand();
   const [tested, setTested] = useState(null);
-  const { values, errors } = readAddress(form.draft);
+  const { values, errors } = form.readForTest();
+  const { id, host } = form.entered;
+  const owner = useSavedStore(({ monitors }) =>
+    otherWithSame("mac", { id, mac: test.value?.mac }, monitors),
+  );
 
   // A result holds for what was tested and for what was found, and for nothing typed since.
   const isEntered = (target) =>
@@ -34,11 +36,11 @@ export default function ConnectionTest({ form, onNews }) {
     if (outdated) reset();
   }, [outdated, reset]);
 
-  const fillIn = useEffectEvent((mac) => {
-    if (mac && !form.draft.mac.trim())
-      form.change({ mac, learntAt: form.host });
+  const fillIn = useEffectEvent((report) => {
+    if (report?.mac && !owner && !form.draft.mac.trim())
+      form.change({ told: { ...report, host } });
   });
-  useEffect(() => fillIn(test.value?.mac), [test.value]);
+  useEffect(() => fillIn(test.value), [test.value]);
 
   // Android also reports a move, as when a field above opens or shows its error.
   const shownHeight = useRef(0);
@@ -63,7 +65,7 @@ export default function ConnectionTest({ form, onNews }) {
             <Banner
               tone="accent"
               icon="lan-pending"
-              message={t("test.running", { host: form.host })}
+              message={t("test.running", { host })}
             />
           )}
           {test.error && (
@@ -76,6 +78,7 @@ export default function ConnectionTest({ form, onNews }) {
             <TestReport
               report={test.value}
               entered={values}
+              owner={owner}
               onAdopt={form.change}
             />
           )}

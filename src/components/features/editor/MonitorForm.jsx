@@ -3,8 +3,10 @@ import { useTranslation } from "react-i18next";
 
 import ConnectionTest from "@/src/components/features/editor/ConnectionTest";
 import OptionalFields from "@/src/components/features/editor/OptionalFields";
+import SharedNote from "@/src/components/features/editor/SharedNote";
 import SubnetBanner from "@/src/components/features/editor/SubnetBanner";
 import DeleteSheet from "@/src/components/features/list/DeleteSheet";
+import ConfirmSheet from "@/src/components/layout/ConfirmSheet";
 import FormPage from "@/src/components/layout/FormPage";
 import Card from "@/src/components/ui/Card";
 import Field from "@/src/components/ui/Field";
@@ -13,13 +15,14 @@ import useMonitorForm from "@/src/hooks/forms/useMonitorForm";
 import { deleteMonitors } from "@/src/store/monitorActions";
 import { parseAddress } from "@/src/utils/network/address";
 
-/** Edits a saved monitor, or adds one. `focus` names the field to start in. */
-export default function MonitorForm({ monitor, focus }) {
+/** Edits a saved monitor, or adds one. `focus` names the field to start in, and `onSaved(id)` replaces going back. */
+export default function MonitorForm({ monitor, focus, onSaved }) {
   const { t } = useTranslation();
   const form = useMonitorForm(monitor);
   const [deleting, setDeleting] = useState(false);
   const page = useRef(null);
-  const { host, draft } = form;
+  const { draft, sharing } = form;
+  const { host } = form.entered;
   const isSaved = Boolean(monitor?.id);
 
   return (
@@ -27,6 +30,7 @@ export default function MonitorForm({ monitor, focus }) {
       ref={page}
       form={form}
       title={t(isSaved ? "editor.edit" : "editor.add")}
+      onSaved={onSaved && (() => onSaved(form.outcome.id))}
     >
       <Card>
         <Field
@@ -43,6 +47,7 @@ export default function MonitorForm({ monitor, focus }) {
           autoFocus={focus === "host"}
           {...form.field("host")}
         />
+        <SharedNote trait="address" other={sharing.address} />
         <Field
           label={t("field.port")}
           inputMode="numeric"
@@ -55,8 +60,9 @@ export default function MonitorForm({ monitor, focus }) {
           autoFocus={focus === "mac"}
           {...form.macField}
         />
+        <SharedNote trait="mac" other={sharing.mac} />
       </Card>
-      <OptionalFields form={form} />
+      <OptionalFields form={form} focus={focus} />
       {host && (
         <SubnetBanner
           monitor={{ host, wakeAddress: parseAddress(draft.wakeAddress) }}
@@ -73,6 +79,21 @@ export default function MonitorForm({ monitor, focus }) {
           icon="trash-can-outline"
           look="faint"
           onPress={() => setDeleting(true)}
+        />
+      )}
+      {form.asking && (
+        <ConfirmSheet
+          title={t("shared.question")}
+          message={[
+            ...Object.entries(sharing).flatMap(([trait, other]) =>
+              other ? t(`shared.${trait}`, { other: other.name }) : [],
+            ),
+            t("shared.help"),
+          ].join(" ")}
+          confirmText={t("shared.confirm")}
+          cancelText={t("common.keepEditing")}
+          onConfirm={form.confirm}
+          onClose={form.stopAsking}
         />
       )}
       {deleting && (

@@ -4,17 +4,20 @@ import { StyleSheet, View } from "react-native";
 
 import GroupField from "@/src/components/features/editor/GroupField";
 import Card from "@/src/components/ui/Card";
+import CardRow from "@/src/components/ui/CardRow";
 import Field from "@/src/components/ui/Field";
 import Glyph from "@/src/components/ui/Glyph";
 import Tappable from "@/src/components/ui/Tappable";
 import Words from "@/src/components/ui/Words";
 
-const NAMES = ["group", "deviceId", "wakeAddress"];
+const NAMES = ["group", "note", "deviceId", "wakeAddress"];
 
-/** The fields that most monitors don't need, folded away unless one has an error. */
-export default function OptionalFields({ form }) {
+/** The fields that most monitors don't need, folded away unless one has the `focus` or an error, or there is a note to read. */
+export default function OptionalFields({ form, focus }) {
   const { t } = useTranslation();
-  const [open, setOpen] = useState(false);
+  const [open, setOpen] = useState(
+    NAMES.includes(focus) || Boolean(form.draft.note),
+  );
   if (!open && NAMES.some((name) => form.errors[name])) setOpen(true);
 
   return (
@@ -41,6 +44,11 @@ export default function OptionalFields({ form }) {
         <>
           <GroupField {...form.field("group")} />
           <Field
+            label={t("field.note")}
+            hint={t("editor.noteHint")}
+            {...form.field("note")}
+          />
+          <Field
             label={t("field.deviceId")}
             hint={t("editor.deviceIdHint")}
             inputMode="numeric"
@@ -50,7 +58,15 @@ export default function OptionalFields({ form }) {
             label={t("field.wakeAddress")}
             hint={t("editor.wakeHint")}
             inputMode="decimal"
+            autoFocus={focus === "wakeAddress"}
             {...form.field("wakeAddress")}
+          />
+          <CardRow
+            role="switch"
+            title={t("editor.paced")}
+            detail={t("editor.pacedHint")}
+            checked={form.draft.paced}
+            onPress={() => form.change({ paced: !form.draft.paced })}
           />
         </>
       )}

@@ -6,8 +6,11 @@ import Card from "@/src/components/ui/Card";
 import CardRow from "@/src/components/ui/CardRow";
 import useWording from "@/src/hooks/app/useWording";
 
-/** What a monitor that answered has told, with an offer wherever it differs from what is `entered`. */
-export default function TestReport({ report, entered, onAdopt }) {
+/**
+ * What a monitor that answered has told, with an offer wherever it differs from what is
+ * `entered`. `owner` is another saved monitor that has its MAC.
+ */
+export default function TestReport({ report, entered, owner, onAdopt }) {
   const { t } = useTranslation();
   const say = useWording();
   const {
@@ -54,14 +57,20 @@ export default function TestReport({ report, entered, onAdopt }) {
           message={power === "off" ? t("test.inStandby") : undefined}
         />
       )}
-      {stranger && mac !== entered.mac && (
+      {owner && (
         <Banner
-          title={t("control.stranger")}
+          title={t("identity.otherRoom", { other: owner.name })}
+          message={t("test.otherRoom")}
+        />
+      )}
+      {!owner && stranger && mac !== entered.mac && (
+        <Banner
+          title={t("identity.stranger")}
           message={t("test.otherMac", { mac })}
           actions={[
             {
-              text: t("control.acceptMonitor"),
-              onPress: () => onAdopt({ mac, learntAt: host }),
+              text: t("identity.accept"),
+              onPress: () => onAdopt({ told: { ...report, host } }),
             },
           ]}
         />

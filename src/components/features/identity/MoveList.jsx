@@ -63,15 +63,13 @@ export default function MoveList({ onClose }) {
           tone="busy"
           title={t("identity.clashes", { count: clashes.length })}
           message={[
-            ...clashes
-              .slice(0, CLASHES_NAMED)
-              .map(({ monitor, staying }) =>
-                t("identity.clash", {
-                  name: staying.name,
-                  other: monitor.name,
-                  host: staying.host,
-                }),
-              ),
+            ...clashes.slice(0, CLASHES_NAMED).map(({ monitor, staying }) =>
+              t("identity.clash", {
+                name: staying.name,
+                other: monitor.name,
+                host: staying.host,
+              }),
+            ),
             t("identity.clashHelp"),
           ].join("\n")}
         />

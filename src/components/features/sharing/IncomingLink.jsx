@@ -6,12 +6,13 @@ import Sheet from "@/src/components/layout/Sheet";
 import Banner from "@/src/components/ui/Banner";
 import useOpenMonitor from "@/src/hooks/navigation/useOpenMonitor";
 import { dismissLink, useLinkStore } from "@/src/store/linkStore";
+import { monitorLink } from "@/src/utils/inventory/link";
 
 /** Acts on the link that the app was opened with. */
 export default function IncomingLink() {
   const { t } = useTranslation();
   const open = useOpenMonitor();
-  const { savedId, offer, namesake, problem } = useLinkStore();
+  const { savedId, offer, problem } = useLinkStore();
 
   useEffect(() => {
     if (!savedId) return;
@@ -21,11 +22,15 @@ export default function IncomingLink() {
 
   if (offer)
     return (
-      <OfferSheet offer={offer} namesake={namesake} onClose={dismissLink} />
+      <OfferSheet
+        key={monitorLink(offer)}
+        offer={offer}
+        onClose={dismissLink}
+      />
     );
   return (
     problem && (
-      <Sheet title={t("sharing.brokenLink")} onClose={dismissLink}>
+      <Sheet title={t("card.broken")} onClose={dismissLink}>
         <Banner message={t(`importing.problem.${problem.code}`)} />
       </Sheet>
     )
