@@ -3,6 +3,7 @@ import { create } from "zustand";
 import { tellFailure } from "@/src/store/noticeStore";
 import { runtime } from "@/src/store/runtime";
 import { NOTHING_SAVED } from "@/src/utils/storage/SavedData";
+import StorageError from "@/src/utils/storage/StorageError";
 
 /** What is in storage. It changes only once a write has succeeded. */
 export const useSavedStore = create(() => ({
@@ -12,6 +13,13 @@ export const useSavedStore = create(() => ({
 
 export const findMonitor = (id, { monitors } = useSavedStore.getState()) =>
   monitors.find((monitor) => monitor.id === id) ?? null;
+
+/** What to tell the user of a failed save. Anything but a StorageError is a bug, and is logged. */
+function explain(error) {
+  if (error instanceof StorageError) return `storage.${error.code}`;
+  console.error(error);
+  return "storage.fault";
+}
 
 /**
  * Stores what `change(data)` returns. `change` sees the latest data, and may return
@@ -23,18 +31,18 @@ export async function save(change) {
     await runtime.savedData.update((data) => {
       const { errors, ...parts } = change(data);
       if (errors) refusal = { errors };
-      return parts;
+      return errors ? {} : parts;
     });
     return refusal;
-  } catch {
-    tellFailure("storage.notSaved");
+  } catch (error) {
+    tellFailure(explain(error));
     return { errors: {} };
   }
 }
 
 /** For what the app notes by itself, and would note again: a failure troubles nobody. */
 export const remember = (change) =>
-  runtime.savedData.update(change).catch(() => {});
+  runtime.savedData.update(change).catch((error) => void explain(error));
 
 export const savePrefs = (changes) =>
   save(({ prefs }) => ({ prefs: { ...prefs, ...changes } }));

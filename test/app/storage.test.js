@@ -4,7 +4,12 @@ import RELEASE_1_0_0 from "./fixtures/stored-1.0.0.json";
 
 const MONITORS = "boardwand.monitors";
 const PREFS = "boardwand.prefs";
-const [SALLE, ROOM_4] = RELEASE_1_0_0[MONITORS].monitors;
+const [SALLE, ROOM_4] = RELEASE_1_0_0[MONITORS].monitors.map((monitor) => ({
+  ...monitor,
+  note: null,
+  starred: false,
+  finding: null,
+}));
 
 /** A phone whose storage holds these documents, or raw text, and can be made to fail. */
 function phoneWith(documents) {
@@ -28,6 +33,11 @@ function phoneWith(documents) {
     Object.assign(phone.state, state),
   );
   phone.stored = (key) => JSON.parse(phone.items[key]);
+  phone.afterRestart = async () => {
+    const restarted = phoneWith(phone.items);
+    await restarted.data.load();
+    return restarted.state;
+  };
   phone.setAside = () =>
     Object.keys(phone.items)
       .filter((key) => key.includes(".damaged."))
@@ -44,23 +54,86 @@ const rewriting = ({ monitors, prefs }) => ({
   prefs: { ...prefs },
 });
 
-test("what 1.0.0 stored opens whole, and is written back the same in one transaction", async () => {
+test("what 1.0.0 stored opens whole, also once it is written back in one transaction", async () => {
   const phone = phoneWith(RELEASE_1_0_0);
   await phone.data.load();
   const { version, ...prefs } = RELEASE_1_0_0[PREFS];
-  expect(phone.state).toEqual({
+  const whole = {
     monitors: [SALLE, ROOM_4],
-    prefs,
+    prefs: { ...prefs, listHidden: false, keepScreenOn: false },
     trouble: null,
-  });
+  };
+  expect(phone.state).toEqual(whole);
 
   await phone.data.update(rewriting);
-  expect({
-    [MONITORS]: phone.stored(MONITORS),
-    [PREFS]: phone.stored(PREFS),
-  }).toEqual(RELEASE_1_0_0);
+  expect(await phone.afterRestart()).toEqual(whole);
   expect(phone.writes).toBe(1);
 });
+
+test("defaults are left out", async () => {
+  const phone = phoneWith({});
+  const { macLearnt, ...monitor } = ROOM_4;
+  await phone.data.update(adding(monitor));
+  await phone.data.update(rewriting);
+  const { id, name, host, createdAt, updatedAt } = monitor;
+  expect(phone.stored(MONITORS)).toEqual({
+    version: 1,
+    monitors: [{ id, name, host, createdAt, updatedAt }],
+  });
+  expect(phone.stored(PREFS)).toEqual({ version: 1 });
+});
+
+test.each([
+  [
+    "an input with an empty name",
+    adding({ ...ROOM_4, inputs: { hdmi1: { name: "" } } }),
+  ],
+  ["a port that JSON cannot hold", adding({ ...ROOM_4, port: NaN })],
+  ["a second monitor with one id", adding({ ...ROOM_4, id: SALLE.id })],
+  ["a bad preference", ({ prefs }) => ({ prefs: { ...prefs, wolPort: 0 } })],
+  [
+    "a bad preset",
+    ({ prefs }) => ({ prefs: { ...prefs, presets: [{ id: "a" }] } }),
+  ],
+])("%s would not be read back, and is not written", async (_, change) => {
+  const phone = phoneWith(listOf(SALLE));
+  await expect(phone.data.update(change)).rejects.toThrow(
+    "would not be read back",
+  );
+  expect(phone.writes).toBe(0);
+  expect(phone.state.monitors).toEqual([SALLE]);
+});
+
+test.each([
+  "on",
+  false,
+  { status: "on" },
+  { status: "on", at: 1, otherMac: 7 },
+])("the finding %j is dropped, and costs nothing else", async (finding) => {
+  const phone = phoneWith(listOf({ ...SALLE, finding }));
+  await phone.data.load();
+  expect(phone.state).toMatchObject({ monitors: [SALLE], trouble: null });
+});
+
+test.each([
+  [
+    { [MONITORS]: { version: 2, monitors: [SALLE, { room: "Hall" }] } },
+    [SALLE],
+  ],
+  [{ [MONITORS]: { version: 2, rooms: [] }, [PREFS]: "{" }, []],
+  [{ ...listOf(SALLE), [PREFS]: { version: 2, wolPort: [7, 9] } }, [SALLE]],
+])(
+  "data from a newer version is shown as far as it fits, and left untouched",
+  async (documents, monitors) => {
+    const phone = phoneWith(documents);
+    await phone.data.load();
+    await expect(phone.data.update(adding(ROOM_4))).rejects.toMatchObject({
+      code: "newer",
+    });
+    expect(phone.state).toMatchObject({ monitors, trouble: "newer" });
+    expect(phone.writes).toBe(0);
+  },
+);
 
 test("a fresh install has the defaults, and writes nothing", async () => {
   const phone = phoneWith({});
@@ -129,12 +202,15 @@ test("after a failed read, a save is refused until it can read again and merge",
   phone.failing = "reads";
   await phone.data.load();
   expect(phone.state).toMatchObject({ monitors: [], trouble: "unreadable" });
-  await expect(phone.data.update(adding(ROOM_4))).rejects.toThrow("locked");
+  await expect(phone.data.update(adding(ROOM_4))).rejects.toMatchObject({
+    code: "notSaved",
+    cause: { message: "database is locked" },
+  });
   expect(phone.writes).toBe(0);
 
   phone.failing = null;
   await phone.data.update(adding(ROOM_4));
-  expect(phone.stored(MONITORS).monitors).toEqual([SALLE, ROOM_4]);
+  expect((await phone.afterRestart()).monitors).toEqual([SALLE, ROOM_4]);
   expect(phone.state.trouble).toBeNull();
 });
 
@@ -142,7 +218,9 @@ test("a failed write changes nothing, and damaged text is set aside by the next"
   const phone = phoneWith({ [MONITORS]: "{" });
   phone.failing = "writes";
   await phone.data.load();
-  await expect(phone.data.update(adding(SALLE))).rejects.toThrow("full");
+  await expect(phone.data.update(adding(SALLE))).rejects.toMatchObject({
+    code: "notSaved",
+  });
   expect(phone.state.monitors).toEqual([]);
 
   phone.failing = null;
@@ -156,7 +234,7 @@ test("saves that overlap both count", async () => {
   await Promise.all(
     [SALLE, ROOM_4].map((monitor) => phone.data.update(adding(monitor))),
   );
-  expect(phone.stored(MONITORS).monitors).toEqual([SALLE, ROOM_4]);
+  expect((await phone.afterRestart()).monitors).toEqual([SALLE, ROOM_4]);
 });
 
 test("a save keeps what another tab of the preview has stored", async () => {
@@ -164,5 +242,5 @@ test("a save keeps what another tab of the preview has stored", async () => {
   await phone.data.load();
   phone.items[MONITORS] = JSON.stringify(listOf(SALLE)[MONITORS]);
   await phone.data.update(adding(ROOM_4));
-  expect(phone.stored(MONITORS).monitors).toEqual([SALLE, ROOM_4]);
+  expect((await phone.afterRestart()).monitors).toEqual([SALLE, ROOM_4]);
 });

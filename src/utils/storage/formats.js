@@ -4,7 +4,8 @@ import { PARAMS } from "@/constants/params";
 import { PRESET_KEYS } from "@/src/utils/monitors/presets";
 import { MONITOR_DEFAULTS } from "@/src/utils/monitors/record";
 
-const VERSION = 1;
+// An optional field needs no new version: earlier releases keep what they don't know.
+export const VERSION = 1;
 
 export const APPEARANCES = ["dark", "light", "system"];
 
@@ -36,17 +37,19 @@ const valueOf = ({ kind, min, max, options }) =>
 
 const mac = z.string().check(z.regex(/^[0-9A-F]{2}(:[0-9A-F]{2}){5}$/));
 
-const FINDING = z.object({
-  status: text,
-  at: z.number(),
-  input: z.nullish(text),
-  cause: z.nullish(text),
-  otherMac: z.nullish(mac),
-  answeredAt: z.nullish(z.number()),
-  offAt: z.nullish(z.number()),
-  overheating: z.nullish(z.boolean()),
-  standbyMode: z.nullish(text),
-});
+const FINDING = z.nullable(
+  z.object({
+    status: text,
+    at: z.number(),
+    input: z.nullish(text),
+    cause: z.nullish(text),
+    otherMac: z.nullish(mac),
+    answeredAt: z.nullish(z.number()),
+    offAt: z.nullish(z.number()),
+    overheating: z.nullish(z.boolean()),
+    standbyMode: z.nullish(text),
+  }),
+);
 
 // These only check, so a field that they don't know is read as it was stored.
 const MONITOR = z.object({
@@ -93,50 +96,107 @@ const PREFS = {
   presets: z.array(z.unknown()),
 };
 
-const fits = (schema) => (value) => schema.safeParse(value).success;
+const fits = (schema, value) => schema.safeParse(value).success;
 
-/**
- * The two stored documents. `salvage` takes a parsed object and gives what can be used
- * of it, and whether that is all of it.
- */
-export const FORMATS = {
-  monitors: {
-    key: "boardwand.monitors",
-    empty: [],
-    wrap: (monitors) => ({ version: VERSION, monitors }),
-    salvage({ monitors }) {
-      if (!Array.isArray(monitors)) return { value: [], whole: false };
-      const good = monitors
-        .map((monitor) => ({ ...MONITOR_DEFAULTS, ...monitor }))
-        .filter(fits(MONITOR))
-        .map((monitor) =>
-          !monitor.finding || fits(FINDING)(monitor.finding)
-            ? monitor
-            : { ...monitor, finding: null },
-        );
-      const value = [
-        ...new Map(good.map((monitor) => [monitor.id, monitor])).values(),
-      ];
-      return { value, whole: value.length === monitors.length };
-    },
+const isEmpty = (value) =>
+  typeof value === "object" &&
+  value !== null &&
+  Object.keys(value).length === 0;
+const isDefault = (value, usual) =>
+  value === usual || (isEmpty(usual) && isEmpty(value));
+
+const withoutDefaults = (values, defaults) =>
+  Object.fromEntries(
+    Object.entries(values).filter(
+      ([key, value]) => !isDefault(value, defaults[key]),
+    ),
+  );
+
+/** A stored entry as a monitor, or null. A finding can be made again, so a bad one costs nothing else. */
+function readMonitor(stored) {
+  const monitor = { ...MONITOR_DEFAULTS, ...stored };
+  if (!fits(MONITOR, monitor)) return null;
+  return fits(FINDING, monitor.finding)
+    ? monitor
+    : { ...monitor, finding: null };
+}
+
+// Monitors are never changed in place, so a save checks and spells out only the new ones.
+const readable = new WeakSet();
+const entries = { withFinding: new WeakMap(), bare: new WeakMap() };
+
+function entryFor(monitor, withFinding) {
+  const known = withFinding ? entries.withFinding : entries.bare;
+  if (known.has(monitor)) return known.get(monitor);
+  const values = withFinding ? monitor : { ...monitor, finding: null };
+  const entry = JSON.stringify(withoutDefaults(values, MONITOR_DEFAULTS));
+  if (!readable.has(monitor) && !readMonitor(JSON.parse(entry)))
+    throw new Error(`This monitor would not be read back: ${entry}`);
+  known.set(monitor, entry);
+  return entry;
+}
+
+// Findings give way to what the user entered. One of another panel guards a room, and goes last.
+const FINDINGS_TO_KEEP = [
+  () => true,
+  (finding) => finding?.otherMac,
+  () => false,
+];
+
+const monitorsFormat = {
+  key: "boardwand.monitors",
+  empty: [],
+  salvage({ monitors }) {
+    if (!Array.isArray(monitors)) return { value: [], whole: false };
+    const byId = new Map();
+    for (const monitor of monitors.map(readMonitor).filter(Boolean)) {
+      readable.add(monitor);
+      byId.set(monitor.id, monitor);
+    }
+    return { value: [...byId.values()], whole: byId.size === monitors.length };
   },
-  prefs: {
-    key: "boardwand.prefs",
-    empty: DEFAULT_PREFS,
-    wrap: (prefs) => ({ version: VERSION, ...prefs }),
-    salvage({ version, ...stored }) {
-      const entries = Object.entries(stored);
-      const good = entries.filter(([key, value]) =>
-        fits(PREFS[key] ?? z.unknown())(value),
+  *texts(monitors) {
+    if (new Set(monitors.map(({ id }) => id)).size < monitors.length)
+      throw new Error("Two monitors with one id would not be read back");
+    for (const keeps of FINDINGS_TO_KEEP) {
+      const list = monitors.map((monitor) =>
+        entryFor(monitor, keeps(monitor.finding)),
       );
-      const prefs = { ...DEFAULT_PREFS, ...Object.fromEntries(good) };
-      const presets = prefs.presets.filter(fits(PRESET));
-      return {
-        value: { ...prefs, presets },
-        whole:
-          good.length === entries.length &&
-          presets.length === prefs.presets.length,
-      };
-    },
+      yield `{"version":${VERSION},"monitors":[${list.join(",")}]}`;
+    }
   },
 };
+
+const prefsFormat = {
+  key: "boardwand.prefs",
+  empty: DEFAULT_PREFS,
+  salvage({ version, ...stored }) {
+    const all = Object.entries(stored);
+    const good = all.filter(
+      ([key, value]) => !Object.hasOwn(PREFS, key) || fits(PREFS[key], value),
+    );
+    const prefs = { ...DEFAULT_PREFS, ...Object.fromEntries(good) };
+    const presets = prefs.presets.filter((preset) => fits(PRESET, preset));
+    return {
+      value: { ...prefs, presets },
+      whole:
+        good.length === all.length && presets.length === prefs.presets.length,
+    };
+  },
+  texts(prefs) {
+    const json = JSON.stringify({
+      version: VERSION,
+      ...withoutDefaults(prefs, DEFAULT_PREFS),
+    });
+    if (!prefsFormat.salvage(JSON.parse(json)).whole)
+      throw new Error(`These preferences would not be read back: ${json}`);
+    return [json];
+  },
+};
+
+/**
+ * The two stored documents. `salvage` takes a parsed document and gives what can be used of
+ * it, and whether that is all of it. `texts` gives the ways to store a value, fullest first,
+ * and throws for one that `salvage` would not give back.
+ */
+export const FORMATS = { monitors: monitorsFormat, prefs: prefsFormat };

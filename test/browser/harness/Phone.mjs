@@ -5,6 +5,31 @@ import { previewLink } from "../../../dev/page/inventory.mjs";
 import { Panel } from "../../../dev/simulator/Panel.mjs";
 
 const KEYS = { monitors: "boardwand.monitors", prefs: "boardwand.prefs" };
+// Storage leaves out the fields that have these values.
+const BLANK_MONITOR = {
+  port: 23,
+  mac: null,
+  group: null,
+  deviceId: 0,
+  wakeAddress: null,
+  paced: false,
+  inputs: {},
+  note: null,
+  starred: false,
+  finding: null,
+  lastUsedAt: null,
+};
+const BLANK_PREFS = {
+  activeMonitorId: null,
+  wolPort: 9,
+  wolBroadcast: "255.255.255.255",
+  appearance: "dark",
+  language: null,
+  subnetNoted: false,
+  listHidden: false,
+  keepScreenOn: false,
+  presets: [],
+};
 const CREATED_AT = "2026-01-05T08:00:00.000Z";
 
 /** Does to a Playwright page what a person or Android would do to the phone. */
@@ -60,16 +85,17 @@ export class Phone {
     await this.#page.goto(previewLink(this.#stage.url, link));
   }
 
-  /** What the app has saved: { monitors, prefs }. */
+  /** What the app has saved: { monitors, prefs }, with the defaults filled in. */
   async stored() {
     const read = (key) =>
       this.#page.evaluate(
         (name) => JSON.parse(localStorage.getItem(name)),
         key,
       );
+    const monitors = (await read(KEYS.monitors))?.monitors ?? [];
     return {
-      monitors: (await read(KEYS.monitors))?.monitors ?? [],
-      prefs: (await read(KEYS.prefs)) ?? {},
+      monitors: monitors.map((monitor) => ({ ...BLANK_MONITOR, ...monitor })),
+      prefs: { ...BLANK_PREFS, ...(await read(KEYS.prefs)) },
     };
   }
 
@@ -168,6 +194,7 @@ export class Phone {
       deviceId = 0,
     } = typeof panel === "string" ? this.#stage.school.panel(panel) : panel;
     return {
+      ...BLANK_MONITOR,
       id: randomUUID(),
       name,
       host,
@@ -175,11 +202,6 @@ export class Phone {
       mac,
       group,
       deviceId,
-      macLearnt: false,
-      wakeAddress: null,
-      paced: false,
-      inputs: {},
-      lastUsedAt: null,
       createdAt: CREATED_AT,
       updatedAt: CREATED_AT,
       ...fields,

@@ -6,9 +6,10 @@ import { dismissTrouble, reload, useSavedStore } from "@/src/store/savedStore";
 export default function StorageBanner() {
   const { t } = useTranslation();
   const trouble = useSavedStore((saved) => saved.trouble);
-  const remedy =
-    trouble === "unreadable"
-      ? { actions: [{ text: t("common.retry"), onPress: reload }] }
-      : { onDismiss: dismissTrouble };
+  const remedy = {
+    unreadable: { actions: [{ text: t("common.retry"), onPress: reload }] },
+    damaged: { onDismiss: dismissTrouble },
+    newer: { tone: "busy" },
+  }[trouble];
   return trouble && <Banner message={t(`storage.${trouble}`)} {...remedy} />;
 }
