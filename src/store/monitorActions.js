@@ -1,5 +1,11 @@
-import { tellFailure } from "@/src/store/noticeStore";
-import { findMonitor, remember, save } from "@/src/store/savedStore";
+import { tell, tellFailure } from "@/src/store/noticeStore";
+import {
+  findMonitor,
+  remember,
+  save,
+  useSavedStore,
+} from "@/src/store/savedStore";
+import { underFreeNames } from "@/src/utils/monitors/fields";
 import { otherWithSame } from "@/src/utils/monitors/matching";
 import {
   editsTo,
@@ -43,14 +49,61 @@ export async function saveMonitor(values, original = {}) {
 export const reviseMonitors = (ids, changes) =>
   save((data) => revise(data, ids, changes));
 
-export function deleteMonitors(ids) {
+/** Puts deleted monitors back as they were, but for a name that has been taken since. */
+async function restoreMonitors(deleted, activeMonitorId) {
+  let restored;
+  const { errors } = await save(({ monitors, prefs }) => {
+    restored = underFreeNames(deleted, monitors);
+    return {
+      ...withinLimit([...monitors, ...restored]),
+      prefs: {
+        ...prefs,
+        activeMonitorId: prefs.activeMonitorId ?? activeMonitorId,
+      },
+    };
+  });
+  if (errors) return;
+
+  // Without its MAC a monitor would lose its guard, so it keeps one that another has taken.
+  const { monitors } = useSavedStore.getState();
+  const twinOf = (monitor) => otherWithSame("mac", monitor, monitors);
+  const twin = restored.find(twinOf);
+  const renamed = restored.find(
+    ({ name }, index) => name !== deleted[index].name,
+  );
+  if (twin)
+    tellFailure("undo.sameMac", { name: twin.name, other: twinOf(twin).name });
+  else if (renamed) tell("undo.renamed", { name: renamed.name });
+}
+
+/** Deletes monitors, and offers to undo that. */
+export async function deleteMonitors(ids) {
   const chosen = new Set(ids);
-  return save(({ monitors, prefs }) => ({
-    monitors: monitors.filter(({ id }) => !chosen.has(id)),
-    prefs: chosen.has(prefs.activeMonitorId)
-      ? { ...prefs, activeMonitorId: null }
-      : prefs,
-  }));
+  let before;
+  const outcome = await save((data) => {
+    before = data;
+    const { monitors, prefs } = data;
+    return {
+      monitors: monitors.filter(({ id }) => !chosen.has(id)),
+      prefs: chosen.has(prefs.activeMonitorId)
+        ? { ...prefs, activeMonitorId: null }
+        : prefs,
+    };
+  });
+  if (outcome.errors) return outcome;
+
+  const deleted = before.monitors.filter(({ id }) => chosen.has(id));
+  let undoing;
+  tell(
+    "undo.deleted",
+    { count: deleted.length, name: deleted[0]?.name },
+    {
+      key: "undo.undo",
+      onPress: () =>
+        (undoing ??= restoreMonitors(deleted, before.prefs.activeMonitorId)),
+    },
+  );
+  return outcome;
 }
 
 export function markUsed(id) {

@@ -24,15 +24,30 @@ export const tidy = (text) =>
 /** Names are the same when their keys are. */
 export const nameKey = (name) => tidy(name).toLowerCase();
 
-export function findNamesake(name, named, ownId) {
-  const key = nameKey(name);
-  return named.find(
-    (other) => other.id !== ownId && nameKey(other.name) === key,
+export const isNameTaken = (name, named, ownId) =>
+  named.some(
+    (other) => other.id !== ownId && nameKey(other.name) === nameKey(name),
   );
+
+function numbered(name, number) {
+  const suffix = ` (${number})`;
+  return tidy([...name].slice(0, NAME_LIMIT - suffix.length).join("") + suffix);
 }
 
-export const isNameTaken = (name, named, ownId) =>
-  Boolean(findNamesake(name, named, ownId));
+/** The `newcomers`, each with a number after its name if one of `named` has that name. */
+export function underFreeNames(newcomers, named) {
+  const keysOf = (list) => new Set(list.map(({ name }) => nameKey(name)));
+  const taken = keysOf(named);
+  const used = keysOf([...named, ...newcomers]);
+  return newcomers.map((newcomer) => {
+    if (!taken.has(nameKey(newcomer.name))) return newcomer;
+    let number = 2;
+    while (used.has(nameKey(numbered(newcomer.name, number)))) number += 1;
+    const name = numbered(newcomer.name, number);
+    used.add(nameKey(name));
+    return { ...newcomer, name };
+  });
+}
 
 /**
  * A field that is typed as text. `read` gives the clean value, or calls `fail` with
