@@ -24,6 +24,7 @@ export const DEFAULT_PREFS = {
   presets: [],
 };
 
+// The schemas only check, so a field that they don't know is read as it was stored.
 const text = z.string().check(z.minLength(1));
 const between = (min, max) => z.int().check(z.gte(min), z.lte(max));
 const time = z.iso.datetime({ offset: true });
@@ -37,41 +38,45 @@ const valueOf = ({ kind, min, max, options }) =>
 
 const mac = z.string().check(z.regex(/^[0-9A-F]{2}(:[0-9A-F]{2}){5}$/));
 
-const FINDING = z.nullable(
-  z.object({
-    status: text,
-    at: z.number(),
-    input: z.nullish(text),
-    cause: z.nullish(text),
-    otherMac: z.nullish(mac),
-    answeredAt: z.nullish(z.number()),
-    offAt: z.nullish(z.number()),
-    overheating: z.nullish(z.boolean()),
-    standbyMode: z.nullish(text),
-  }),
+// A launch runs these two on every monitor, so they are compiled.
+const FINDING = z.compile(
+  z.nullable(
+    z.object({
+      status: text,
+      at: z.number(),
+      input: z.nullish(text),
+      cause: z.nullish(text),
+      otherMac: z.nullish(mac),
+      answeredAt: z.nullish(z.number()),
+      offAt: z.nullish(z.number()),
+      overheating: z.nullish(z.boolean()),
+      standbyMode: z.nullish(text),
+    }),
+  ),
 );
 
-// These only check, so a field that they don't know is read as it was stored.
-const MONITOR = z.object({
-  id: text,
-  name: text,
-  host: z.ipv4(),
-  port: between(1, 65535),
-  mac: z.nullable(mac),
-  group: z.nullable(text),
-  deviceId: between(0, 99),
-  wakeAddress: z.nullable(z.ipv4()),
-  paced: z.boolean(),
-  inputs: z.record(
-    z.string(),
-    z.partial(z.object({ name: text, shown: z.boolean() })),
-  ),
-  note: z.nullable(text),
-  starred: z.boolean(),
-  createdAt: time,
-  updatedAt: time,
-  lastUsedAt: z.nullable(time),
-});
+const MONITOR = z.compile(
+  z.object({
+    id: text,
+    name: text,
+    host: z.ipv4(),
+    port: between(1, 65535),
+    mac: z.nullable(mac),
+    group: z.nullable(text),
+    deviceId: between(0, 99),
+    wakeAddress: z.nullable(z.ipv4()),
+    paced: z.boolean(),
+    inputs: z.record(
+      z.string(),
+      z.partial(z.object({ name: text, shown: z.boolean() })),
+    ),
+    note: z.nullable(text),
+    starred: z.boolean(),
+    createdAt: time,
+    updatedAt: time,
+    lastUsedAt: z.nullable(time),
+  }),
+);
 
 const PRESET = z.object({
   id: text,
@@ -96,8 +101,6 @@ const PREFS = {
   presets: z.array(z.unknown()),
 };
 
-const fits = (schema, value) => schema.safeParse(value).success;
-
 const isEmpty = (value) =>
   typeof value === "object" &&
   value !== null &&
@@ -115,8 +118,8 @@ const withoutDefaults = (values, defaults) =>
 /** A stored entry as a monitor, or null. A finding can be made again, so a bad one costs nothing else. */
 function readMonitor(stored) {
   const monitor = { ...MONITOR_DEFAULTS, ...stored };
-  if (!fits(MONITOR, monitor)) return null;
-  return fits(FINDING, monitor.finding)
+  if (!z.validate(MONITOR, monitor)) return null;
+  return z.validate(FINDING, monitor.finding)
     ? monitor
     : { ...monitor, finding: null };
 }
@@ -173,10 +176,13 @@ const prefsFormat = {
   salvage({ version, ...stored }) {
     const all = Object.entries(stored);
     const good = all.filter(
-      ([key, value]) => !Object.hasOwn(PREFS, key) || fits(PREFS[key], value),
+      ([key, value]) =>
+        !Object.hasOwn(PREFS, key) || z.validate(PREFS[key], value),
     );
     const prefs = { ...DEFAULT_PREFS, ...Object.fromEntries(good) };
-    const presets = prefs.presets.filter((preset) => fits(PRESET, preset));
+    const presets = prefs.presets.filter((preset) =>
+      z.validate(PRESET, preset),
+    );
     return {
       value: { ...prefs, presets },
       whole:
