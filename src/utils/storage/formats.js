@@ -78,7 +78,7 @@ const MONITOR = z.compile(
   }),
 );
 
-const PRESET = z.object({
+export const PRESET = z.object({
   id: text,
   name: text,
   inputName: z.nullable(text),
@@ -89,7 +89,7 @@ const PRESET = z.object({
   ),
 });
 
-const PREFS = {
+export const PREFS = {
   activeMonitorId: z.nullable(text),
   wolPort: between(1, 65535),
   wolBroadcast: z.ipv4(),
