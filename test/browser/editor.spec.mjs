@@ -72,8 +72,9 @@ test("a long press leads to the editor, which asks before losing a draft", async
   await expect(app.row("Room 4")).toBeVisible();
 });
 
-test("deleting asks first, and lets go of the active monitor", async ({
+test("deleting asks first, lets go of the active monitor, and can be undone", async ({
   app,
+  page,
   phone,
   school,
 }) => {
@@ -93,7 +94,9 @@ test("deleting asks first, and lets go of the active monitor", async ({
     prefs: { activeMonitorId: null },
   });
   await app.tap("Options for Lab 1", "Delete", "Delete");
-  await app.expectText("No monitors yet");
+  await app.expectText("No monitors yet", "Lab 1 deleted.");
+  await page.getByRole("button", { name: "Undo" }).click();
+  await expect(app.row("Lab 1")).toBeVisible();
 });
 
 test("Test connection fills in the MAC and tells what it found", async ({
@@ -117,6 +120,7 @@ test("Test connection fills in the MAC and tells what it found", async ({
   await expect(app.field("MAC address")).toHaveValue(panel.mac);
 
   await app.fill({ Port: "24" });
+  await expect(app.field("MAC address")).toHaveValue("");
   await expect(app.text("SIM3652"), "a report on another port").toBeHidden();
 
   await app.fill({ Port: "23", "MAC address": OTHER_MAC });
@@ -124,7 +128,7 @@ test("Test connection fills in the MAC and tells what it found", async ({
   await expect(app.field("MAC address")).toHaveValue(panel.mac);
 
   await app.fill({ "IP address": school.panel("Room 10").host });
-  await expect(app.field("MAC address")).toHaveValue("");
+  await expect(app.field("MAC address")).toHaveValue(OTHER_MAC);
   await app.tap("Test connection");
   await app.expectText("It is in Active standby");
   await expect.poll(() => panel.connections.open).toBe(0);

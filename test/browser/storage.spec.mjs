@@ -34,7 +34,7 @@ test("failing storage loses neither the draft nor the saved list", async ({
   await app.tap("Add monitor");
   await app.fill({ Name: "Hall", "IP address": "192.168.1.70" });
   await app.tap("Save");
-  await app.dismissToast("Could not save.");
+  await app.expectText("Could not save.");
 
   await phone.failStorage(null);
   await app.tap("Save");
@@ -61,4 +61,20 @@ test("a failed write leaves the list as it was, and a link's monitor on offer", 
   await phone.failStorage(null);
   await app.tap("Add monitor");
   await app.expectRoom("Lab");
+});
+
+test("a newer version's data is left untouched, and the user is told", async ({
+  app,
+  page,
+  phone,
+}) => {
+  const storage = { "boardwand.monitors": '{"version":2,"rooms":["Hall"]}' };
+  await phone.open({ storage });
+  await app.expectText("saved by a newer Boardwand");
+  await app.tap("Add monitor");
+  await app.fill({ Name: "Gym", "IP address": "192.168.1.70" });
+  await app.tap("Save");
+  await app.expectText("saved by a newer Boardwand");
+  await expect(app.field("Name")).toHaveValue("Gym");
+  expect(await page.evaluate(() => ({ ...localStorage }))).toEqual(storage);
 });
