@@ -11,6 +11,7 @@ import App from "@/src/App";
 import { files } from "@/src/device/files";
 import { links } from "@/src/device/links";
 import { createNetwork } from "@/src/device/network";
+import { createPhotos } from "@/src/device/photos";
 import { printer } from "@/src/device/printer";
 import { sharing } from "@/src/device/sharing";
 
@@ -20,6 +21,7 @@ const services = {
   network: createNetwork(),
   storage: AsyncStorage,
   files,
+  photos: createPhotos(),
   sharing,
   printer,
   links,

@@ -1,28 +1,17 @@
+import { pickFile } from "./pickFile";
+
 const DOWNLOAD_START_MS = 10_000;
 
 /** Stands in for the document picker. */
 export const files = {
-  pick() {
-    const input = Object.assign(document.createElement("input"), {
-      type: "file",
-      hidden: true,
-    });
-    document.body.append(input);
-    return new Promise((resolve) => {
-      const finish = () => {
-        const [file] = input.files;
-        input.remove();
-        if (!file) return resolve(null);
-        resolve({
-          name: file.name,
-          size: file.size,
-          bytes: async () => new Uint8Array(await file.arrayBuffer()),
-        });
-      };
-      input.addEventListener("change", finish);
-      input.addEventListener("cancel", finish);
-      input.click();
-    });
+  async pick() {
+    const file = await pickFile();
+    if (!file) return null;
+    return {
+      name: file.name,
+      size: file.size,
+      bytes: async () => new Uint8Array(await file.arrayBuffer()),
+    };
   },
 };
 

@@ -3,6 +3,7 @@ import { BridgeClient } from "./BridgeClient";
 import { files, printer, sharing } from "./documents";
 import { createLinks } from "./links";
 import { createNetwork } from "./network";
+import { photos } from "./photos";
 import { createStorage } from "./storage";
 import { createTcp } from "./tcp";
 import { createUdp } from "./udp";
@@ -23,6 +24,7 @@ export const services = {
   storage: createStorage(networkName === "lan" ? "lan." : ""),
   links: createLinks(),
   files,
+  photos,
   sharing,
   printer,
   backButton,

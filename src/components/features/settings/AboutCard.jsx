@@ -18,6 +18,7 @@ const TOPICS = {
     nothing: "shield-check-outline",
     contact: "lan",
     storage: "cellphone-lock",
+    camera: "camera-outline",
   },
 };
 
