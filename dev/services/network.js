@@ -13,7 +13,7 @@ export function createNetwork(bridge) {
   return {
     async read() {
       await known;
-      return { ...state, pinWifi: false };
+      return { pinWifi: false, vpn: false, ...state };
     },
     subscribe(listener) {
       listeners.add(listener);

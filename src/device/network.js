@@ -39,6 +39,8 @@ export function createNetwork() {
       local: wifi !== null || MAYBE_LOCAL.includes(route.type),
       ...(wifi ?? ethernet ?? NO_ADDRESS),
       pinWifi: wifi !== null && everPinned,
+      // False proves nothing: netinfo names a VPN after the network beneath it, if Android tells.
+      vpn: route.type === "vpn",
     };
   }
 

@@ -26,7 +26,11 @@ describe("read", () => {
       { type: "cellular" },
       { ...ON_WIFI, pinWifi: true },
     ],
-    ["a VPN over Wi-Fi", { type: "vpn" }, { ...ON_WIFI, pinWifi: true }],
+    [
+      "a VPN over Wi-Fi",
+      { type: "vpn" },
+      { ...ON_WIFI, pinWifi: true, vpn: true },
+    ],
     [
       "Ethernet",
       { type: "ethernet", wifi: null, ethernet: "10.0.0.5" },
@@ -45,7 +49,7 @@ describe("read", () => {
     [
       "a VPN alone",
       { type: "vpn", wifi: null },
-      { local: true, ...NO_ADDRESS },
+      { local: true, ...NO_ADDRESS, vpn: true },
     ],
     [
       "an unknown network",
@@ -65,7 +69,7 @@ describe("read", () => {
     ["nothing", { type: "none", wifi: null }, { local: false, ...NO_ADDRESS }],
   ])("on %s", async (_name, radios, expected) => {
     phone.radios.change(radios);
-    expect(await network.read()).toEqual(expected);
+    expect(await network.read()).toEqual({ vpn: false, ...expected });
   });
 
   test("sees a Wi-Fi that was joined with no event", async () => {
