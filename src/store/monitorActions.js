@@ -23,7 +23,8 @@ function revise({ monitors }, ids, changes) {
   };
 }
 
-function withinLimit(monitors) {
+/** The change that stores this list, or refuses it with a message if it is too long. */
+export function withinLimit(monitors) {
   if (monitors.length <= MAX_MONITORS) return { monitors };
   tellFailure("storage.full", { limit: MAX_MONITORS });
   return { errors: {} };
