@@ -82,6 +82,8 @@ export const PRESET = z.object({
   id: text,
   name: text,
   inputName: z.nullable(text),
+  // Names that its input had, while other monitors still use them.
+  formerInputNames: z.optional(z.array(text)),
   values: z.partial(
     z.object(
       Object.fromEntries(PRESET_KEYS.map((key) => [key, valueOf(PARAMS[key])])),
