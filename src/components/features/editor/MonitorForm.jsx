@@ -6,6 +6,7 @@ import OptionalFields from "@/src/components/features/editor/OptionalFields";
 import SharedNote from "@/src/components/features/editor/SharedNote";
 import SubnetBanner from "@/src/components/features/editor/SubnetBanner";
 import DeleteSheet from "@/src/components/features/list/DeleteSheet";
+import ScanButton from "@/src/components/features/scanning/ScanButton";
 import ConfirmSheet from "@/src/components/layout/ConfirmSheet";
 import FormPage from "@/src/components/layout/FormPage";
 import Card from "@/src/components/ui/Card";
@@ -32,6 +33,7 @@ export default function MonitorForm({ monitor, focus, onSaved }) {
       title={t(isSaved ? "editor.edit" : "editor.add")}
       onSaved={onSaved && (() => onSaved(form.outcome.id))}
     >
+      {!monitor && <ScanButton />}
       <Card>
         <Field
           label={t("field.name")}
