@@ -52,7 +52,7 @@ const LANGUAGE = choice(coded({
 }));
 
 // In the order in which they are read, and shown in their `section` of Advanced.
-// A monitor can take seconds over the `slow` ones.
+// A monitor can take seconds over the `slow` ones. `reportedAs` names the fact that tells a set-only value.
 // prettier-ignore
 const ROWS = [
   // key          values          set    get
@@ -74,7 +74,7 @@ const ROWS = [
   ["bass",        SLIDER,         "96",  null,  { section: "sound" }],
   ["balance",     SLIDER,         "99",  null,  { section: "sound" }],
   ["language",    LANGUAGE,       "70",  null,  { section: "system", icon: "translate" }],
-  ["standbyMode", STANDBY_MODE,   "114", null,  { section: "system", icon: "leaf" }],
+  ["standbyMode", STANDBY_MODE,   "114", null,  { section: "system", icon: "leaf", reportedAs: "standby" }],
   ["pixelShift",  PIXEL_SHIFT,    "250", null,  { section: "system", icon: "dots-grid" }],
 ];
 

@@ -4,6 +4,7 @@ import { KeyboardProvider } from "react-native-keyboard-controller";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 
 import { PALETTES } from "@/constants/palettes";
+import ErrorBoundary from "@/src/components/features/faults/ErrorBoundary";
 import Toasts from "@/src/components/features/notices/Toasts";
 import Backdrop from "@/src/components/layout/Backdrop";
 import TapShield from "@/src/components/ui/TapShield";
@@ -33,7 +34,7 @@ export default function App({ services }) {
         <KeyboardProvider>
           <PaletteContext value={palette}>
             <Backdrop onStartShouldSetResponderCapture={watchTouch}>
-              {ready && <Navigator />}
+              <ErrorBoundary>{ready && <Navigator />}</ErrorBoundary>
             </Backdrop>
             <Toasts />
             <TapShield />

@@ -1,6 +1,7 @@
 import dgram from "node:dgram";
 import { EventEmitter } from "node:events";
 
+import { macOfMagicPacket } from "../simulator/magicPacket.mjs";
 import { LOOPBACK } from "../simulator/panelServer.mjs";
 import { isLoopback, timedSocket } from "./sockets.mjs";
 
@@ -70,18 +71,15 @@ export class SimulatedNetwork extends EventEmitter {
         mayBroadcast = flag;
       },
       send: (bytes, offset, length, port, address, callback) => {
-        this.emit("datagram", {
-          address,
-          port,
-          bytes: bytes.slice(offset, offset + length),
-        });
+        const packet = bytes.slice(offset, offset + length);
+        this.emit("datagram", { address, port, bytes: packet });
         const fail = (code) =>
           setImmediate(callback, new Error(`send ${code}`));
         if (!this.state.local) fail("ENETUNREACH");
         else if (isLoopback(address))
           real.send(bytes, offset, length, port, address, callback);
         else if (this.#isBroadcast(address) && !mayBroadcast) fail("EACCES");
-        else if (this.#reachesPanels(address))
+        else if (this.#reachesPanel(macOfMagicPacket(packet), address))
           real.send(
             bytes,
             offset,
@@ -123,12 +121,14 @@ export class SimulatedNetwork extends EventEmitter {
     );
   }
 
-  #reachesPanels(address) {
-    return (
-      this.#isBroadcast(address) ||
-      this.#school.panels.some(
-        ({ host }) => address === host || address === broadcastOf(host),
-      )
+  /** A broadcast stays in its subnet. The router passes on the rest. */
+  #reachesPanel(mac, address) {
+    const to = this.#isBroadcast(address)
+      ? broadcastOf(this.state.address)
+      : address;
+    return this.#school.panels.some(
+      (panel) =>
+        panel.mac === mac && [panel.host, broadcastOf(panel.host)].includes(to),
     );
   }
 }

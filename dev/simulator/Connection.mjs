@@ -27,6 +27,7 @@ export class Connection {
   #wire;
   #onClosed;
   #outbox = new Timeline();
+  #unsent = new Set();
   #floodTimer = null;
   #partial = "";
   #inFlight = 0;
@@ -42,6 +43,8 @@ export class Connection {
     const { faults } = panel;
     if (faults.dropOnConnect) this.hangUp();
     this.#send(greeting(faults));
+    for (const { text, dueAt } of panel.unsent.splice(0))
+      this.#sendPacket(text, dueAt - performance.now());
     if (faults.overheating) this.announce("INFO7");
     this.setFlooding(faults.flood);
   }
@@ -89,35 +92,42 @@ export class Connection {
     if (this.#closed) return;
     this.#closed = true;
     this.#outbox.clear();
+    if (this.#panel.faults.lateReplies) this.#panel.unsent = [...this.#unsent];
     this.setFlooding(false);
     this.#onClosed();
   }
 
   #handle(line) {
-    const panel = this.#panel;
+    const parsed = parseCommand(line);
+    const panel =
+      this.#panel.chained.find(
+        ({ deviceId }) => deviceId === parsed.deviceId,
+      ) ?? this.#panel;
     const { faults } = panel;
-    const command = panel.recordCommand(parseCommand(line), this.#inFlight + 1);
-    if (faults.silent || faults.flood || this.#hung || this.#hangingUp) return;
+    const command = panel.recordCommand(parsed, this.#inFlight + 1);
+    const isDeaf = faults.silent || faults.flood || panel.power === "eco";
+    if (isDeaf || this.#hung || this.#hangingUp) return;
     if (faults.notMonitor) return this.#send(WEB_SERVER_REPLY, panel.replyMs);
+    if (lists(faults.dropOn, command)) return this.drop();
     if (faults.echo) this.#send(`${line}\r`);
 
-    const outcome = this.#decide(command);
+    const outcome = this.#decide(panel, command);
     if (!outcome) return;
     const busyMs = switchesPowerOrInput(command) ? faults.slowSwitchMs : 0;
     if (faults.closeOnPowerOff && lists(["00 0"], command)) this.hangUp();
-    else
+    else if (!panel.chance.happens(faults.lossPercent))
       this.#reply(
+        panel,
         command,
         replyText(outcome, command, faults),
         panel.replyMs + busyMs,
       );
-    if (outcome.effect)
+    if (outcome.effect && !lists(faults.noEffect, command))
       panel.applyAfter(busyMs + faults.staleMs, outcome.effect);
   }
 
   /** Null stands for a command that is ignored. */
-  #decide(command) {
-    const panel = this.#panel;
+  #decide(panel, command) {
     const { faults } = panel;
     if ((command.deviceId ?? panel.deviceId) !== panel.deviceId) return null;
     const pace = command.gapMs < MIN_GAP_MS ? faults.tooSoon : "accept";
@@ -135,24 +145,31 @@ export class Connection {
     return interpret(panel, command);
   }
 
-  #reply(command, text, delayMs) {
-    const { faults, running } = this.#panel;
+  #reply({ faults, running }, command, text, delayMs) {
     this.#inFlight += 1;
     for (const packet of replyPackets(
       text,
       running ? "INFO1" : "INFO0",
       faults,
     )) {
-      this.#outbox.add(delayMs + packet.afterMs, () => {
-        if (packet.completes) {
-          this.#inFlight -= 1;
-          Object.assign(command, { reply: text, repliedAt: Date.now() });
-        }
-        this.#write(packet.text);
+      this.#sendPacket(packet.text, delayMs + packet.afterMs, () => {
+        if (!packet.completes) return;
+        this.#inFlight -= 1;
+        Object.assign(command, { reply: text, repliedAt: Date.now() });
       });
     }
     this.#replies += 1;
     if (faults.closeAfter && this.#replies >= faults.closeAfter) this.hangUp();
+  }
+
+  #sendPacket(text, delayMs, onSent) {
+    const packet = { text, dueAt: performance.now() + delayMs };
+    this.#unsent.add(packet);
+    this.#outbox.add(delayMs, () => {
+      this.#unsent.delete(packet);
+      onSent?.();
+      this.#write(text);
+    });
   }
 
   #send(text, delayMs = 0) {

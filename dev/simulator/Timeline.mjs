@@ -4,7 +4,7 @@ export class Timeline {
   #timer = null;
 
   add(delayMs, run) {
-    this.#steps.push({ dueAt: Date.now() + delayMs, run });
+    this.#steps.push({ dueAt: performance.now() + delayMs, run });
     this.#arm();
   }
 
@@ -23,7 +23,7 @@ export class Timeline {
         while (this.#steps[0]?.dueAt <= dueAt) this.#steps.shift().run();
         this.#arm();
       },
-      Math.max(0, dueAt - Date.now()),
+      Math.max(0, dueAt - performance.now()),
     );
   }
 }

@@ -26,6 +26,8 @@ export const FAULT_GROUPS = {
     banner: flag("Greets with a banner"),
     telnet: flag("Opens with Telnet options"),
     duplicate: flag("Sends each reply twice"),
+    lossPercent: amount("Loses replies (%)"),
+    lateReplies: flag("Sends an unsent reply on the next connection"),
   },
   Timing: {
     tooSoon: choice(
@@ -37,10 +39,13 @@ export const FAULT_GROUPS = {
     splitMs: amount("Last character comes late (ms)"),
     slowSwitchMs: amount("Power and input take (ms)"),
     staleMs: amount("Reads its old state for (ms)"),
+    shutdownMs: amount("Still reads on as it shuts down for (ms)"),
   },
   Commands: {
     refuse: opcodes("Refuses opcodes"),
     ignore: opcodes("Ignores opcodes"),
+    noEffect: opcodes("Accepts and does not carry out"),
+    dropOn: opcodes("Closes on, and does not carry out"),
     wrongKind: opcodes("Wrong kind of reply to"),
     outOfRange: opcodes("Value outside the table for"),
     zeroMac: flag("Reports an all-zero MAC"),
@@ -56,6 +61,7 @@ export const FAULT_GROUPS = {
     dropOnConnect: flag("Accepts connections and drops them"),
     refuseConnections: flag("Refuses connections"),
     singleClient: flag("Takes only one client"),
+    newestClient: flag("Drops its client for a newer one"),
     flood: flag("Sends bytes without end"),
     notMonitor: flag("Is a web server, not a monitor"),
     closeAfter: amount("Closes after this many replies"),

@@ -30,7 +30,7 @@ export const switchesPowerOrInput = ({ opcode }) =>
 function setPower(panel, value) {
   if (value === "0") return accepted(() => panel.switchOff());
   if (value === "1" && panel.power !== "sleep") {
-    return accepted(() => panel.change({ power: "on" }));
+    return accepted(() => panel.switchOn());
   }
   if (value === "3" && panel.running) return accepted(() => panel.restart());
   return REFUSED;

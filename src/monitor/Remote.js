@@ -1,165 +1,194 @@
-import { PARAMS } from "@/constants/params";
-import { isStranger, nextQuestion } from "@/src/monitor/identity";
 import MonitorError, {
-  isLostReply,
+  attempt,
+  hasCode,
+  isMonitorError,
   tolerate,
 } from "@/src/monitor/MonitorError";
 import {
-  isPowerOff,
   keyCommand,
   messageCommand,
   queryCommand,
   restartCommand,
   setCommand,
 } from "@/src/monitor/protocol/commands";
+import { leavesInDoubt, retryInMs } from "@/src/monitor/retry";
+import { now } from "@/src/utils/async/clock";
 import { pause } from "@/src/utils/async/waits";
 
-const NO_VALUE = ["refused", "unreadable", "standby"];
-const READ_BACK_MS = 500;
+// Power, two MACs, a read-back and the command itself, each with a few replies that are not believed.
+const EXCHANGES_PER_TRY = 16;
+
+const givesNoValue = hasCode("refused", "unreadable", "standby", "leftOut");
 
 /**
- * What can be asked of one monitor. It holds the monitor's channel until closed, and
- * keeps two rules on every socket: only power is read in standby, and nothing is changed
- * on a panel with another MAC.
+ * What can be asked of one monitor, until the signal aborts. It keeps two rules on every
+ * socket: only power is read in standby, and nothing is changed on a panel with another MAC.
  */
 export default class Remote {
+  /** How many of its changes the monitor has taken, or may have. */
+  changesSent = 0;
+  #registry;
   #channel;
-  #onMac;
-  #closing = new AbortController();
-  #lastWrites = {};
 
-  /** `onMac` gets the monitor and its MAC, on finding one that its record lacks. */
-  constructor(channel, monitor, onMac) {
-    this.#onMac = onMac;
-    this.#channel = channel;
+  constructor(registry, monitor, signal) {
+    this.#registry = registry;
+    this.#channel = registry.channelTo(monitor);
+    this.panel = registry.stateOf(monitor);
     this.monitor = monitor;
-    channel.hold(this);
+    this.signal = signal;
   }
 
-  /** Whether the monitor may still be at work on a change of power or input. */
-  get busy() {
-    return this.#channel.activity.busy;
+  /** The MAC last heard at the monitor's address, if that is another panel's. */
+  get otherMac() {
+    return this.#registry.otherMacAt(this.monitor);
   }
 
-  /** Whether it has had a Power Off that it has not yet been seen to finish. */
-  get switchingOff() {
-    return this.#channel.activity.switchingOff;
+  /**
+   * A parameter or a fact, or null if the monitor won't say. A read that is not `urgent` lets
+   * taps go first, and a `poll`, which nobody waits for, also keeps the gap between commands.
+   */
+  read(key, options) {
+    const query = queryCommand(this.monitor.deviceId, key);
+    return this.#request(query, options).catch(tolerate(givesNoValue, null));
   }
 
-  close() {
-    this.#closing.abort();
-    this.#channel.release(this);
-  }
-
-  /** A wait that ends when the remote is closed. */
-  pause(ms) {
-    return pause(ms, this.#closing.signal);
-  }
-
-  /** A parameter or a fact, or null if the monitor won't say. */
-  async read(key, options) {
-    const command = queryCommand(this.monitor.deviceId, key);
-    if (this.#isLeftOut(key)) return null;
-    const wontSay = (error) =>
-      NO_VALUE.includes(error.code) ||
-      (isLostReply(error) && this.#isLeftOut(key));
-    return this.#send(command, options).catch(tolerate(wontSay, null));
-  }
-
-  /** A reply that is lost or garbled is no failure if the value reads back. */
-  async write(key, value) {
-    const command = setCommand(this.monitor.deviceId, key, value);
-    this.#lastWrites[key] = command;
-    try {
-      await this.#send(command);
-    } catch (error) {
-      const inDoubt = isLostReply(error) || error.code === "unreadable";
-      if (!inDoubt || !PARAMS[key].readable) throw error;
-      if (!(await this.#tookEffect(command))) throw error;
-    }
+  /** Resolves when the monitor has taken the value, which does not say that it has applied it. */
+  write(key, value) {
+    return this.#request(setCommand(this.monitor.deviceId, key, value));
   }
 
   press(menuKey) {
-    return this.#send(keyCommand(this.monitor.deviceId, menuKey));
+    return this.#request(keyCommand(this.monitor.deviceId, menuKey));
   }
 
   show(text) {
-    return this.#send(messageCommand(this.monitor.deviceId, text));
+    return this.#request(messageCommand(this.monitor.deviceId, text));
   }
 
   restart() {
-    return this.#send(restartCommand(this.monitor.deviceId));
+    return this.#request(restartCommand(this.monitor.deviceId));
   }
 
-  /** The panel's wired MAC, if it tells, and whether it is another than the saved one. */
+  /** Asks what tells this panel from another, and reports a MAC that the monitor's record lacks. */
   async identify(options) {
-    // A query that goes unanswered costs the socket, and with it the answers before.
-    for (let asked = 0; asked < 8; asked += 1) {
-      const question = nextQuestion(this.#heard, this.monitor.mac);
-      if (!question) break;
-      await this.read(question, options);
+    const { identity, queries } = this.panel;
+    for (const key of ["wiredMac", "wifiMac"]) {
+      const isNeeded = identity.questionsFor(this.monitor.mac).includes(key);
+      if (isNeeded && queries.isOpen(key)) await this.read(key, options);
     }
-    const mac = this.#heard("wiredMac") ?? null;
-    if (mac && !this.monitor.mac) this.#onMac(this.monitor, mac);
-    return { mac, stranger: isStranger(this.#heard, this.monitor.mac) };
+    const mac = !queries.isOpen("wiredMac") && this.panel.values.read.wiredMac;
+    if (mac && !this.monitor.mac && !this.otherMac)
+      this.#registry.emit("mac", this.monitor, mac);
+    return mac || null;
   }
 
   async verify() {
-    if ((await this.identify()).stranger) throw new MonitorError("stranger");
+    await this.identify();
+    if (this.otherMac) throw new MonitorError("stranger");
   }
 
-  #heard = (key) =>
-    this.#channel.answers.get({ deviceId: this.monitor.deviceId, key });
+  /** Tells whether a connection opens within `connectMs`. A no says nothing of the monitor. */
+  async connectsWithin(connectMs) {
+    const request = this.#newRequest({ urgent: true, connectMs });
+    const turn = attempt(this.#channel.turn(request), isMonitorError);
+    const { error } = await turn.finally(() => this.#channel.leave(request));
+    return !error;
+  }
 
-  #isLeftOut = (key) =>
-    this.#channel.answers.isLeftOut({ deviceId: this.monitor.deviceId, key });
+  #newRequest(traits) {
+    return { deviceId: this.monitor.deviceId, signal: this.signal, ...traits };
+  }
 
-  #send(command, { urgent = true, spaced = false } = {}) {
-    return this.#channel.send(this.#guarded(command), {
-      holder: this,
-      urgent,
-      spaced,
+  async #request(command, { poll = false, urgent = !poll } = {}) {
+    const { power } = this.panel;
+    const [startedAt, shutdowns] = [now(), power.shutdowns];
+    const request = this.#newRequest({
+      ...{ command, urgent, poll },
+      ...{ sends: 0, failures: 0, wasBusy: power.isBusy, doubt: null },
     });
-  }
+    try {
+      for (;;) {
+        const { sends } = request;
+        const { value, error } = await attempt(
+          this.#try(request),
+          isMonitorError,
+        );
+        if (!error) return value;
 
-  #guarded(command) {
-    const first = () => {
-      const key =
-        command.type === "query"
-          ? this.#beforeReading(command)
-          : this.#beforeChanging();
-      return key && this.#guarded(queryCommand(this.monitor.deviceId, key));
-    };
-    return { ...command, first };
-  }
-
-  #beforeReading({ key }) {
-    if (key === "power") return null;
-    if (this.#isLeftOut(key)) throw new MonitorError("unreadable");
-    if (this.#heard("power") === "off") throw new MonitorError("standby");
-    return this.#heard("power") === undefined ? "power" : null;
-  }
-
-  #beforeChanging() {
-    const { mac } = this.monitor;
-    if (isStranger(this.#heard, mac)) throw new MonitorError("stranger");
-    if (mac) return nextQuestion(this.#heard, mac);
-    return this.#heard("power") === undefined ? "power" : null;
-  }
-
-  async #tookEffect(command) {
-    const { key, value, slow } = command;
-    // In Eco standby there is nothing left to read back from.
-    const wentOff = () =>
-      isPowerOff(command) && this.#channel.activity.power === "off";
-    const passing = (error) => isLostReply(error) || wentOff();
-    while (!wentOff()) {
-      if (this.#lastWrites[key] !== command)
-        throw new MonitorError("cancelled");
-      if ((await this.read(key).catch(tolerate(passing))) === value) break;
-      if (!slow || !this.busy) return false;
-      await this.pause(READ_BACK_MS);
+        const wasSent = request.sends > sends;
+        request.failures += 1;
+        if (wasSent && command.type === "set" && leavesInDoubt(error))
+          request.doubt = error;
+        const ageMs = now() - startedAt;
+        const wentOff = power.shutdowns > shutdowns;
+        const history = { ...request, wasSent, ageMs, wentOff };
+        const waitMs = retryInMs(history, error, this.panel);
+        // A monitor that is at work on the first send may refuse the second.
+        if (waitMs === null)
+          throw (error.code === "refused" && request.doubt) || error;
+        if (waitMs === 0) continue;
+        this.#channel.leave(request);
+        await pause(waitMs, this.signal);
+      }
+    } finally {
+      this.#channel.leave(request);
     }
-    return true;
+  }
+
+  /** Sends the command, behind the queries that this socket must answer first. */
+  async #try(request) {
+    const { command, poll, failures, doubt } = request;
+    const spaced =
+      poll || failures > 0 || this.monitor.paced || command.type === "action";
+    for (let count = 0; count < EXCHANGES_PER_TRY; count += 1) {
+      await this.#channel.turn(request, spaced);
+      if (this.signal.aborted) throw new MonitorError("cancelled");
+      const key = this.#queryAheadOf(request);
+      const readBack = this.panel.values.read[command.readBack];
+      if (!key && doubt && readBack === command.value) return readBack;
+
+      const result = await (key
+        ? this.#channel.send(queryCommand(command.deviceId, key))
+        : this.#send(request));
+      if (!result) continue;
+      // The link can fail right behind a reply.
+      if (key && this.panel.link.error) throw this.panel.link.error;
+      if (key) continue;
+      if (result.problem) throw new MonitorError(result.problem);
+      return result.value;
+    }
+    throw new MonitorError("unreadable");
+  }
+
+  async #send(request) {
+    const isChange = request.command.type !== "query";
+    request.sends += 1;
+    if (isChange) this.changesSent += 1;
+    const result = await this.#channel.send(request.command, request.poll);
+    if (isChange && result.problem === "refused") this.changesSent -= 1;
+    return result;
+  }
+
+  /** The key to read before the request's command, if any. Throws if the command must not go. */
+  #queryAheadOf({ command: { type, key, readBack }, doubt }) {
+    const { queries, power, identity } = this.panel;
+    const firstOpen = (...keys) =>
+      keys.find((each) => each && queries.isOpen(each));
+    if (type === "query" && key === "power") return null;
+    if (firstOpen("power")) return "power";
+    const inStandby = power.phase === "standby";
+
+    if (type === "query") {
+      if (inStandby) throw new MonitorError("standby");
+      if (!queries.mayAsk(key)) throw new MonitorError("leftOut");
+      // A MAC has a shape of its own, so it shows that replies are in step again.
+      const needsMarker = !this.#channel.inStep && key !== "wiredMac";
+      return needsMarker && firstOpen("wiredMac");
+    }
+    const question =
+      !inStandby && firstOpen(...identity.questionsFor(this.monitor.mac));
+    if (question) return question;
+    if (this.otherMac) throw new MonitorError("stranger");
+    return doubt && !inStandby && firstOpen(readBack);
   }
 }

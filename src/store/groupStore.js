@@ -1,18 +1,15 @@
 import { create } from "zustand";
 
-import { runOnMany } from "@/src/monitor/tasks/runAction";
-import Errand from "@/src/store/Errand";
+import { noteDetails, REDRAW_MS } from "@/src/store/findingStore";
+import { saveLearnt } from "@/src/store/learning";
+import { runOnMany, runOnOne } from "@/src/store/longWork";
 import { obstacle } from "@/src/store/phoneStore";
 import { runtime } from "@/src/store/runtime";
 import { useSavedStore } from "@/src/store/savedStore";
 import Throttle from "@/src/utils/async/Throttle";
 import { inListOrder } from "@/src/utils/monitors/listing";
-import { panelOf } from "@/src/utils/network/address";
 
-// Drawing each of hundreds of results would hold up the replies that are still to come.
-const REDRAW_MS = 80;
-
-// `results` has `{ value }` or `{ error }` by id, for the monitors that were reached.
+// `results` has `{ outcome, error }` by id. Once a run has ended, every monitor has one.
 const NO_RUN = {
   action: null,
   monitors: [],
@@ -28,9 +25,13 @@ export const useCheckStore = create(() => NO_RUN);
 export const useGroupRunStore = create(() => NO_RUN);
 
 // One for both stores, so that their connections never add up.
-const errand = new Errand();
+let controller = null;
+
+export const cancelRun = () => controller?.abort();
 
 async function run(store, action, monitors, earlier = {}) {
+  cancelRun();
+  controller = new AbortController();
   const results = { ...earlier };
   const redraw = new Throttle(REDRAW_MS);
   const publish = (changes) => {
@@ -46,24 +47,20 @@ async function run(store, action, monitors, earlier = {}) {
     startedAt: Date.now(),
   });
 
-  const outcome = await errand.run((signal) =>
-    runOnMany(
-      runtime.switchboard,
-      monitors.filter(({ id }) => !earlier[id]),
-      action,
-      {
-        prefs: useSavedStore.getState().prefs,
-        signal,
-        onResult(monitor, result) {
-          if (result.error?.code !== "cancelled")
-            results[monitor.id] = { ...result, panel: panelOf(monitor) };
-          redraw.run(publish);
-        },
-      },
-    ),
-  );
+  const remaining = monitors.filter(({ id }) => !earlier[id]);
+  for (const monitor of remaining)
+    runtime.registry.stateOf(monitor).startAfresh();
+  const stoppedBy = await runOnMany(remaining, action, {
+    signal: controller.signal,
+    onProgress: (monitor, { facts }) => facts && noteDetails(monitor, facts),
+    onResult({ id }, result) {
+      results[id] = result;
+      redraw.run(publish);
+    },
+  });
   redraw.cancel();
-  publish({ running: false, stoppedBy: outcome?.error?.code ?? null });
+  saveLearnt();
+  publish({ running: false, stoppedBy });
 }
 
 export async function checkAll() {
@@ -75,17 +72,21 @@ export async function checkAll() {
   );
 }
 
+/** Looks at one monitor as Check all does, and resolves once its finding is there. */
+export async function checkMonitor(monitor, signal) {
+  await runOnOne(monitor, { type: "check" }, { signal });
+  await saveLearnt();
+}
+
 export function runOnGroup(action, ids, earlier) {
   const chosen = new Set(ids);
   const monitors = useSavedStore
     .getState()
     .monitors.filter(({ id }) => chosen.has(id));
-  // What the last check found is about to become untrue.
-  useCheckStore.setState(NO_RUN);
   return run(useGroupRunStore, action, inListOrder(monitors), earlier);
 }
 
-/** Runs the action again on those that failed or were not reached, as they are saved now. */
+/** Runs the action again on those where it came to nothing, as they are saved now. */
 export function retryFailed() {
   const { action, monitors, results } = useGroupRunStore.getState();
   const done = Object.entries(results).filter(([, result]) => !result.error);
@@ -95,5 +96,3 @@ export function retryFailed() {
     Object.fromEntries(done),
   );
 }
-
-export const cancelRun = () => errand.cancel();

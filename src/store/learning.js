@@ -1,52 +1,90 @@
+import {
+  findingOf,
+  forgetFindings,
+  noteFinding,
+  publishFindings,
+  useFindingStore,
+} from "@/src/store/findingStore";
 import { tell } from "@/src/store/noticeStore";
+import { runtime } from "@/src/store/runtime";
 import { findMonitor, remember } from "@/src/store/savedStore";
-import { revisedMonitor } from "@/src/utils/monitors/record";
+import { useSessionStore } from "@/src/store/sessionStore";
 import { endpointOf, panelOf } from "@/src/utils/network/address";
 
-// A group action can learn of hundreds at once, so one write takes all that is waiting.
+// A check learns of hundreds of monitors at once, so one write takes all that has gathered.
+const GATHER_MS = 10_000;
+
 const macs = new Map();
 const pacedEndpoints = new Set();
-let nextWrite = null;
+let timer = null;
 
-function withLessons(monitor) {
-  // The user may have typed a MAC since the monitor was asked.
-  const mac = !monitor.mac && macs.get(panelOf(monitor));
-  const paced = pacedEndpoints.has(endpointOf(monitor));
-  if (!mac && !paced) return monitor;
-  return revisedMonitor(monitor, {
-    ...(mac && { mac, macLearnt: true }),
-    ...(paced && { paced }),
+function withLearnt({ monitors }) {
+  const findings = useFindingStore.getState();
+  const savedMacs = new Set(monitors.map(({ mac }) => mac));
+  function macFor(monitor) {
+    const told = macs.get(panelOf(monitor));
+    // The user may have typed a MAC since the monitor was asked, and none is learnt for two.
+    if (monitor.mac || !told || savedMacs.has(told)) return monitor.mac;
+    savedMacs.add(told);
+    return told;
+  }
+  const updated = monitors.map((monitor) => {
+    const learnt = {
+      mac: macFor(monitor),
+      paced: monitor.paced || pacedEndpoints.has(endpointOf(monitor)),
+      finding: findingOf(findings, monitor),
+    };
+    const isSaved = (field) => learnt[field] === monitor[field];
+    return Object.keys(learnt).every(isSaved)
+      ? monitor
+      : { ...monitor, ...learnt };
   });
-}
-
-function takeLessons({ monitors }) {
-  nextWrite = null;
-  const taught = monitors.map(withLessons);
   macs.clear();
   pacedEndpoints.clear();
-  return taught.some((monitor, index) => monitor !== monitors[index])
-    ? { monitors: taught }
+  return updated.some((monitor, index) => monitor !== monitors[index])
+    ? { monitors: updated }
     : {};
 }
 
-function storeLessons() {
-  if (nextWrite) return nextWrite;
-  const write = remember(takeLessons).then(() => {
-    // After a failed read, the lessons were never taken.
-    if (nextWrite === write) nextWrite = null;
-  });
-  nextWrite = write;
-  return write;
+/** Stores all that has been learnt: findings, MACs, and which monitors need a gap. */
+export function saveLearnt() {
+  clearTimeout(timer);
+  timer = null;
+  publishFindings();
+  return remember(withLearnt);
 }
 
-export async function learnMac(monitor, mac) {
-  macs.set(panelOf(monitor), mac);
-  await storeLessons();
-  if (findMonitor(monitor.id)?.mac === mac)
-    tell("control.macLearnt", { name: monitor.name });
+function saveSoon() {
+  timer ??= setTimeout(saveLearnt, GATHER_MS);
+}
+
+export function learnFinding(monitor, finding) {
+  if (noteFinding(monitor, finding)) saveSoon();
 }
 
 export function learnPacing(endpoint) {
   pacedEndpoints.add(endpoint);
-  return storeLessons();
+  saveSoon();
+}
+
+export async function learnMac(monitor, mac) {
+  macs.set(panelOf(monitor), mac);
+  if (monitor.id !== useSessionStore.getState().monitor?.id) return saveSoon();
+  await saveLearnt();
+  if (findMonitor(monitor.id)?.mac === mac)
+    tell("control.macLearnt", { name: monitor.name });
+}
+
+/** Unlearns what an edit has made untrue. A new MAC is the user's word on which panel is there. */
+export function unlearnEdited(monitors, before) {
+  const earlier = new Map(before.map((monitor) => [monitor.id, monitor]));
+  const edited = [];
+  for (const monitor of monitors) {
+    const old = earlier.get(monitor.id);
+    if (!old || old === monitor) continue;
+    const hasNewMac = old.mac && old.mac !== monitor.mac;
+    if (hasNewMac) runtime.registry.stateOf(monitor).forgetIdentity();
+    if (hasNewMac || panelOf(old) !== panelOf(monitor)) edited.push(monitor.id);
+  }
+  if (edited.length > 0) forgetFindings(edited);
 }

@@ -1,20 +1,67 @@
+import { reportBug } from "@/src/store/bugStore";
+import {
+  learnFinding,
+  learnMac,
+  learnPacing,
+  saveLearnt,
+  unlearnEdited,
+} from "@/src/store/learning";
+import { receiveLink } from "@/src/store/linkStore";
 import { fitListModes } from "@/src/store/listStore";
-import { usePhoneStore } from "@/src/store/phoneStore";
+import {
+  listenToPhone,
+  obstacle,
+  refreshNetwork,
+  usePhoneStore,
+} from "@/src/store/phoneStore";
 import { leaveRoom, reconsiderRoom } from "@/src/store/roomStore";
 import { useSavedStore } from "@/src/store/savedStore";
+import {
+  closeSession,
+  refreshSession,
+  useSessionStore,
+} from "@/src/store/sessionStore";
+import { cancelTask, resumeTask } from "@/src/store/taskStore";
+import { panelOf } from "@/src/utils/network/address";
 
-/** Calls `react(now, before)` whenever the part of a store that `pick` gives has changed. */
-const when = (store, pick, react) =>
+/** Calls each reaction with the new and the old value, when what `pick` gives of a store changes. */
+const onChange = (store, pick, ...reactions) =>
   store.subscribe((state, previous) => {
-    if (pick(state) !== pick(previous)) react(pick(state), pick(previous));
+    const [value, before] = [pick(state), pick(previous)];
+    if (value !== before) reactions.forEach((react) => react(value, before));
   });
 
-/** What reacts to what, between the stores. Gives the functions that stop it. */
-export const startReactions = () => [
-  when(useSavedStore, ({ monitors }) => monitors, fitListModes),
-  when(
-    usePhoneStore,
-    ({ inFront }) => inFront,
-    (inFront) => (inFront ? reconsiderRoom() : leaveRoom()),
-  ),
-];
+/** Calls each reaction when `test` becomes true of a store. */
+const onTrue = (store, test, ...reactions) =>
+  onChange(
+    store,
+    test,
+    (holds) => holds && reactions.forEach((react) => react()),
+  );
+
+/** All that reacts to something else, in the order in which it does. Gives the functions that stop it. */
+// prettier-ignore
+export function startReactions({ services, registry }) {
+  registry
+    .on("finding", learnFinding)
+    .on("mac", learnMac)
+    .on("paced", learnPacing)
+    .on("bug", reportBug);
+
+  return [
+    onChange(useSavedStore, ({ monitors }) => monitors, refreshSession, unlearnEdited, fitListModes),
+
+    onChange(useSessionStore, ({ monitor }) => panelOf(monitor), cancelTask),
+    // Leaving a Wi-Fi that has no internet fires no event.
+    onTrue(useSessionStore, ({ lastError }) => lastError === "offline", refreshNetwork),
+
+    // A socket from the phone's old address is dead, and would take seconds to show it.
+    onChange(usePhoneStore, ({ address }) => address, closeSession, refreshSession),
+    onChange(usePhoneStore, obstacle, refreshSession, resumeTask),
+    onTrue(usePhoneStore, ({ inFront }) => inFront, reconsiderRoom),
+    onTrue(usePhoneStore, ({ inFront }) => !inFront, leaveRoom, saveLearnt),
+
+    listenToPhone(),
+    services.links.subscribe(receiveLink),
+  ];
+}

@@ -1,14 +1,12 @@
 import { create } from "zustand";
+import { shallow } from "zustand/shallow";
 
-import Session, { NO_SESSION } from "@/src/monitor/session/Session";
+import Session from "@/src/monitor/session/Session";
+import { NO_SESSION } from "@/src/monitor/session/sessionState";
 import { tellProblem } from "@/src/store/noticeStore";
-import {
-  obstacle,
-  refreshNetwork,
-  usePhoneStore,
-} from "@/src/store/phoneStore";
+import { obstacle, refreshNetwork } from "@/src/store/phoneStore";
 import { runtime } from "@/src/store/runtime";
-import { findMonitor, useSavedStore } from "@/src/store/savedStore";
+import { findMonitor } from "@/src/store/savedStore";
 import { panelOf } from "@/src/utils/network/address";
 
 /** The active monitor, its connection and its values. */
@@ -17,18 +15,20 @@ export const useSessionStore = create(() => ({ monitor: null, ...NO_SESSION }));
 let session = null;
 let watchedKeys = [];
 
+/** Most polls change nothing, and then nothing is drawn. */
+function show(state) {
+  const shown = useSessionStore.getState();
+  const changes = Object.entries(state).filter(
+    ([field, value]) => !shallow(value, shown[field]),
+  );
+  if (changes.length > 0) useSessionStore.setState(Object.fromEntries(changes));
+}
+
 function replaceSession(monitor) {
   session?.removeAllListeners().close();
-  session = monitor && new Session(runtime.switchboard, monitor);
+  session = monitor && new Session(runtime.registry, monitor);
+  session?.on("change", show).on("failure", tellProblem).watch(watchedKeys);
   useSessionStore.setState({ monitor, ...NO_SESSION });
-  session?.reading.watch(watchedKeys);
-  session
-    ?.on("change", (state) => {
-      useSessionStore.setState(state);
-      // Leaving a Wi-Fi that has no internet fires no event either.
-      if (state.lastError === "offline") refreshNetwork();
-    })
-    .on("failure", tellProblem);
 }
 
 /** Makes a monitor, or none, the active one, connected whenever the phone allows. */
@@ -45,19 +45,9 @@ export function activate(id) {
   else session?.open();
 }
 
-/** Keeps the session in step with edits and with the phone, until the returned function is called. */
-export function followActiveMonitor() {
-  const refresh = () => activate(useSessionStore.getState().monitor?.id);
-  const stops = [
-    useSavedStore.subscribe(refresh),
-    usePhoneStore.subscribe((phone, before) => {
-      if (phone.address !== before.address) session?.close();
-      refresh();
-    }),
-    () => activate(null),
-  ];
-  return () => stops.forEach((stop) => stop());
-}
+/** Brings the session into step with the saved record and the phone. */
+export const refreshSession = () =>
+  activate(useSessionStore.getState().monitor?.id);
 
 export function reconnect() {
   if (!obstacle()) session?.reconnect();
@@ -68,14 +58,16 @@ export function reconnect() {
 export function watchKeys(keys) {
   const own = [...keys];
   watchedKeys = own;
-  session?.reading.watch(own);
+  session?.watch(own);
   return () => {
     // The next screen may have taken over before this one lets go.
     if (watchedKeys === own) watchKeys([]);
   };
 }
 
-export const noteTouch = () => session?.reading.touch();
+export const closeSession = () => session?.close();
+export const noteTouch = () => session?.touch();
 export const dismissOverheating = () => session?.dismissOverheating();
 export const setValue = (key, value) => session?.set(key, value);
 export const slideValue = (key, value) => session?.slide(key, value);
+export const pressKey = (menuKey) => session?.press(menuKey);

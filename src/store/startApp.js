@@ -1,23 +1,25 @@
 import MonitorLink from "@/src/monitor/link/MonitorLink";
-import Switchboard from "@/src/monitor/Switchboard";
-import { followFindings } from "@/src/store/findings";
-import { learnMac, learnPacing } from "@/src/store/learning";
+import PanelRegistry from "@/src/monitor/PanelRegistry";
+import { cancelRun, useGroupRunStore } from "@/src/store/groupStore";
+import { saveLearnt } from "@/src/store/learning";
 import { receiveLink, useLinkStore } from "@/src/store/linkStore";
-import { followPhone, refreshNetwork } from "@/src/store/phoneStore";
+import { useListStore } from "@/src/store/listStore";
+import { refreshNetwork } from "@/src/store/phoneStore";
 import { startReactions } from "@/src/store/reactions";
 import { reconsiderRoom } from "@/src/store/roomStore";
 import { runtime } from "@/src/store/runtime";
 import { useSavedStore } from "@/src/store/savedStore";
-import { activate, followActiveMonitor } from "@/src/store/sessionStore";
-import { followTask } from "@/src/store/taskStore";
+import { activate } from "@/src/store/sessionStore";
 import SavedData from "@/src/utils/storage/SavedData";
 
 /** Loads what is saved and connects to the last monitor. Resolves to a function that stops it all. */
 export async function startApp(services) {
   runtime.services = services;
   runtime.savedData = new SavedData(services.storage, useSavedStore.setState);
-  runtime.switchboard = new Switchboard(() => new MonitorLink(services));
-  runtime.switchboard.on("paced", learnPacing).on("mac", learnMac);
+  runtime.registry = new PanelRegistry(
+    () => new MonitorLink(services),
+    () => useSavedStore.getState().monitors,
+  );
 
   const [link] = await Promise.all([
     services.links.initial(),
@@ -25,18 +27,24 @@ export async function startApp(services) {
     refreshNetwork(),
   ]);
   receiveLink(link);
+  const stops = startReactions(runtime);
   activate(
     useLinkStore.getState().savedId ??
       useSavedStore.getState().prefs.activeMonitorId,
   );
   reconsiderRoom();
-  const stops = [
-    followActiveMonitor(),
-    followPhone(),
-    ...startReactions(),
-    followTask(),
-    followFindings(),
-    services.links.subscribe(receiveLink),
-  ];
-  return () => stops.forEach((stop) => stop());
+
+  return () => {
+    activate(null);
+    stops.forEach((stop) => stop());
+    saveLearnt();
+  };
+}
+
+/** Closes whatever was open, so that the screens can start again from the plain list. */
+export function startOver() {
+  activate(null);
+  cancelRun();
+  for (const store of [useGroupRunStore, useLinkStore, useListStore])
+    store.setState(store.getInitialState());
 }

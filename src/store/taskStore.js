@@ -1,54 +1,83 @@
 import { create } from "zustand";
 
-import { runOnOne } from "@/src/monitor/tasks/runAction";
-import Errand from "@/src/store/Errand";
+import { runOnOne } from "@/src/store/longWork";
 import { tell } from "@/src/store/noticeStore";
-import { whenInRoom } from "@/src/store/roomStore";
+import { obstacle } from "@/src/store/phoneStore";
 import { runtime } from "@/src/store/runtime";
-import { useSavedStore } from "@/src/store/savedStore";
 import { useSessionStore } from "@/src/store/sessionStore";
-import { panelOf } from "@/src/utils/network/address";
+import { now } from "@/src/utils/async/clock";
 
-const NO_TASK = { action: null, startedAt: null, progress: null, error: null };
+// Any later, the lesson may have begun.
+const RESUME_WITHIN_MS = 90_000;
+
+const NO_TASK = {
+  action: null,
+  startedAt: null,
+  progress: null,
+  packetsSent: false,
+  error: null,
+};
 
 /** The Power On or preset that is under way on the active monitor, or has failed. */
 export const useTaskStore = create(() => NO_TASK);
 
 export const isUnderWay = ({ action, error }) => action !== null && !error;
 
-const errand = new Errand();
+let controller = null;
+
+const activeMonitor = () => useSessionStore.getState().monitor;
 
 export function cancelTask() {
-  errand.cancel();
+  controller?.abort();
   useTaskStore.setState(NO_TASK);
 }
 
-export const startTask = (action) => whenInRoom(() => run(action));
+async function run() {
+  controller?.abort();
+  controller = new AbortController();
+  const { signal } = controller;
+  const { action, packetsSent } = useTaskStore.getState();
+  useTaskStore.setState({ progress: null, error: null });
 
-async function run(action) {
-  const { monitor, lastError } = useSessionStore.getState();
-  useTaskStore.setState({ ...NO_TASK, action, startedAt: Date.now() });
-  // Say at once what is missing. The attempt goes on, in case the monitor is back.
-  if (!monitor.mac && lastError === "unreachable") {
-    useTaskStore.setState({ error: { code: "noMac" } });
+  function onProgress(_monitor, progress) {
+    if (signal.aborted) return;
+    const waking = progress.stage === "waking";
+    useTaskStore.setState({ progress, ...(waking && { packetsSent: true }) });
   }
-
-  const outcome = await errand.run((signal) =>
-    runOnOne(runtime.switchboard, monitor, action, {
-      prefs: useSavedStore.getState().prefs,
-      signal,
-      onProgress: (progress) =>
-        signal.aborted || useTaskStore.setState({ progress, error: null }),
-    }),
-  );
-  if (!outcome) return;
-  useTaskStore.setState(outcome.error ? { error: outcome.error } : NO_TASK);
-  if (action.preset && !outcome.error)
+  const { error } = await runOnOne(action.monitor ?? activeMonitor(), action, {
+    signal,
+    packetsSent,
+    onProgress,
+  });
+  if (signal.aborted) return;
+  useTaskStore.setState(error ? { error } : NO_TASK);
+  if (action.preset && !error)
     tell("presets.done", { name: action.preset.name });
+  // Timers stop in the background, so a run that was interrupted may end only after the return.
+  resumeTask();
 }
 
-/** Ends the task on a change of monitor or address, until the returned function is called. */
-export const followTask = () =>
-  useSessionStore.subscribe(({ monitor }, before) => {
-    if (panelOf(monitor) !== panelOf(before.monitor)) cancelTask();
-  });
+export function startTask(action) {
+  useTaskStore.setState({ ...NO_TASK, action, startedAt: now() });
+  return run();
+}
+
+/** Goes on with a task that leaving the app interrupted, if its tap was a short while ago. */
+export function resumeTask() {
+  const { error, startedAt } = useTaskStore.getState();
+  const isRecent = now() - startedAt <= RESUME_WITHIN_MS;
+  if (error?.code === "interrupted" && isRecent && !obstacle()) run();
+}
+
+/** The user says that the panel in standby is the right one, though another was last heard there. */
+export function startAnyway() {
+  runtime.registry.stateOf(activeMonitor()).forgetIdentity();
+  return startTask(useTaskStore.getState().action);
+}
+
+/** Switches off the other panel that the task has switched on. */
+export function switchOtherPanelOff() {
+  const { otherMac } = useTaskStore.getState().error.details;
+  const monitor = { ...activeMonitor(), id: otherMac, mac: otherMac };
+  return startTask({ type: "powerOff", monitor });
+}

@@ -13,19 +13,24 @@ class Socket extends EventEmitter {
   #timeout = null;
   #destroyed = false;
 
+  constructor(connectTimeout) {
+    super();
+    const giveUp = () => this.emit("error", new Error("failed to connect"));
+    this.#timeout = setTimeout(giveUp, connectTimeout);
+  }
+
   /** `panel` is the one on the port dialled, if any. */
-  dial(panel, reachability, connectTimeout) {
+  dial(panel, reachability) {
+    if (this.#destroyed || reachability === "unreachable") return;
+    clearTimeout(this.#timeout);
     if (reachability === "open") {
       this.#tell("connect");
       this.#client = panel.accept({
         write: (bytes) => this.#tell("data", bytes),
         close: () => this.#tell("end"),
       });
-    } else if (reachability === "refused") {
-      this.#tell("error", new Error("ECONNREFUSED (Connection refused)"));
     } else {
-      const giveUp = () => this.emit("error", new Error("failed to connect"));
-      this.#timeout = setTimeout(giveUp, connectTimeout - HOP_MS);
+      this.#tell("error", new Error("ECONNREFUSED (Connection refused)"));
     }
   }
 
@@ -62,6 +67,9 @@ export default class Lan {
   udpSockets = { open: 0, total: 0 };
   udpWorks = true;
   local = true;
+  address = "192.168.1.117";
+  /** How long a connect takes to reach a panel. */
+  connectMs = HOP_MS;
 
   add(options) {
     const panel = new Panel({ replyMs: 30, ...options });
@@ -75,26 +83,30 @@ export default class Lan {
   }
 
   network = {
-    read: async () => ({ local: this.local, address: "192.168.1.117" }),
+    read: async () => ({
+      local: this.local,
+      address: this.address,
+      netmask: "255.255.255.0",
+    }),
   };
 
   tcp = {
     createConnection: ({ host, port, connectTimeout }) => {
-      const socket = new Socket();
+      const socket = new Socket(connectTimeout);
       this.dials.push({ host, port, at: Date.now() });
       this.sockets.add(socket);
       const inUse = [...this.sockets].filter(({ failed }) => !failed);
       this.peakSockets = Math.max(this.peakSockets, inUse.length);
       socket.on("error", () => (socket.failed = true));
       socket.on("close", () => this.sockets.delete(socket));
-      hop(() => {
+      setTimeout(() => {
         const live = this.panels.filter(
           (each) => each.host === host && each.reachability !== "unreachable",
         );
         const panel = live.find((each) => each.port === port);
         const otherwise = live.length > 0 ? "refused" : "unreachable";
-        socket.dial(panel, panel?.reachability ?? otherwise, connectTimeout);
-      });
+        socket.dial(panel, panel?.reachability ?? otherwise);
+      }, this.connectMs);
       return socket;
     },
   };

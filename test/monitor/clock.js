@@ -1,7 +1,11 @@
 const { setImmediate: realSetImmediate } = jest.requireActual("node:timers");
 const promisesSettled = () => new Promise(realSetImmediate);
 
-beforeEach(() => jest.useFakeTimers());
+beforeEach(() =>
+  jest.useFakeTimers({
+    doNotFake: ["nextTick", "queueMicrotask", "setImmediate"],
+  }),
+);
 afterEach(() => jest.useRealTimers());
 
 /** Moves the clock. Jest's own asynchronous version spends a real millisecond on each timer. */
@@ -17,24 +21,28 @@ export async function wait(ms) {
 
 /** Moves the clock until the condition holds, and gives the time that took. */
 export async function until(condition, limitMs = 130_000) {
-  const startedAt = Date.now();
+  const startedAt = performance.now();
   await promisesSettled();
   while (!condition()) {
-    if (jest.getTimerCount() === 0 || Date.now() - startedAt > limitMs)
+    if (jest.getTimerCount() === 0 || performance.now() - startedAt > limitMs)
       throw new Error(`Never came true: ${condition}`);
     jest.advanceTimersToNextTimer();
     await promisesSettled();
   }
-  return Date.now() - startedAt;
+  return performance.now() - startedAt;
 }
 
-/** Moves the clock until the promise settles. `code` is "done", or the error's. */
+/**
+ * Moves the clock until the promise settles. `code` is that of its error, or of its result's
+ * error, or else its result's outcome, or "done".
+ */
 export async function finish(promise) {
-  let outcome;
+  let settled;
   promise.then(
-    (value) => (outcome = { code: "done", value }),
-    (error) => (outcome = { code: error.code ?? error, error }),
+    (value) => (settled = { value, ...(value?.outcome && value) }),
+    (error) => (settled = { error }),
   );
-  const ms = await until(() => outcome);
-  return { ...outcome, ms };
+  const ms = await until(() => settled);
+  const { error, outcome = "done" } = settled;
+  return { ...settled, code: error ? (error.code ?? error) : outcome, ms };
 }

@@ -45,7 +45,7 @@ test("a whole lesson goes with no error, whatever mix of habits the monitor has"
       const wanted = { ...LESSON };
       for (const [key, value, thenMs] of script) {
         session.set(key, value);
-        session.reading.touch();
+        session.touch();
         wanted[key] = value;
         await wait(thenMs);
       }

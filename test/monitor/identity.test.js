@@ -16,12 +16,10 @@ const OTHER = "AA:BB:CC:DD:EE:FF";
 
 describe("with no MAC saved", () => {
   test("the wired one is learnt, once", async () => {
-    const { session, switchboard, monitor, app } = room({
+    const { session, registry, monitor, app } = room({
       saved: { mac: null },
     });
-    switchboard.on("mac", (_monitor, mac) =>
-      session.update({ ...monitor, mac }),
-    );
+    registry.on("mac", (_monitor, mac) => session.update({ ...monitor, mac }));
     session.open();
     await wait(3000);
     session.reconnect();
@@ -128,7 +126,7 @@ describe("another panel at the address", () => {
     session.set("volume", 35);
     lan.remove(panel);
     const newcomer = lan.add({ mac: OTHER });
-    await until(() => app.state.strangerMac);
+    await until(() => app.failures.length > 0);
     expect(changesOf(newcomer)).toEqual([]);
     expect(app.failures).toEqual(["stranger"]);
   });
@@ -137,7 +135,7 @@ describe("another panel at the address", () => {
     const { panel, run } = await openRoom({ saved, power: "standby" });
     const preset = { values: { volume: 35 } };
     expect((await finish(run({ type: "preset", preset }))).code).toBe(
-      "stranger",
+      "strangerStarted",
     );
     expect(changesOf(panel)).toEqual(["~0000 1"]);
   });
@@ -149,7 +147,7 @@ describe("another panel at the address", () => {
       forAWhile(panel, 20_000, { [fault]: ALL_BUT_POWER });
       const preset = { values: { volume: 35 } };
       expect((await finish(run({ type: "preset", preset }))).code).toBe(
-        "stranger",
+        "strangerStarted",
       );
       await wait(5000);
       expect(app.state.strangerMac).toBe(WIRED);

@@ -1,6 +1,6 @@
 import { CONTROL_KEYS } from "@/constants/params";
 
-import { finish, wait } from "./clock";
+import { wait } from "./clock";
 import {
   changesOf,
   commandsWithin,
@@ -22,18 +22,26 @@ describe("pacing", () => {
     { tooSoon: "ignore" },
     { tooSoon: "refuse" },
     { tooSoon: "ignore", info: "before" },
-  ])("%j is hurried once, and remembered", async (faults) => {
-    const { panel, app, paced } = await openRoom({
-      faults,
-      watch: CONTROL_KEYS,
-      afterMs: 4500,
-    });
-    expect(app.state.values).toMatchObject(truthOf(panel));
-    await wait(20_000);
-    expect(gapsOf(panel.commands).filter((gap) => gap < 200)).toHaveLength(1);
-    expect(paced).toEqual(["192.168.1.40:23"]);
-    expect(app.failures).toEqual([]);
-  });
+  ])(
+    "%j is hurried once on each connection, and remembered after three",
+    async (faults) => {
+      const { panel, session, app, paced } = await openRoom({
+        faults,
+        watch: CONTROL_KEYS,
+        afterMs: 4500,
+      });
+      expect(app.state.values).toMatchObject(truthOf(panel));
+      await wait(20_000);
+      expect(gapsOf(panel.commands).filter((gap) => gap < 200)).toHaveLength(1);
+      for (let connections = 1; connections < 3; connections += 1) {
+        expect(paced).toEqual([]);
+        session.reconnect();
+        await wait(6000);
+      }
+      expect(paced).toEqual(["192.168.1.40:23"]);
+      expect(app.failures).toEqual([]);
+    },
+  );
 
   test("one that is remembered is never hurried, even across a reconnect", async () => {
     const { panel, session, app } = await openRoom({
@@ -72,35 +80,39 @@ describe("pacing", () => {
 });
 
 describe("menu keys", () => {
-  const press = async (run, names) => {
-    const presses = names.map((name) => run({ type: "menuKey", name }));
-    const { value } = await finish(Promise.allSettled(presses));
-    return value.map(({ reason }) => reason?.code ?? "done");
-  };
+  async function press(session, names) {
+    names.forEach((name) => session.press(name));
+    await wait(10_000);
+  }
 
   test("go once each and in order, after the gap", async () => {
-    const { panel, run } = await openRoom({
+    const { panel, session } = await openRoom({
       watch: CONTROL_KEYS,
       afterMs: 100,
     });
     const names = ["menu", "down", "down", "down", "ok", "exit"];
-    await press(run, names);
+    await press(session, names);
     expect(panel.keys).toEqual(names);
     const keys = panel.commands.filter(({ opcode }) => opcode === "140");
     expect(Math.min(...gapsOf(keys))).toBeGreaterThan(200);
     expect(panel.connections.total).toBe(1);
   });
 
-  test("are never resent after a refusal", async () => {
-    const { panel, run } = await openRoom({ faults: { refuse: ["140 14"] } });
-    expect(await press(run, ["down", "ok"])).toEqual(["refused", "done"]);
-    expect(changesOf(panel)).toEqual(["~00140 14", "~00140 12"]);
-  });
-
-  test("are never resent after silence, and those behind are dropped", async () => {
-    const { panel, run } = await openRoom({ faults: { ignore: ["140 14"] } });
-    expect(await press(run, ["down", "ok"])).toEqual(["silent", "silent"]);
-    await wait(5000);
-    expect(changesOf(panel)).toEqual(["~00140 14"]);
-  });
+  test.each([
+    ["refuse", "refused"],
+    ["ignore", "silent"],
+    ["dropOn", "dropped"],
+    ["wrongKind", "unreadable"],
+  ])(
+    "that meet %s are never resent, and those behind are dropped",
+    async (fault, failure) => {
+      const { panel, session, app } = await openRoom({
+        faults: { [fault]: ["140 14"] },
+      });
+      await press(session, ["down", "ok"]);
+      expect(app.failures).toEqual([failure]);
+      await press(session, ["exit"]);
+      expect(changesOf(panel)).toEqual(["~00140 14", "~00140 74"]);
+    },
+  );
 });

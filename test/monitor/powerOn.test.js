@@ -19,7 +19,9 @@ describe("Power On", () => {
     ["eco", [], 3],
   ])("from %s sends %j and %d packets", async (power, lines, packets) => {
     const { lan, panel, app, run } = await settled({ power, bootMs: 7000 });
-    expect((await finish(run(POWER_ON))).code).toBe("done");
+    expect((await finish(run(POWER_ON))).code).toBe(
+      power === "on" ? "alreadyOn" : "done",
+    );
     expect(panel.power).toBe("on");
     expect(changesOf(panel)).toEqual(lines);
     expect(lan.datagrams).toHaveLength(packets);
@@ -62,7 +64,7 @@ describe("Power On", () => {
   ])("with no MAC and %j fails at once as %s", async (options, code) => {
     const { lan, run } = room({ ...options, saved: { mac: null } });
     expect((await finish(run(POWER_ON))).code).toBe(code);
-    expect(lan.dials).toHaveLength(1);
+    expect(lan.dials).toHaveLength(code === "noMac" ? 1 : 2);
   });
 
   test.each([
@@ -118,14 +120,21 @@ describe("a wake", () => {
     { faults: { silent: true } },
     { faults: { dropOnConnect: true } },
   ])("makes 20 attempts 3 s apart by the clock with %j", async (options) => {
-    const { lan, run, progress } = room(options);
+    const { lan, run, progress } = await openRoom({
+      ...options,
+      afterMs: 5000,
+    });
+    lan.dials.length = 0;
     const outcome = await finish(run(POWER_ON));
     expect(outcome.code).toBe("noWake");
     expect(outcome.ms).toBeCloseTo(60_000, -3);
     expect(lan.dials).toHaveLength(20);
     lan.dials.forEach(({ at }, index) => {
       expect(at - lan.dials[0].at).toBeCloseTo(index * 3000, -2);
-      expect(progress[index]).toEqual({ stage: "waking", attempt: index + 1 });
+      expect(progress[index]).toMatchObject({
+        stage: "waking",
+        attempt: index + 1,
+      });
     });
     expect(lan.datagrams).toHaveLength(3);
     await expectNothingLeft(lan);

@@ -30,7 +30,10 @@ describe("a preset", () => {
         faults,
         bootMs: 7000,
       });
-      expect((await finish(run(PRESET))).code).toBe("done");
+      const tellsAll = !faults.ignore && !faults.refuse;
+      expect((await finish(run(PRESET))).code).toBe(
+        tellsAll ? "done" : "accepted",
+      );
       await wait(30_000);
       expect(panel).toMatchObject({ power: "on", values: LESSON });
       expect(app.state).toMatchObject({
@@ -92,9 +95,13 @@ describe("a preset", () => {
       "~0081 35",
       "~0080 1",
       "~0021 90",
+      "~0004 0",
     ]);
     expect(progress.filter(({ stage }) => stage === "setting")).toMatchObject(
-      Object.keys(LESSON).map((key, index) => ({ key, share: index / 4 })),
+      [...Object.keys(LESSON), "freeze"].map((key, index) => ({
+        key,
+        share: index / 5,
+      })),
     );
   });
 
@@ -108,11 +115,18 @@ describe("a preset", () => {
     expect(panel.values).toMatchObject({ input: "hdmi2", brightness: 90 });
   });
 
-  test("names all that is left when the monitor vanishes", async () => {
+  test("is not confirmed when the monitor vanishes before anything is read back", async () => {
     const { lan, panel, run } = room();
     whenSent(panel, "~0080 1", () => lan.remove(panel));
-    const { error } = await finish(run(PRESET));
-    expect(error.details.keys).toEqual(["mute", "brightness"]);
+    const { outcome, error } = await finish(run(PRESET));
+    expect(outcome).toBe("notConfirmed");
+    expect(error.details.keys).toEqual([...Object.keys(LESSON), "freeze"]);
+  });
+
+  test("ends with a moving picture, though the app never saw it frozen", async () => {
+    const { panel, run } = room({ values: { freeze: true } });
+    expect((await finish(run(PRESET))).code).toBe("done");
+    expect(panel.values.freeze).toBe(false);
   });
 
   test("stops where it is cancelled", async () => {

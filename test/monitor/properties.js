@@ -3,6 +3,7 @@ import fc from "fast-check";
 /** Options for `fc.assert`. PROPERTY_SEED and PROPERTY_RUNS widen a hunt for bugs. */
 export const seeded = (numRuns) => ({
   seed: Number(process.env.PROPERTY_SEED ?? 1),
+  includeErrorInReport: true,
   numRuns: Number(process.env.PROPERTY_RUNS ?? numRuns),
 });
 

@@ -99,8 +99,8 @@ test("Restart is a power command, and a device ID has two digits", () => {
 
 test.each([
   ["Fire drill at 10", "Fire drill at 10"],
-  ["  Größe\r\n– “Café” ", 'Grosse - "Cafe"'],
-  ["x\r~00112 1", "x -00112 1"],
+  ["  Größe\r\n– “Café” ", 'Groesse - "Cafe"'],
+  ["x\r~00112 1", "x 00112 1"],
   ["a".repeat(31), "a".repeat(30)],
 ])("the message %j goes out as %j", (text, sent) => {
   expect(messageCommand(0, text).line).toBe(`~00210 ${sent}`);

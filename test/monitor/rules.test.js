@@ -23,7 +23,7 @@ describe("connecting", () => {
     expect(changesOf(fake)).toEqual([]);
   });
 
-  test("a first connect that fails is not repeated", async () => {
+  test("with Control out of sight, a connect that fails is not repeated", async () => {
     const { fake, app } = await openFake({ listensAfter: 1 });
     await wait(60_000);
     expect(app.state).toMatchObject({
@@ -33,16 +33,12 @@ describe("connecting", () => {
     expect(fake.connects).toHaveLength(1);
   });
 
-  test("a dropped link goes disconnected, reconnects and reads again", async () => {
+  test("a dropped link leaves green, reconnects and reads again", async () => {
     const { fake, app } = await openFake();
     fake.values.contrast = 9;
     drop(fake);
     await wait(1000);
-    expect(app.statuses.slice(2)).toEqual([
-      "disconnected",
-      "connecting",
-      "connected",
-    ]);
+    expect(app.statuses.slice(2)).toEqual(["connecting", "connected"]);
     expect(app.state.values.contrast).toBe(9);
   });
 
@@ -85,7 +81,7 @@ describe("connecting", () => {
 describe("a parameter that gets no reply", () => {
   async function withoutContrast() {
     const opened = await openFake({ ignores: ["contrast"] });
-    opened.session.reading.watch(["contrast"]);
+    opened.session.watch(["contrast"]);
     await wait(30_000);
     const asked = () => opened.fake.lines.filter((line) => line === "~00126 1");
     return { ...opened, asked };
@@ -109,13 +105,13 @@ describe("a parameter that gets no reply", () => {
     expect(app.state.values.contrast).toBe(48);
   });
 
-  test("is asked again once it has been set", async () => {
+  test("shows what the user sets, until the monitor tells it", async () => {
     const { fake, session, app } = await withoutContrast();
-    fake.ignores = [];
     session.set("contrast", 60);
     await wait(2000);
+    fake.ignores = [];
     fake.values.contrast = 61;
-    await wait(2000);
+    await wait(65_000);
     expect(app.shown("contrast")).toEqual([60, 61]);
   });
 });
@@ -167,7 +163,10 @@ describe("setting", () => {
 
   test("a drag that is never released still sends its last value", async () => {
     const { fake, session } = await openFake();
-    [21, 22, 23].forEach((volume) => session.slide("volume", volume));
+    for (const volume of [21, 22, 23]) {
+      session.slide("volume", volume);
+      await wait(16);
+    }
     await wait(1000);
     expect(changesOf(fake)).toEqual(["~0081 21", "~0081 23"]);
   });

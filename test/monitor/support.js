@@ -1,14 +1,18 @@
 import MonitorLink from "@/src/monitor/link/MonitorLink";
 import { CONTROL_KEYS } from "@/constants/params";
-import Session, { NO_SESSION } from "@/src/monitor/session/Session";
-import Switchboard from "@/src/monitor/Switchboard";
-import { runOnOne } from "@/src/monitor/tasks/runAction";
+import PanelRegistry from "@/src/monitor/PanelRegistry";
+import Session from "@/src/monitor/session/Session";
+import { NO_SESSION } from "@/src/monitor/session/sessionState";
+import { runAction } from "@/src/monitor/tasks/runAction";
 
 import { until, wait } from "./clock";
 import FakeMonitorLink, { fakeMonitor } from "./FakeMonitorLink";
 import Lan from "./Lan";
 
-export const PREFS = { wolBroadcast: "255.255.255.255", wolPort: 9 };
+export const WAKE_OPTIONS = {
+  prefs: { wolBroadcast: "255.255.255.255", wolPort: 9 },
+  phone: { address: "192.168.1.117", netmask: "255.255.0.0" },
+};
 
 export const LESSON = {
   input: "hdmi2",
@@ -28,6 +32,10 @@ const READABLE = [
 ];
 const ASPECTS = { "4:3": "4x3", "16:9": "16x9", pixel: "pixelForPixel" };
 const QUERY = /^~\d\d(12\d|139|15[01]|108|35[36]|363|555) /;
+
+const bugs = [];
+const failTest = (error) => bugs.push(error.stack);
+afterEach(() => expect(bugs.splice(0)).toEqual([]));
 
 /** What the app saves of a panel. */
 export const recordOf = ({ host, port, mac, deviceId }, changes) => ({
@@ -51,8 +59,8 @@ const isQuery = (line) => QUERY.test(line);
 export const changesOf = ({ lines }) => lines.filter((line) => !isQuery(line));
 
 /** A session, not yet open, with a record of all that it has emitted. */
-export function follow(switchboard, monitor) {
-  const session = new Session(switchboard, monitor);
+export function follow(registry, monitor) {
+  const session = new Session(registry, monitor);
   const app = {
     state: NO_SESSION,
     states: [],
@@ -61,7 +69,7 @@ export function follow(switchboard, monitor) {
     macs: [],
   };
   session.on("failure", (code) => app.failures.push(code));
-  switchboard.on("mac", (_monitor, mac) => app.macs.push(mac));
+  registry.on("mac", (_monitor, mac) => app.macs.push(mac));
   session.on("change", (state) => {
     if (state.status !== app.state.status) app.statuses.push(state.status);
     app.state = state;
@@ -76,43 +84,46 @@ export function follow(switchboard, monitor) {
 }
 
 /** Gives `run(action)`, its `progress` so far, and `cancel`. */
-export function tasksFor(switchboard, monitor) {
+export function tasksFor(registry, monitor) {
   const progress = [];
   const controller = new AbortController();
-  const run = (action) =>
-    runOnOne(switchboard, monitor, action, {
-      prefs: PREFS,
+  async function run(action) {
+    const [result] = await runAction(registry, [monitor], action, {
+      ...WAKE_OPTIONS,
       signal: controller.signal,
-      onProgress: (step) => progress.push(step),
+      onProgress: (_monitor, step) => progress.push(step),
     });
+    return result;
+  }
   return { run, progress, cancel: () => controller.abort() };
 }
 
-/** The real links and switchboard on an empty network. */
+/** The real links and registry on an empty network. */
 export function school() {
   const lan = new Lan();
-  const switchboard = new Switchboard(() => new MonitorLink(lan));
+  const registry = new PanelRegistry(() => new MonitorLink(lan));
   const paced = [];
-  switchboard.on("paced", (endpoint) => paced.push(endpoint));
-  return { lan, switchboard, paced };
+  registry.on("bug", failTest);
+  registry.on("paced", (endpoint) => paced.push(endpoint));
+  return { lan, registry, paced };
 }
 
 /** One panel made from `options`, and a session for it. `saved` changes the app's record. */
 export function room({ saved, ...options } = {}) {
-  const { lan, switchboard, paced } = school();
+  const { lan, registry, paced } = school();
   const panel = lan.add(options);
   const monitor = recordOf(panel, saved);
   return {
-    ...{ lan, switchboard, paced, panel, monitor },
-    ...follow(switchboard, monitor),
-    ...tasksFor(switchboard, monitor),
+    ...{ lan, registry, paced, panel, monitor },
+    ...follow(registry, monitor),
+    ...tasksFor(registry, monitor),
   };
 }
 
 /** A room whose session has had `afterMs` to settle, with `watch` on the screen. */
 export async function openRoom({ watch = [], afterMs = 600, ...options } = {}) {
   const opened = room(options);
-  opened.session.reading.watch(watch);
+  opened.session.watch(watch);
   opened.session.open();
   await wait(afterMs);
   return opened;
@@ -125,17 +136,18 @@ export const settled = (options) =>
 /** A session over FakeMonitorLinks that has had time to connect, or to fail. */
 export async function openFake({ mac = "AA:BB:CC:DD:EE:FF", ...options } = {}) {
   const fake = fakeMonitor(options);
-  const switchboard = new Switchboard(() => new FakeMonitorLink(fake));
+  const registry = new PanelRegistry(() => new FakeMonitorLink(fake));
+  registry.on("bug", failTest);
   const monitor = recordOf({
     host: "192.168.1.40",
     port: 23,
     deviceId: 0,
     mac,
   });
-  const { session, app } = follow(switchboard, monitor);
+  const { session, app } = follow(registry, monitor);
   session.open();
   await wait(3500);
-  return { fake, session, app, ...tasksFor(switchboard, monitor) };
+  return { fake, session, app, ...tasksFor(registry, monitor) };
 }
 
 /** The commands that a panel gets in the next `ms`. */

@@ -21,6 +21,7 @@ describe("the user goes first", () => {
   test("a newer value replaces an unsent one, and other taps keep their order", async () => {
     const { panel, session, app } = await openRoom();
     session.set("volume", 1);
+    await wait(5);
     session.set("volume", 2);
     session.set("mute", true);
     session.set("volume", 3);
@@ -94,7 +95,7 @@ describe("a monitor that is slow over an input", () => {
     expect(panel.lines.at(-1)).toBe("~00121 1");
     await wait(10_000);
     expect(app.shown("input")).toEqual(["hdmi1", "vga", "hdmi1"]);
-    expect(app.failures).toEqual(["silent"]);
+    expect(app.failures).toEqual(["ignored"]);
   });
 });
 

@@ -19,7 +19,7 @@ describe("reading", () => {
   test("takes Control's values, then the MAC, then the rest, each shown as it comes", async () => {
     const { panel, app } = await openRoom();
     expect(panel.commands.map(({ opcode }) => Number(opcode))).toEqual([
-      124, 121, 120, 356, 125, 363, 555, 126, 123, 128, 127, 139,
+      124, 121, 120, 356, 125, 363, 555, 126, 123, 128, 127, 139, 150,
     ]);
     const withInput = app.states.find(({ values }) => values.input);
     expect(withInput.values).toMatchObject({ power: "on", volume: null });
@@ -37,7 +37,7 @@ describe("reading", () => {
 
   test.each([
     ["Control", CONTROL_KEYS, [124, 121, 120, 356, 125, 363]],
-    ["Advanced", ADVANCED_KEYS, [124, 363, 126, 123, 128, 127, 139]],
+    ["Advanced", ADVANCED_KEYS, [124, 126, 123, 128, 127, 363, 139]],
     ["the list", [], [124]],
   ])("polls only what %s needs", async (_screen, watch, opcodes) => {
     const { panel } = await openRoom({ watch });
@@ -103,11 +103,32 @@ describe("reading", () => {
     },
   );
 
-  test("slows to every 10 s after an untouched minute, until the next touch", async () => {
+  test.each([
+    ["just touched", 0, 2000],
+    ["untouched for a minute", 62_000, 4000],
+  ])(
+    "%s keeps 200 ms between polls, and shows any change in time",
+    async (_when, idleMs, limitMs) => {
+      const { panel, app } = await openRoom({ watch: CONTROL_KEYS });
+      panel.commands.length = 0;
+      await wait(idleMs);
+      for (let volume = 1; volume <= 12; volume += 1) {
+        await wait(volume * 37);
+        panel.change({ volume });
+        expect(
+          await until(() => app.state.values.volume === volume),
+        ).toBeLessThan(limitMs);
+      }
+      const gaps = panel.commands.map(({ gapMs }) => gapMs);
+      expect(Math.min(...gaps)).toBeGreaterThanOrEqual(200);
+    },
+  );
+
+  test("slows down after an untouched minute, until the next touch", async () => {
     const { panel, session } = await openRoom({ afterMs: 62_000 });
-    expect(await commandsWithin(50_000, panel)).toHaveLength(5);
-    session.reading.touch();
-    expect(await commandsWithin(3000, panel)).toHaveLength(3);
+    expect(await commandsWithin(30_000, panel)).toHaveLength(10);
+    session.touch();
+    expect(await commandsWithin(2900, panel)).toHaveLength(3);
   });
 });
 
@@ -117,6 +138,7 @@ describe("closing", () => {
       watch: CONTROL_KEYS,
     });
     session.slide("volume", 1);
+    await wait(20);
     session.slide("volume", 2);
     session.set("mute", true);
     session.close();
@@ -129,13 +151,13 @@ describe("closing", () => {
   });
 
   test("sends nothing meant for one room to the next", async () => {
-    const { lan, switchboard, panel, session } = await openRoom({
+    const { lan, registry, panel, session } = await openRoom({
       afterMs: 40,
     });
     const other = lan.add({ host: "192.168.1.41", values: { volume: 77 } });
     session.set("volume", 1);
     session.close();
-    const next = follow(switchboard, recordOf(other));
+    const next = follow(registry, recordOf(other));
     next.session.open();
     await wait(3000);
     expect([...changesOf(panel), ...changesOf(other)]).toEqual([]);

@@ -176,7 +176,7 @@ test.each([
     panel.on("command", (command) =>
       setTimeout(() => panel.announce(command.reply), replyMs + laterMs),
     );
-    session.reading.watch(CONTROL_KEYS);
+    session.watch(CONTROL_KEYS);
     session.open();
     await wait(20_000);
     app.states.length = 0;

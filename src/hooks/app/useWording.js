@@ -9,6 +9,31 @@ import { daysAgo, formatDate } from "@/src/utils/time/format";
 /** "3 on · 1 asleep", which breaks nowhere between a number and its word. */
 const joined = (parts) => parts.join(" · ").replace(/(\d) (?!·)/g, "$1\u00A0");
 
+const STATUS_TONES = {
+  on: "good",
+  asleep: "busy",
+  starting: "busy",
+  stopping: "busy",
+  restarting: "busy",
+  standby: "muted",
+  switchedOff: "muted",
+  noAnswer: "bad",
+  failed: "bad",
+  otherPanel: "bad",
+};
+
+const OUTCOME_TONES = {
+  done: "good",
+  alreadyOn: "good",
+  alreadyOff: "good",
+  accepted: "accent",
+  skipped: "busy",
+  notConfirmed: "busy",
+  notReached: "muted",
+  noAnswer: "bad",
+  failed: "bad",
+};
+
 function wording(t, locale) {
   /** A parameter's value. Inputs take the names that they have on `monitor`. */
   function value(key, shown, monitor) {
@@ -35,19 +60,51 @@ function wording(t, locale) {
   const steps = ({ details }) =>
     details?.keys?.map((key) => t(PARAMS[key].label)).join(", ");
 
+  const moment = (date) =>
+    formatDate(date, daysAgo(date) === 0 ? "time" : "dayAndTime", locale);
+
+  const briefProblem = (error) =>
+    t([`brief.${error.code}`, "brief.unexpected"], { steps: steps(error) });
+
+  function statusText({ status, input, cause, offAt }, monitor) {
+    if (cause) return briefProblem({ code: cause });
+    if (input)
+      return t("finding.onInput", { input: value("input", input, monitor) });
+    if (status !== "switchedOff") return t(`finding.${status}`);
+    const day = ["offToday", "offYesterday"][Math.max(0, daysAgo(offAt))];
+    return day
+      ? t(`finding.${day}`, { time: formatDate(offAt, "time", locale) })
+      : t("finding.offEarlier", { time: moment(offAt) });
+  }
+
+  function outcome({ outcome: name, error }, action) {
+    // What does not answer a Power off is neither done nor failed.
+    if (name === "noAnswer" && action.type === "powerOff")
+      return { tone: "muted", text: t("outcome.offOrUnplugged") };
+    const tone = OUTCOME_TONES[name];
+    if (name === "noAnswer") return { tone, text: briefProblem(error) };
+    const word = t(`outcome.${name}`);
+    const hasCause = error && error.code !== "cancelled";
+    return { tone, text: hasCause ? `${word} · ${briefProblem(error)}` : word };
+  }
+
   return {
     value,
     lastUsed,
     totals: joined,
-    moment: (date) =>
-      formatDate(date, daysAgo(date) === 0 ? "time" : "dayAndTime", locale),
+    moment,
+    /** A finding and a run's result, each as `{ tone, text }`. */
+    status: (finding, monitor) => ({
+      tone: STATUS_TONES[finding.status],
+      text: statusText(finding, monitor),
+    }),
+    outcome,
     /** What went wrong and what to do, and the same in a few words. */
     problem: (error) =>
       t(problemKey(error.code), {
         steps: steps(error),
       }),
-    briefProblem: (error) =>
-      t([`brief.${error.code}`, "brief.unexpected"], { steps: steps(error) }),
+    briefProblem,
     preset: ({ values, inputName }) =>
       Object.entries(values)
         .map(([key, kept]) =>

@@ -1,225 +1,223 @@
 import EventEmitter from "eventemitter3";
 
-import Activity from "@/src/monitor/channel/Activity";
-import Answers from "@/src/monitor/channel/Answers";
-import CommandQueue from "@/src/monitor/channel/CommandQueue";
-import Line from "@/src/monitor/channel/Line";
+import CommandLog from "@/src/monitor/channel/CommandLog";
+import Connector from "@/src/monitor/channel/Connector";
 import Pacer from "@/src/monitor/channel/Pacer";
-import MonitorError, { isLostReply } from "@/src/monitor/MonitorError";
-import { endsConnection } from "@/src/monitor/protocol/commands";
-import { decodeReply, NOTICES } from "@/src/monitor/protocol/replies";
-import Nap from "@/src/utils/async/Nap";
+import ReplyCheck from "@/src/monitor/channel/ReplyCheck";
+import RequestQueue from "@/src/monitor/channel/RequestQueue";
+import MonitorError, {
+  attempt,
+  isMonitorError,
+} from "@/src/monitor/MonitorError";
+import {
+  decodeReply,
+  mayBeCutShort,
+  NOTICES,
+} from "@/src/monitor/protocol/replies";
+import { now } from "@/src/utils/async/clock";
+import { onAbort } from "@/src/utils/async/signals";
 
-// No job waits through more lost links than this, whatever the monitor does.
-const LOSS_LIMIT = 6;
-
-const ignore = () => {};
+const CONNECT_TIMEOUT_MS = 3000;
 
 /**
- * The one way to an address: a queue, sent one command at a time over a socket that
- * opens when needed and closes when its last holder lets go. Emits:
- * - "reply" (command, { value, problem }) for each command's final answer
- * - "lost" ({ code, command, opened, answered }) when a link fails or won't open
- * - "recovered" when the monitor answers what it would not before
- * - "notice" (meaning), "stray", and "paced" once the monitor proves to need a gap
+ * The one way to an address: order, pace, and a socket that opens when it is needed and
+ * closes when nobody holds it. It sends nothing twice, and knows nothing of power. Emits:
+ * - "reply" (command, { value, problem }) for one that is believed, and "unanswered" (command)
+ * - "notice" (meaning), and "shifted" when earlier replies may have answered other commands
+ * - "lost" (error, command) when the socket fails or won't open, and "released"
+ * - "paced" once the monitor has proved to need a gap between commands
  */
 export default class Channel extends EventEmitter {
-  activity = new Activity();
-  answers = new Answers();
-  pacer = new Pacer();
-  line;
-  #queue = new CommandQueue();
-  #holders = new Set();
-  #nap = new Nap();
-  #pumping = false;
-  #inFlight = null;
+  log = new CommandLog();
+  #pacer = new Pacer(() => this.emit("paced"));
+  #check = new ReplyCheck();
+  #queue = new RequestQueue();
+  #connector;
+  #newLink;
+  #holders = 0;
+  #link = null;
+  #isOpen = false;
+  #connections = 0;
+  #hasAnswered = false;
+  #exchange = null;
+  #timer = null;
 
   constructor(endpoint, newLink) {
     super();
-    this.line = new Line(endpoint, newLink);
-    this.line.on("close", (error) => this.#lose(error, { opened: true }));
-    this.line.on("notice", (text) => this.#notice(NOTICES[text]));
-    this.line.on("stray", () => {
-      this.pacer.expectStrays();
-      this.emit("stray");
+    this.#connector = new Connector(endpoint);
+    this.#newLink = newLink;
+  }
+
+  /** Whether replies are known to match their commands. */
+  get inStep() {
+    return this.#check.inStep;
+  }
+
+  /** Keeps the socket until the signal aborts. The last holder closes it within that call. */
+  hold(signal) {
+    this.#holders += 1;
+    onAbort(signal, () => {
+      this.#holders -= 1;
+      if (this.#holders > 0) return;
+      this.#close();
+      this.#hasAnswered = false;
+      this.#pacer.speedUp();
+      this.emit("released");
     });
   }
 
-  hold(holder) {
-    this.#holders.add(holder);
-  }
-
-  /** Cancels the holder's jobs. The last holder's release closes the socket at once. */
-  release(holder) {
-    this.#holders.delete(holder);
-    this.#queue.reject((job) => job.holder === holder);
-    if (this.#inFlight?.holder === holder)
-      this.#inFlight.reject(new MonitorError("cancelled"));
-    if (this.#holders.size === 0) {
-      this.line.close();
-      this.answers.forgetSocket();
-    }
-    this.#nap.interrupt();
+  closed() {
+    return this.#connector.closed();
   }
 
   /**
-   * Resolves to the reply's value. `command.first` is asked just before the send: it may
-   * give a query that has to go ahead on this socket, or throw to call the command off.
+   * Resolves when the socket is open and this request may `send`. It keeps its place from one
+   * turn to the next, until it calls `leave`. A request is `{ deviceId, urgent, signal }`. With
+   * `connectMs` it gives up on a connect early, which then counts as no failure of the monitor.
    */
-  send(command, { holder, urgent, spaced }) {
-    return new Promise((resolve, reject) => {
-      if (!this.#holders.has(holder)) throw new MonitorError("cancelled");
-      this.#queue.add({ command, holder, urgent, spaced, resolve, reject });
-      this.#nap.interrupt();
-      this.#pump();
+  turn(request, spaced) {
+    const turn = this.#queue.wait(request, spaced);
+    this.#advance();
+    return turn;
+  }
+
+  leave(request) {
+    this.#queue.remove(request);
+    // A task asks for its next step a moment later, and should not find a read in its way.
+    if (request.urgent && this.#queue.next?.request.urgent === false)
+      this.#advanceIn(0);
+    else this.#advance();
+  }
+
+  /** Gives `{ value }`, `{ problem }`, or null for a reply that is not believed yet. */
+  async send(command, isPoll) {
+    const link = this.#link;
+    if (!this.#isOpen) throw new MonitorError("cancelled");
+    const exchange = { command, isPoll, sentAt: now() };
+    this.#exchange = exchange;
+    this.#pacer.noteSend();
+    const { value: reply } = await attempt(
+      link.send(command.line),
+      isMonitorError,
+    );
+    if (link !== this.#link) throw new MonitorError("cancelled");
+
+    const result = reply ? this.#judge(reply) : null;
+    // A link's "close" can overtake its reply, so it is held back until here.
+    const failure = exchange.error && this.#lose(exchange.error);
+    if (failure && !result) throw failure;
+    return result;
+  }
+
+  #advanceIn(ms) {
+    clearTimeout(this.#timer);
+    this.#timer = setTimeout(() => this.#advance(), ms);
+  }
+
+  #advance() {
+    clearTimeout(this.#timer);
+    const { request, spaced } = this.#queue.next ?? {};
+    if (!request || (this.#link && !this.#isOpen)) return;
+    // Silence at a socket's first command counts against the monitor, so that is never hurried.
+    const sendAt = this.#pacer.nextSendAt(spaced || !this.#isOpen);
+    const waitMs = Math.max(sendAt, this.#check.quietUntil) - now();
+    if (waitMs > 0) this.#advanceIn(Math.ceil(waitMs));
+    else if (this.#isOpen) this.#queue.grantNext();
+    else this.#open(request);
+  }
+
+  async #open(request) {
+    const link = this.#newLink();
+    this.#link = link;
+    link.on("notice", (text) => this.#onNotice(text));
+    link.on("stray", (text) => this.#onStray(text));
+    link.on("close", (error) => {
+      if (this.#exchange) this.#exchange.error = error;
+      else this.#lose(error);
     });
-  }
+    const timeoutMs = request.connectMs ?? CONNECT_TIMEOUT_MS;
+    const connecting = this.#connector.connect(link, timeoutMs);
+    const { error } = await attempt(connecting, () => true);
+    if (link !== this.#link) return;
 
-  async #pump() {
-    if (this.#pumping) return;
-    this.#pumping = true;
-    try {
-      while (this.#queue.next) await this.#advance(this.#queue.next);
-    } finally {
-      this.#pumping = false;
-    }
-  }
-
-  /** Takes one step towards sending a job. By the next step, another may have overtaken it. */
-  async #advance(job) {
-    const { isOpen } = this.line;
-    if (isOpen && !this.#isReady(job)) return;
-    // Silence at a socket's first command fails the whole queue, so that is never hurried.
-    const delay = this.pacer.delay(!isOpen || this.#needsGap(job));
-    if (delay > 0) await this.#nap.take(delay);
-    else if (isOpen) await this.#exchange(job);
-    else await this.#open();
-  }
-
-  async #open() {
-    const { error } = await this.line.open();
-    if (error) this.#lose(error, { opened: false });
-  }
-
-  #isReady(job) {
-    try {
-      const command = job.command.first();
-      if (!command) return true;
-      // Whatever comes of it is in `answers` when `first` is asked again.
-      const { holder, urgent } = job;
-      const settlers = { resolve: ignore, reject: ignore };
-      this.#queue.addFirst({ command, holder, urgent, ...settlers });
-    } catch (error) {
-      this.#queue.reject((other) => other === job, error);
-    }
-    return false;
-  }
-
-  #needsGap({ command, spaced, retried }) {
-    // A query that failed last time is spaced, so that its failure needs no retry.
-    const failedBefore = this.answers.failedBefore(command);
-    return spaced || retried || failedBefore || command.type === "action";
-  }
-
-  async #exchange(job) {
-    const { command } = job;
-    job.hurried = this.pacer.markSent();
-    this.#queue.remove(job);
-    this.#inFlight = job;
-    const { reply, error } = await this.line.send(command.line);
-    this.#inFlight = null;
-    this.pacer.markReplied();
-    if (reply) this.#answered(job, decodeReply(command, reply));
-    else this.#unanswered(job, error);
-    if (error) this.#lose(error, { opened: true, command: !reply && command });
-    // A task queues its next step a moment later, and should not find a read in its way.
-    if (job.urgent && this.#queue.next?.urgent === false)
-      await this.#nap.take(0);
-  }
-
-  #answered(job, outcome) {
-    const { command, hurried, announced } = job;
-    const { value, problem } = outcome;
-    const power = command.type === "query" && command.key === "power" && value;
-    // Of a reply and a notice that came together and disagree, either may be the newer.
-    const disputed = power && announced && power !== announced;
-    const doubtful =
-      disputed || problem === "unreadable" || (problem && hurried);
-    if (doubtful && this.#retry(job, problem === "refused")) return;
-
-    if (!problem) this.#learnFromSuccess(job, value);
-    this.answers.record(command, outcome);
-    if (problem) job.reject(new MonitorError(problem));
-    else job.resolve(value);
-    this.emit("reply", command, outcome);
-  }
-
-  #unanswered(job, error) {
-    const { command, hurried } = job;
-    const silent = error.code === "silent";
-    if (!isLostReply(error) || !this.line.answered) {
-      job.reject(error);
-    } else if (!silent && endsConnection(command)) {
-      this.#answered(job, { value: command.value });
+    if (!error) {
+      this.#isOpen = true;
+      this.#connections += 1;
+    } else if (isMonitorError(error) && !request.connectMs) {
+      this.#lose(error);
     } else {
-      if (command.slow) this.activity.noteSwitch(command);
-      this.answers.noteUnanswered(command, this.activity.busy);
-      // It may well be at work on a slow command: a read will tell.
-      const atWork = command.slow && silent && !hurried;
-      if (atWork || !this.#retry(job, silent && hurried)) job.reject(error);
+      this.#close();
+      this.#queue.reject(error, (other) => other === request);
     }
+    this.#advance();
   }
 
-  #retry(job, blamesHurry) {
-    const safe = !job.retried && job.command.type !== "action";
-    if (!safe || !this.#holders.has(job.holder)) return false;
-    this.#queue.addFirst(Object.assign(job, { retried: true, blamesHurry }));
-    return true;
+  #judge(reply) {
+    const { command, isPoll, sentAt, announced } = this.#exchange;
+    this.#exchange = null;
+    this.#hasAnswered = true;
+    const { lineEnding } = this.#link;
+    const result = decodeReply(command, reply);
+    const heard = { command, reply, replyMs: now() - sentAt, ...result };
+    const refused = result.problem === "refused";
+    this.log.addReply({ ...heard, lineEnding });
+    this.#pacer.noteResult(command.line, !refused, this.#connections);
+
+    const suspect =
+      isPoll || (lineEnding === "none" && mayBeCutShort(command, reply));
+    // Of a reply and a notice that came together and disagree, either may be the newer.
+    const disputed =
+      command.key === "power" && announced && announced !== result.value;
+    const tooSoon =
+      command.type === "query" && refused && this.#pacer.wasHurried;
+    if (!this.#check.believes({ ...heard, suspect, disputed }) || tooSoon)
+      return null;
+    this.emit("reply", command, result);
+    return result;
   }
 
-  #learnFromSuccess({ command, blamesHurry }, value) {
-    const { busy, busyUntil, warmingUp } = this.activity;
-    // A busy monitor may simply have become ready between the two tries.
-    if (blamesHurry) this.pacer.slowDown(busy ? busyUntil : Infinity);
-    if (blamesHurry && !busy) this.emit("paced");
-
-    // What it would not say while it started, its MAC above all, it may say now.
-    const cameRound = warmingUp || this.answers.failedBefore(command);
-    if (cameRound && command.key !== "power") {
-      this.answers.forgetFailures();
-      this.emit("recovered");
-    }
-    this.activity.noteSuccess(command, value);
+  #onNotice(text) {
+    this.log.addUnasked(text);
+    const meaning = NOTICES[text];
+    if (meaning?.power && this.#exchange)
+      this.#exchange.announced = meaning.power;
+    if (meaning) this.emit("notice", meaning);
   }
 
-  #lose(error, { opened, command }) {
-    const { code } = error;
-    if (code === "cancelled") return;
-    const { answered } = this.line;
-    if (code === "unreachable") this.activity.noteAbsence();
-    // A monitor that is slow to obey Power Off hangs up on a later socket.
-    if (code === "dropped" && answered && this.activity.switchingOff)
-      this.#notice({ power: "off", underWay: true });
-    this.answers.forgetSocket();
-
-    const hopeful = answered || (code === "silent" && this.activity.busy);
-    this.#queue.reject((job) => {
-      // Menu keys depend on those before them, so none follows one that was lost.
-      const orphan =
-        job.command.type === "action" && command?.type === "action";
-      job.losses = (job.losses ?? 0) + 1;
-      return !hopeful || orphan || job.losses > LOSS_LIMIT;
-    }, error);
-    this.emit("lost", { code, command, opened, answered });
+  #onStray(text) {
+    this.log.addUnasked(text);
+    this.#pacer.noteStray();
+    if (this.#check.isShifted(text)) this.emit("shifted");
   }
 
-  #notice(meaning) {
-    if (!meaning) return;
-    if (meaning.power) {
-      if (!this.activity.noteNotice(meaning)) return;
-      this.answers.doubtPowerUnless(meaning.power);
-      if (this.#inFlight) this.#inFlight.announced = meaning.power;
-    }
-    this.emit("notice", meaning);
+  #lose(failure) {
+    const command = this.#exchange?.command;
+    // A monitor that greets in words of its own and then stalls looks like another device.
+    const isKnown = failure.code === "notMonitor" && this.#hasAnswered;
+    const error = (isKnown && failure.cause) || failure;
+    const doing = command?.line ?? (this.#isOpen ? "idle" : "connect");
+    this.log.addFailure(doing, error);
+    if (command && error.code === "silent")
+      this.#pacer.noteResult(command.line, false, this.#connections);
+    this.#close();
+    this.emit("lost", error, command);
+    // Each device ID fails alone: the requests for the others wait for the next socket.
+    this.#queue.reject(
+      error,
+      ({ deviceId }) => !command || deviceId === command.deviceId,
+    );
+    return error;
+  }
+
+  #close() {
+    const unanswered = this.#exchange?.command;
+    if (this.#link) this.#connector.close(this.#link);
+    this.#link = null;
+    this.#isOpen = false;
+    this.#exchange = null;
+    this.#check.forgetSocket();
+    if (!unanswered) return;
+    this.#check.noteMissingReply();
+    this.emit("unanswered", unanswered);
   }
 }

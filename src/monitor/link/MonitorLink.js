@@ -5,7 +5,7 @@ import WakeSender from "@/src/monitor/link/WakeSender";
 import MonitorError from "@/src/monitor/MonitorError";
 import ReplyReader from "@/src/monitor/protocol/ReplyReader";
 
-const REPLY_TIMEOUT_MS = 1500;
+export const REPLY_TIMEOUT_MS = 1500;
 const BYTES_PER_COMMAND_LIMIT = 8192;
 
 /**
@@ -20,7 +20,7 @@ export default class MonitorLink extends EventEmitter {
   #open = false;
   #failure = null;
   #waiter = null;
-  #lull = null;
+  #silenceTimer = null;
   #bytes = 0;
   #heardMonitor = false;
   #greeting = "";
@@ -32,11 +32,25 @@ export default class MonitorLink extends EventEmitter {
   }
 
   async connect(host, port, timeoutMs) {
-    const { local, pinWifi } = await this.#services.network.read();
+    const { network } = this.#services;
+    const { local, address, pinWifi } = await network.read();
     if (!local) throw new MonitorError("offline");
-    await this.#await(timeoutMs, "unreachable", () =>
-      this.#dial({ host, port, connectTimeout: timeoutMs }, pinWifi),
-    );
+    try {
+      await this.#await(timeoutMs, "unreachable", () =>
+        this.#dial({ host, port, connectTimeout: timeoutMs }, pinWifi),
+      );
+    } catch (cause) {
+      if (cause.code !== "unreachable") throw cause;
+      // A timeout says nothing of the monitor if the phone's network changed meanwhile.
+      const after = await network.read();
+      const unchanged = after.local && after.address === address;
+      throw unchanged ? cause : new MonitorError("offline", { cause });
+    }
+  }
+
+  /** How the monitor ends its values: "CR", "CRLF" and so on, "none", or null until it is known. */
+  get lineEnding() {
+    return this.#reader.lineEnding;
   }
 
   /** Resolves to the reply line. A timeout ends the link: a late reply would answer the next. */
@@ -62,7 +76,10 @@ export default class MonitorLink extends EventEmitter {
   #await(timeoutMs, code, start) {
     return new Promise((resolve, reject) => {
       if (this.#failure) throw this.#failure;
-      const timer = setTimeout(() => this.#fail(code), timeoutMs);
+      const timer = setTimeout(() => {
+        this.#endLine();
+        if (this.#waiter) this.#fail(code);
+      }, timeoutMs);
       this.#waiter = { resolve, reject, timer };
       start();
     });
@@ -84,40 +101,42 @@ export default class MonitorLink extends EventEmitter {
         this.#takeWaiter().resolve();
       },
       onEnd: (error) => {
-        // A close ends a line as surely as silence does.
-        if (this.#reader.lullMs) this.#deliver(this.#reader.flush());
+        this.#endLine();
         // Native errors have a message and no code. A VPN forbids choosing the Wi-Fi.
-        if (this.#open || !error) this.#fail("dropped");
-        else if (/refused/i.test(error.message)) this.#fail("blocked");
+        if (this.#open || !error) this.#fail("dropped", error);
+        else if (/refused/i.test(error.message)) this.#fail("blocked", error);
         else if (pinWifi && /EPERM|unreachable/.test(error.message))
           this.#dial(options, false);
-        else this.#fail("unreachable");
+        else this.#fail("unreachable", error);
       },
     });
   }
 
   #receive(bytes) {
-    clearTimeout(this.#lull);
+    clearTimeout(this.#silenceTimer);
     this.#bytes += bytes.length;
     if (this.#bytes > BYTES_PER_COMMAND_LIMIT) {
       this.#fail("notMonitor");
       return;
     }
     this.#deliver(this.#reader.push(bytes));
-    const { lullMs } = this.#reader;
-    if (lullMs && !this.#failure)
-      this.#lull = setTimeout(
-        () => this.#deliver(this.#reader.flush()),
-        lullMs,
-      );
+    const { silenceMs } = this.#reader;
+    if (silenceMs && !this.#failure)
+      this.#silenceTimer = setTimeout(() => this.#endLine(), silenceMs);
+  }
+
+  /** Some monitors end a line with nothing but silence or a close. */
+  #endLine() {
+    if (this.#reader.silenceMs) this.#deliver(this.#reader.flush());
   }
 
   #deliver(messages) {
-    for (const { reply, notice, noise } of messages) {
+    for (const { reply, notice, noise, remainder } of messages) {
       if (!noise) this.#heardMonitor = true;
       else if (!this.#heardMonitor) this.#greeting += noise;
 
       if (notice) this.emit("notice", notice);
+      if (remainder) this.emit("stray", remainder);
       if (!reply) continue;
       if (this.#open && this.#waiter) this.#takeWaiter().resolve(reply);
       else this.emit("stray", reply);
@@ -130,15 +149,16 @@ export default class MonitorLink extends EventEmitter {
     return !this.#heardMonitor && said !== "" && !/optoma/i.test(said);
   }
 
-  #fail(code) {
+  #fail(code, cause) {
     if (this.#failure) return;
     const wasOpen = this.#open;
     this.#open = false;
+    const failure = new MonitorError(code, { cause });
     this.#failure =
       wasOpen && this.#seemsForeign()
-        ? new MonitorError("notMonitor", { symptom: code })
-        : new MonitorError(code);
-    clearTimeout(this.#lull);
+        ? new MonitorError("notMonitor", { cause: failure })
+        : failure;
+    clearTimeout(this.#silenceTimer);
     this.#connection?.close();
     this.#takeWaiter()?.reject(this.#failure);
     if (wasOpen) this.emit("close", this.#failure);

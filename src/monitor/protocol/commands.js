@@ -28,6 +28,10 @@ export function clamp(key, value) {
     : value;
 }
 
+/** The query that shows whether a parameter has been set, or null if there is none. */
+export const readBackKey = (key) =>
+  PARAMS[key].readable ? key : (PARAMS[key].reportedAs ?? null);
+
 export function setCommand(deviceId, key, wanted) {
   const spec = PARAMS[key];
   const value = clamp(key, wanted);
@@ -37,7 +41,12 @@ export function setCommand(deviceId, key, wanted) {
   if (!Number.isInteger(code))
     throw new RangeError(`No such ${key}: ${wanted}`);
   const body = spec.setTemplate.replace("{value}", code);
-  return command("set", deviceId, body, { key, value, slow: spec.slow });
+  return command("set", deviceId, body, {
+    key,
+    value,
+    slow: spec.slow,
+    readBack: readBackKey(key),
+  });
 }
 
 export const keyCommand = (deviceId, name) =>
@@ -51,7 +60,3 @@ export const restartCommand = (deviceId) =>
 
 export const isPowerOff = ({ key, value }) =>
   key === "power" && value === "off";
-
-/** A monitor may obey these by closing the socket in place of a reply. */
-export const endsConnection = (sent) =>
-  isPowerOff(sent) || sent.key === "restart";

@@ -13,3 +13,8 @@ export const FACTS = {
   standby: { getTemplate: "150 16", codes: PARAMS.standbyMode.codes },
   dhcp: { getTemplate: "150 17", codes: PARAMS.mute.codes },
 };
+
+/** The facts that Monitor details and the report show. */
+export const DETAILS = Object.keys(FACTS).filter(
+  (key) => FACTS[key].kind !== "mac",
+);

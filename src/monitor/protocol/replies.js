@@ -2,10 +2,10 @@ import { EMPTY_MAC, parseMac } from "@/src/utils/network/address";
 
 /** What the lines that a monitor sends unasked say. */
 export const NOTICES = {
-  INFO0: { power: "off" },
-  INFO1: { power: "on", underWay: true },
-  INFO2: { power: "off", underWay: true },
-  INFO7: { overheating: true },
+  INFO0: { name: "inStandby", power: "off" },
+  INFO1: { name: "warmingUp", power: "on" },
+  INFO2: { name: "coolingDown", power: "off" },
+  INFO7: { name: "overheating" },
 };
 
 function decodeValue(spec, text) {
@@ -32,3 +32,7 @@ export function decodeReply(command, reply) {
   }
   return { value: null, problem: "unreadable" };
 }
+
+/** Whether one more digit would make the reply another value that the query can have. */
+export const mayBeCutShort = (query, reply) =>
+  [..."0123456789"].some((digit) => !decodeReply(query, reply + digit).problem);

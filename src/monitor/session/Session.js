@@ -1,238 +1,212 @@
 import EventEmitter from "eventemitter3";
 
-import { PARAMS } from "@/constants/params";
-import { isLinkFailure, tolerate } from "@/src/monitor/MonitorError";
+import { isCancelled, isMonitorError } from "@/src/monitor/MonitorError";
 import { clamp } from "@/src/monitor/protocol/commands";
-import LiveValues, { DEFAULT_VALUES } from "@/src/monitor/session/LiveValues";
-import ReadingList, { IDENTITY } from "@/src/monitor/session/ReadingList";
-import ReconnectBudget from "@/src/monitor/session/ReconnectBudget";
+import Remote from "@/src/monitor/Remote";
+import ReadSchedule from "@/src/monitor/session/ReadSchedule";
+import { NO_SESSION, sessionStateOf } from "@/src/monitor/session/sessionState";
+import { confirmOff, sendOff } from "@/src/monitor/tasks/powerOff";
+import { setValue } from "@/src/monitor/tasks/setValue";
+import { now } from "@/src/utils/async/clock";
+import { onAbort } from "@/src/utils/async/signals";
 import Streak from "@/src/utils/async/Streak";
 import Throttle from "@/src/utils/async/Throttle";
+import { pause } from "@/src/utils/async/waits";
 
 const SLIDE_INTERVAL_MS = 200;
 const SAME_FAILURE_MS = 1000;
-
-export const NO_SESSION = {
-  status: "disconnected",
-  lastError: null,
-  // The wired MAC of another panel that has this monitor's address.
-  strangerMac: null,
-  overheating: false,
-  values: DEFAULT_VALUES,
-};
+const REST_AFTER_BUG_MS = 5000;
 
 /**
- * Keeps the active monitor's state true. It hears every reply on the monitor's channel,
- * whoever asked. Emits "change" with the state, and "failure" with the code of a tap
- * that came to nothing.
+ * Keeps the active monitor's PanelState current, and sends the user's taps. Emits "change"
+ * with what Control shows, and "failure" with the code of a tap that came to nothing.
  */
 export default class Session extends EventEmitter {
-  reading = new ReadingList();
-  #switchboard;
+  #registry;
   #monitor;
-  #channel;
-  #state = NO_SESSION;
-  #values = new LiveValues();
+  #panel;
+  #schedule;
+  #opened = null;
+  #rest = null;
+  /** The latest tap on each parameter, until it is confirmed: `{ value, controller }`. */
+  #wanted = new Map();
   #throttles = {};
+  #keysSent = Promise.resolve();
   #failures = new Streak(SAME_FAILURE_MS);
-  #remote = null;
-  #budget = null;
-  #listening = false;
-  #mistrusted = false;
+  #overheating = false;
 
-  constructor(switchboard, monitor) {
+  constructor(registry, monitor) {
     super();
-    this.#switchboard = switchboard;
+    this.#registry = registry;
     this.#monitor = monitor;
-    this.#channel = switchboard.channelTo(monitor);
+    this.#panel = registry.stateOf(monitor);
+    this.#schedule = new ReadSchedule(this.#panel);
   }
 
   /** Takes a newer record of the same monitor at the same address. */
   update(monitor) {
-    if (monitor.mac !== this.#monitor.mac) {
-      this.reading.add(this.#state.strangerMac ? undefined : [IDENTITY]);
-      this.#publish({ strangerMac: null });
-    }
+    // Nothing was read of a panel that the new record may accept.
+    if (this.#registry.otherMacAt(this.#monitor))
+      this.#schedule.readEverything();
     this.#monitor = monitor;
-    if (this.#remote) this.#remote.monitor = monitor;
+    if (this.#opened) this.#onChange();
   }
 
   open() {
-    if (this.#listening) return;
-    this.#listen("on");
-    this.#start();
+    if (this.#opened) return;
+    this.#opened = new AbortController();
+    const { signal } = this.#opened;
+    const listeners = {
+      change: () => this.#onChange(),
+      outdated: () => this.#schedule.readEverything(),
+      overheating: () => (this.#overheating = true),
+    };
+    for (const [event, listener] of Object.entries(listeners)) {
+      this.#panel.on(event, listener);
+      onAbort(signal, () => this.#panel.off(event, listener));
+    }
+    this.#registry.channelTo(this.#monitor).hold(signal);
+    this.#schedule.start();
+    this.#publish();
+    this.#keepReading(signal);
   }
 
-  /** Closes the socket at once and drops all that is queued. Set-only values stay. */
+  /** Closes the socket at once, and drops all that is queued. */
   close() {
-    this.#listen("off");
-    this.#stop(null);
+    if (!this.#opened) return;
+    for (const throttle of Object.values(this.#throttles)) throttle.cancel();
+    for (const { controller } of this.#wanted.values()) controller.abort();
+    this.#wanted.clear();
+    this.#opened.abort();
+    this.#opened = null;
+    this.#wake();
+    this.#publish();
   }
 
   reconnect() {
     this.close();
-    this.#channel.answers.includeAll();
+    this.#panel.startAfresh();
     this.open();
   }
 
-  dismissOverheating() {
-    this.#publish({ overheating: false });
+  /** Sets the keys that the visible screen shows, which are polled. */
+  watch(keys) {
+    this.#schedule.watch(keys);
+    this.#wake();
   }
 
-  /** A tap, or the end of a drag. */
+  touch() {
+    this.#schedule.noteTouch();
+    this.#wake();
+  }
+
+  dismissOverheating() {
+    this.#overheating = false;
+    this.#publish();
+  }
+
+  /** A tap, or the end of a drag. Power can only be set off: Power On is an action. */
   set(key, value) {
     this.#throttles[key]?.cancel();
-    this.#change(key, value, (send) => send());
+    this.#want(key, value, (send) => send());
   }
 
   /** A value in the middle of a drag. */
   slide(key, value) {
     const throttle = (this.#throttles[key] ??= new Throttle(SLIDE_INTERVAL_MS));
     this.#failures.prolong();
-    this.#change(key, value, (send) => throttle.run(send));
+    this.#want(key, value, (send) => throttle.run(send));
   }
 
-  #change(key, wanted, schedule) {
-    const remote = this.#remote;
-    if (!remote) {
-      if (this.#state.lastError) this.#report(this.#state.lastError);
-      return;
-    }
-    const value = clamp(key, wanted);
-    const withdraw = this.#values.want(key, value);
+  /** Sends a menu key after those before it. None follows one that failed, as each depends on the last. */
+  press(menuKey) {
+    if (!this.#opened) return;
+    const remote = this.#remote(this.#opened.signal);
+    this.#schedule.noteTap();
+    const sent = this.#keysSent.then(() => remote.press(menuKey));
+    this.#keysSent = sent;
+    sent.catch((error) => {
+      if (this.#keysSent !== sent) return;
+      this.#keysSent = Promise.resolve();
+      this.#report(error);
+    });
+  }
+
+  #want(key, value, schedule) {
+    if (!this.#opened) return;
+    const tap = { value: clamp(key, value), controller: new AbortController() };
+    this.#wanted.get(key)?.controller.abort();
+    this.#wanted.set(key, tap);
+    this.#schedule.noteTap();
     this.#publish();
     schedule(async () => {
-      await remote.write(key, value).catch(({ code }) => {
-        // A tap that went down with the link failed; one that was replaced did not.
-        const failure = code === "cancelled" ? this.#state.lastError : code;
-        if (failure) this.#report(failure);
-      });
-      withdraw();
+      const remote = this.#remote(tap.controller.signal);
+      const applying =
+        key === "power"
+          ? sendOff(remote).then((change) => confirmOff(remote, change))
+          : setValue(remote, key, tap.value, { poll: true });
+      await applying.catch((error) => this.#report(error));
+      if (this.#wanted.get(key) !== tap) return;
+      this.#wanted.delete(key);
       this.#publish();
     });
   }
 
   /** A refused drag, or several taps lost with one link, is one piece of news. */
-  #report(code) {
-    if (this.#failures.begins(code)) this.emit("failure", code);
+  #report(error) {
+    if (!isMonitorError(error)) this.#registry.emit("bug", error);
+    else if (!isCancelled(error) && this.#failures.begins(error.code))
+      this.emit("failure", error.code);
   }
 
-  #listen(method) {
-    this.#listening = method === "on";
-    this.#channel[method]("reply", this.#onReply, this);
-    this.#channel[method]("lost", this.#onLost, this);
-    this.#channel[method]("notice", this.#onNotice, this);
-    this.#channel[method]("recovered", this.reading.add, this.reading);
-    this.#channel[method]("stray", this.#onStray, this);
-  }
-
-  #start() {
-    this.#remote = this.#switchboard.remoteFor(this.#monitor);
-    this.#budget = new ReconnectBudget();
-    this.#mistrusted = false;
-    this.reading.add();
-    this.#publish({ ...NO_SESSION, status: "connecting" });
-    this.#keepReading(this.#remote);
-  }
-
-  #stop(lastError) {
-    this.#remote?.close();
-    this.#remote = null;
-    this.reading.add([]);
-    for (const throttle of Object.values(this.#throttles)) throttle.cancel();
-    this.#values.forget();
-    this.#publish({ status: "disconnected", strangerMac: null, lastError });
-  }
-
-  async #keepReading(remote) {
-    while (remote === this.#remote) {
-      const key = this.reading.take(
-        this.#values.isOff || this.#state.strangerMac,
-      );
-      if (key) {
-        // Values arrive by #onReply, and failures by #onLost.
-        await this.#read(remote, key).catch(tolerate(() => true));
-      } else {
-        this.#budget.markHealthy();
-        await this.reading.rest(() => this.#values.unsettledKeys);
+  async #keepReading(signal) {
+    while (!signal.aborted) {
+      const remote = this.#remote(signal);
+      const { key, at, poll } = this.#schedule.next(Boolean(remote.otherMac));
+      if (at > now()) {
+        this.#rest = new AbortController();
+        await pause(Math.ceil(at - now()), this.#rest.signal);
+        continue;
       }
+      const options = { poll, urgent: false };
+      this.#schedule.noteReadBegun();
+      try {
+        if (key === "wiredMac") await remote.identify(options);
+        else await remote.read(key, options);
+      } catch (error) {
+        // The PanelState has already taken in any failure of the monitor's.
+        if (!isMonitorError(error)) {
+          this.#report(error);
+          await pause(REST_AFTER_BUG_MS, signal);
+        }
+      }
+      if (!signal.aborted) this.#schedule.noteReadEnded(key);
     }
   }
 
-  async #read(remote, key) {
-    if (key === IDENTITY) {
-      const { mac, stranger } = await remote.identify({ urgent: false });
-      if (remote !== this.#remote) return;
-      if (stranger) this.#publish({ strangerMac: mac });
-      return;
-    }
-    const query = { deviceId: this.#monitor.deviceId, key };
-    const wasLeftOut = this.#channel.answers.isLeftOut(query);
-    await remote.read(key, { urgent: false });
-    if (!this.#channel.answers.isLeftOut(query)) return;
+  #remote(signal) {
+    return new Remote(this.#registry, this.#monitor, signal);
+  }
 
-    this.#values.observe(key, null);
+  /** Has the schedule asked again what to read next. */
+  #wake() {
+    this.#rest?.abort();
+  }
+
+  #onChange() {
+    this.#wake();
     this.#publish();
-    if (wasLeftOut) return;
-    // Tells a query that it does not know from a monitor that answers once per socket.
-    await remote.read("power", { urgent: false, spaced: true });
-    await remote.read("power", { urgent: false, spaced: true });
+    this.#registry.reportFinding(this.#monitor);
   }
 
-  #onReply({ type, key, deviceId }, { value, problem }) {
-    if (deviceId !== this.#monitor.deviceId) return;
-    // Someone else, such as Power On, has reached a monitor that we had given up on.
-    if (!this.#remote) this.#start();
-    this.#watchingPower(() => {
-      if (!PARAMS[key]) return;
-      if (type === "query") {
-        this.reading.tick(key);
-        if (!this.#values.observe(key, value)) this.#report("notApplied");
-      } else if (!problem) {
-        this.#values.accept(key, value, this.#remote.busy);
-        // Only the user sets values, so a fresh budget cannot feed a loop.
-        this.#budget = new ReconnectBudget();
-      }
-    });
-    this.#publish({ status: "connected" });
-  }
-
-  #onNotice({ power, overheating }) {
-    if (power) this.#watchingPower(() => this.#values.announce("power", power));
-    this.#publish(overheating && { overheating });
-  }
-
-  /** The replies before an extra one may each have answered the wrong query. */
-  #onStray() {
-    if (!this.#mistrusted) this.reading.add();
-    this.#mistrusted = true;
-  }
-
-  #onLost(loss) {
-    if (!this.#remote) return;
-    const { code, command } = loss;
-    const wentOff = this.#values.isShuttingDown && isLinkFailure(loss);
-    const hungUp = wentOff && code === "dropped";
-    const notOurs = command && command.deviceId !== this.#monitor.deviceId;
-    if (notOurs || (!hungUp && this.#budget.allows(loss, this.#remote.busy))) {
-      this.reading.add();
-      this.#publish({ status: "disconnected" });
-      this.#publish({ status: "connecting", strangerMac: null });
-    } else {
-      this.#stop(wentOff ? null : code);
-    }
-  }
-
-  #watchingPower(update) {
-    const wasOff = this.#values.isOff;
-    update();
-    if (wasOff && !this.#values.isOff) this.reading.add();
-  }
-
-  #publish(changes) {
-    const state = { ...this.#state, ...changes };
-    const values = state.strangerMac ? DEFAULT_VALUES : this.#values.shown;
-    this.#state = { ...state, values };
-    this.emit("change", this.#state);
+  #publish() {
+    const otherMac = this.#registry.otherMacAt(this.#monitor);
+    const state = {
+      ...(this.#opened
+        ? sessionStateOf(this.#panel, otherMac, this.#wanted)
+        : NO_SESSION),
+      overheating: this.#overheating,
+    };
+    this.emit("change", state);
   }
 }

@@ -1,42 +1,55 @@
-import { BUSY_MS } from "@/src/monitor/channel/Activity";
-import MonitorError, { isLostReply } from "@/src/monitor/MonitorError";
+import MonitorError, {
+  attempt,
+  hasCode,
+  isBadReply,
+  isLinkFailure,
+} from "@/src/monitor/MonitorError";
+import { powerOn } from "@/src/monitor/tasks/powerOn";
+import { confirm, send } from "@/src/monitor/tasks/setValue";
 import { presetSteps } from "@/src/utils/monitors/presets";
 
-const BUSY_RETRY_MS = 500;
+const UNFREEZE = { key: "freeze", value: false };
 
-/** The step failed, but the monitor is still there. */
-const isSetback = (error) =>
-  ["refused", "unreadable"].includes(error.code) || isLostReply(error);
+const failsOneStep = (error) =>
+  isBadReply(error) ||
+  isLinkFailure(error) ||
+  hasCode("notApplied", "ignored")(error);
 
-/** Tries again for as long as the monitor may be busy with what came before. */
-async function writeWhenReady(remote, key, value) {
-  const until = Date.now() + BUSY_MS;
-  for (;;) {
-    const patient = remote.busy && Date.now() < until;
-    try {
-      return await remote.write(key, value);
-    } catch (error) {
-      if (!patient || !isSetback(error)) throw error;
-    }
-    await remote.pause(BUSY_RETRY_MS);
-  }
-}
+/** Sends every step and then reads each back, so that the monitor's delays overlap. Gives each one's result by key. */
+async function applySteps(remote, steps, onProgress) {
+  const results = new Map();
+  const unlessGone = (work) =>
+    remote.panel.link.error
+      ? { error: remote.panel.link.error }
+      : attempt(work(), failsOneStep);
 
-/** Sets a preset's values on a monitor that is on. A step that fails stops no other. */
-export async function applyPreset(remote, preset, onProgress) {
-  const steps = presetSteps(preset, remote.monitor);
-  const failed = [];
   for (const [index, { key, value }] of steps.entries()) {
     onProgress({ stage: "setting", key, share: index / steps.length });
-    try {
-      await writeWhenReady(remote, key, value);
-    } catch (error) {
-      if (["cancelled", "stranger"].includes(error.code)) throw error;
-      failed.push(key);
-      if (isSetback(error)) continue;
-      failed.push(...steps.slice(index + 1).map((step) => step.key));
-      break;
-    }
+    results.set(key, await unlessGone(() => send(remote, key, value)));
   }
-  if (failed.length > 0) throw new MonitorError("steps", { keys: failed });
+  onProgress({ stage: "confirming", share: 1 });
+  for (const [key, { value: change }] of results) {
+    if (change)
+      results.set(key, await unlessGone(() => confirm(remote, change)));
+  }
+  return results;
+}
+
+/** Switches the monitor on, sets a preset's values, and leaves the picture moving. A step that fails stops no other. */
+export async function applyPreset(task, { preset }) {
+  const { remote, inTurn, onProgress } = task;
+  const started = await powerOn(task);
+  const steps = presetSteps(preset, remote.monitor);
+  const results = await inTurn(() =>
+    applySteps(remote, [...steps, UNFREEZE], onProgress),
+  );
+
+  const keys = [...results.keys()].filter((key) => results.get(key).error);
+  if (keys.length > 0) {
+    const errors = keys.map((key) => results.get(key).error);
+    const cause = errors.find((error) => !isLinkFailure(error)) ?? errors[0];
+    throw new MonitorError("steps", { keys, cause });
+  }
+  const outcomes = [started, ...steps.map(({ key }) => results.get(key).value)];
+  return outcomes.includes("accepted") ? "accepted" : "done";
 }

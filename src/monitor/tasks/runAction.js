@@ -1,67 +1,92 @@
 import pLimit from "p-limit";
 
+import MonitorError, { isMonitorError } from "@/src/monitor/MonitorError";
+import Remote from "@/src/monitor/Remote";
 import { ACTIONS } from "@/src/monitor/tasks/actions";
-import { POWER_ON_LIMIT_MS } from "@/src/monitor/tasks/powerOn";
+import { outcomeOf } from "@/src/monitor/tasks/outcomes";
+import { onAbort } from "@/src/utils/async/signals";
+import { isOnOtherSubnet } from "@/src/utils/network/address";
 
-// With Control's socket, which never waits for a turn, that is 32.
-const CONNECTION_LIMIT = 31;
+// With Control's socket, which never waits for a turn, that is 64.
+const SOCKET_LIMIT = 63;
+// A monitor that is there connects in a few ms.
+const FIRST_TRY_MS = 300;
 
-/** Runs an action on one monitor, over one socket from start to end. */
-export function runOnOne(
-  switchboard,
-  monitor,
-  action,
-  { prefs, signal, onProgress },
-) {
-  return switchboard.visit(monitor, signal, (remote) =>
-    ACTIONS[action.type](
-      {
-        visit: async (errand) => errand(remote),
-        wake: monitor.mac && (() => switchboard.wake(monitor, prefs)),
-        mayBeUp:
-          switchboard.isAnswering(monitor) ||
-          switchboard.isSwitchingOff(monitor),
-        signal,
-        onProgress,
-      },
-      action,
-    ),
+/** Makes the `inTurn` of a monitor that shares the run's sockets with too many others. */
+function takingTurns(registry, remote, limit) {
+  const inTurn = (work) =>
+    limit(() => registry.withSocket(remote.monitor, remote.signal, work));
+  let hasTried = false;
+  return async (work) => {
+    if (hasTried) return inTurn(work);
+    hasTried = true;
+    // Dead hosts would hold every socket for 3 s, so they get their full try after the others.
+    const first = await inTurn(
+      async () =>
+        (await remote.connectsWithin(FIRST_TRY_MS)) && { value: await work() },
+    );
+    return first ? first.value : inTurn(work);
+  };
+}
+
+/** Resolves if packets could be sent to any of the addresses that may reach the monitor. */
+async function wake(registry, { mac, host, wakeAddress }, { prefs, phone }) {
+  const addresses = [wakeAddress ?? prefs.wolBroadcast];
+  // No broadcast crosses a router, but one that remembers the monitor passes this on.
+  if (!wakeAddress && isOnOtherSubnet(host, phone)) addresses.push(host);
+  const sends = await Promise.allSettled(
+    addresses.map((address) => registry.wake(mac, address, prefs.wolPort)),
   );
+  if (sends.every(({ reason }) => reason)) throw sends[0].reason;
+}
+
+async function runOn(registry, remote, action, limit, options) {
+  const { monitor, signal } = remote;
+  let woken = false;
+  const task = {
+    remote,
+    inTurn: limit ? takingTurns(registry, remote, limit) : (work) => work(),
+    onProgress: (progress) => options.onProgress?.(monitor, progress),
+    wake:
+      monitor.mac &&
+      (async () => {
+        if (!options.packetsSent) await wake(registry, monitor, options);
+        woken = true;
+      }),
+  };
+  const act = () => ACTIONS[action.type](task, action);
+  try {
+    if (signal.aborted) throw new MonitorError("cancelled");
+    const acting = limit ? act() : registry.withSocket(monitor, signal, act);
+    return { outcome: await acting };
+  } catch (thrown) {
+    if (!isMonitorError(thrown)) registry.emit("bug", thrown);
+    const error = isMonitorError(thrown)
+      ? thrown
+      : new MonitorError("unexpected", { cause: thrown });
+    const sent = woken || remote.changesSent > 0;
+    return { outcome: outcomeOf(error, sent), error };
+  }
 }
 
 /**
- * Runs an action on many, and calls `onResult(monitor, { value } or { error })` for each.
- * A monitor holds a connection only while it is spoken to, never while it is waited for.
+ * Runs an action on one monitor or many, and gives each one's result. The options are the
+ * `signal`; `onProgress` and `onResult`, which get the monitor first; and for waking, the `prefs`,
+ * the `phone`'s address, and `packetsSent` by a run that this one resumes. Where there are more
+ * monitors than sockets, each holds one only while it is spoken to, never while it starts or stops.
  */
-export async function runOnMany(
-  switchboard,
-  monitors,
-  action,
-  { prefs, signal, onResult },
-) {
-  const run = ACTIONS[action.type];
-  const inTurn = pLimit(CONNECTION_LIMIT);
-  const deadline = Date.now() + POWER_ON_LIMIT_MS;
-  // Wakes start together, so they share a socket and the last to start is the last to end.
-  let lastWake = null;
-  const runs = monitors.map((monitor) => {
-    const means = {
-      visit: (errand) =>
-        inTurn(async () => {
-          await Promise.allSettled([lastWake]);
-          return switchboard.visit(monitor, signal, errand);
-        }),
-      wake:
-        monitor.mac && (() => (lastWake = switchboard.wake(monitor, prefs))),
-      mayBeUp: switchboard.isSwitchingOff(monitor),
-      signal,
-      deadline,
-      onProgress: () => {},
-    };
-    return run(means, action).then(
-      (value) => onResult(monitor, { value }),
-      (error) => onResult(monitor, { error }),
-    );
+export async function runAction(registry, monitors, action, options) {
+  const limit = monitors.length > SOCKET_LIMIT && pLimit(SOCKET_LIMIT);
+  // Each has a signal of its own, as thousands of listeners would make one signal slow.
+  const controllers = monitors.map(() => new AbortController());
+  const stopListening = onAbort(options.signal, () =>
+    controllers.forEach((controller) => controller.abort()),
+  );
+  const runs = monitors.map(async (monitor, index) => {
+    const remote = new Remote(registry, monitor, controllers[index].signal);
+    const result = await runOn(registry, remote, action, limit, options);
+    options.onResult?.(monitor, result);
+    return result;
   });
-  await Promise.all(runs);
+  return Promise.all(runs).finally(stopListening);
 }

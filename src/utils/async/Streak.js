@@ -1,3 +1,5 @@
+import { now } from "@/src/utils/async/clock";
+
 /** Tells the first of a run of like events from its repeats. A quiet spell ends the run. */
 export default class Streak {
   #quietMs;
@@ -10,14 +12,14 @@ export default class Streak {
 
   /** Notes an event, and tells whether it begins a run. */
   begins(kind) {
-    const first = kind !== this.#kind || Date.now() >= this.#endsAt;
+    const first = kind !== this.#kind || now() >= this.#endsAt;
     this.#kind = kind;
-    this.#endsAt = Date.now() + this.#quietMs;
+    this.#endsAt = now() + this.#quietMs;
     return first;
   }
 
   /** Keeps the present run going, if there is one. */
   prolong() {
-    if (Date.now() < this.#endsAt) this.begins(this.#kind);
+    if (now() < this.#endsAt) this.begins(this.#kind);
   }
 }

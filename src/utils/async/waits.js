@@ -1,13 +1,15 @@
-/** Waits for `ms`, or until the signal aborts. */
+import { onAbort } from "@/src/utils/async/signals";
+
+/** Waits for `ms`, which may be Infinity, or until the signal aborts. */
 export function pause(ms, signal) {
+  let timer;
+  let stopListening;
   return new Promise((resolve) => {
-    const end = () => {
-      clearTimeout(timer);
-      signal?.removeEventListener("abort", end);
-      resolve();
-    };
-    const timer = setTimeout(end, signal?.aborted ? 0 : Math.max(ms, 0));
-    signal?.addEventListener("abort", end);
+    if (ms < Infinity) timer = setTimeout(resolve, Math.max(ms, 0));
+    if (signal) stopListening = onAbort(signal, resolve);
+  }).then(() => {
+    clearTimeout(timer);
+    stopListening?.();
   });
 }
 

@@ -6,23 +6,26 @@ import Banner from "@/src/components/ui/Banner";
 import Card from "@/src/components/ui/Card";
 import CardRow from "@/src/components/ui/CardRow";
 import useWording from "@/src/hooks/app/useWording";
-import useErrand from "@/src/hooks/work/useErrand";
-import { DETAILS } from "@/src/monitor/tasks/readDetails";
-import { fetchDetails } from "@/src/store/visits";
+import useCancellable from "@/src/hooks/work/useCancellable";
+import { DETAILS } from "@/src/monitor/protocol/facts";
+import { noteDetails } from "@/src/store/findingStore";
+import { runOnOne } from "@/src/store/longWork";
 import { endpointOf } from "@/src/utils/network/address";
 
 /** What the monitor tells about itself, filled in as it arrives. */
 export default function FactsCard({ monitor }) {
   const { t } = useTranslation();
   const say = useWording();
-  const { running, error, run } = useErrand();
+  const { running, value: result, run } = useCancellable();
   const [facts, setFacts] = useState({});
 
+  function onProgress(_monitor, progress) {
+    setFacts(progress.facts);
+    noteDetails(monitor, progress.facts);
+  }
   const read = () =>
     run((signal) =>
-      fetchDetails(monitor, signal, (key, value) =>
-        setFacts((known) => ({ ...known, [key]: value })),
-      ),
+      runOnOne(monitor, { type: "details" }, { signal, onProgress }),
     );
   const readOnOpening = useEffectEvent(read);
   useEffect(() => {
@@ -42,9 +45,10 @@ export default function FactsCard({ monitor }) {
 
   return (
     <>
-      {error && (
+      {result?.error && (
         <Banner
-          message={say.problem(error)}
+          tone={result.error.code === "standby" ? "accent" : "bad"}
+          message={say.problem(result.error)}
           actions={[{ text: t("common.retry"), onPress: read }]}
         />
       )}
@@ -54,6 +58,9 @@ export default function FactsCard({ monitor }) {
         ))}
         <CardRow title={t("field.host")} value={endpointOf(monitor)} />
         <CardRow title={t("field.mac")} value={monitor.mac ?? UNKNOWN} />
+        {monitor.note && (
+          <CardRow title={t("field.note")} value={monitor.note} />
+        )}
       </Card>
     </>
   );

@@ -2,21 +2,18 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import { version } from "@/package.json";
 import Sheet from "@/src/components/layout/Sheet";
 import Card from "@/src/components/ui/Card";
 import Paragraph from "@/src/components/ui/Paragraph";
 import PillButton from "@/src/components/ui/PillButton";
 import Words from "@/src/components/ui/Words";
+import { commandLogOf } from "@/src/store/commandLog";
 import { shareText } from "@/src/store/inventoryActions";
-import { recentTraffic } from "@/src/store/visits";
 
 /** The latest commands and replies, as they were when it opened. */
 export default function LogSheet({ monitor, onClose }) {
   const { t } = useTranslation();
-  const [log] = useState(() =>
-    [`Boardwand ${version}`, ...recentTraffic(monitor)].join("\n"),
-  );
+  const [log] = useState(() => commandLogOf(monitor));
   return (
     <Sheet title={t("details.log")} onClose={onClose}>
       <Paragraph>{t("details.logHelp")}</Paragraph>

@@ -5,32 +5,27 @@ import LogSheet from "@/src/components/features/details/LogSheet";
 import ConfirmSheet from "@/src/components/layout/ConfirmSheet";
 import Card from "@/src/components/ui/Card";
 import CardRow from "@/src/components/ui/CardRow";
-import useErrand from "@/src/hooks/work/useErrand";
-import { toScreenText } from "@/src/monitor/protocol/screenText";
+import useCancellable from "@/src/hooks/work/useCancellable";
+import { screenNameOf } from "@/src/monitor/tasks/actions";
+import { runOnOne } from "@/src/store/longWork";
 import { tell, tellProblem } from "@/src/store/noticeStore";
-import { whenInRoom } from "@/src/store/roomStore";
-import { useSessionStore } from "@/src/store/sessionStore";
-import { perform } from "@/src/store/visits";
 
 /** A technician's tools for one monitor. */
 export default function ServiceCard({ monitor }) {
   const { t } = useTranslation();
-  const { running, run } = useErrand();
+  const { running, run } = useCancellable();
   const [sheet, setSheet] = useState(null);
   const close = () => setSheet(null);
-  const active = useSessionStore(
-    (session) => session.monitor?.id === monitor.id,
-  );
   const { name } = monitor;
-  // A name in another script has nothing that the monitor can show.
-  const text = toScreenText(name) || monitor.host;
+  const text = screenNameOf(monitor);
 
-  async function send(action, success) {
-    const outcome = await run((signal) => perform(monitor, action, signal));
-    if (outcome?.error) tellProblem(outcome.error.code);
-    else if (outcome) tell(success, { name, text });
-  }
-  const identify = () => send({ type: "message", text }, "details.identified");
+  const send = (type, success) =>
+    run(async (signal) => {
+      const { outcome, error } = await runOnOne(monitor, { type }, { signal });
+      if (signal.aborted) return;
+      if (!error) tell(success, { name, text });
+      else tellProblem(outcome === "notConfirmed" ? outcome : error.code);
+    });
 
   return (
     <>
@@ -40,7 +35,7 @@ export default function ServiceCard({ monitor }) {
           title={t("details.identify")}
           detail={t("details.identifyHelp", { text })}
           disabled={running}
-          onPress={active ? () => whenInRoom(identify) : identify}
+          onPress={() => send("showName", "details.identified")}
         />
         <CardRow
           icon="restart"
@@ -61,7 +56,7 @@ export default function ServiceCard({ monitor }) {
           message={t("details.restartHelp")}
           confirmText={t("details.restart")}
           danger
-          onConfirm={() => send({ type: "restart" }, "details.restarting")}
+          onConfirm={() => send("restart", "details.restarting")}
           onClose={close}
         />
       )}

@@ -1,0 +1,113 @@
+import { CONTROL_KEYS, READABLE_KEYS } from "@/constants/params";
+import { lookAgainInMs } from "@/src/monitor/retry";
+import { now } from "@/src/utils/async/clock";
+
+// The time for one poll of all that is on screen, unless the gaps between polls make it longer.
+const ROUND_MS = 1000;
+const IDLE_ROUND_MS = 3000;
+const IDLE_AFTER_MS = 60_000;
+// One tap is often followed by another, which should find the monitor free.
+const POLL_AFTER_TAP_MS = 600;
+const RETRY_AFTER_TAP_MS = 3000;
+
+const IDENTITY_KEYS = ["wiredMac", "wifiMac"];
+const ALL_KEYS = [
+  ...new Set([...CONTROL_KEYS, "wiredMac", ...READABLE_KEYS, "standby"]),
+];
+
+/** Decides what a session reads next, and when. */
+export default class ReadSchedule {
+  #panel;
+  #unread = new Set();
+  #watched = [];
+  #round = [];
+  #roundLength = 1;
+  #readAt = -Infinity;
+  #touchedAt = now();
+  #tappedAt = -Infinity;
+
+  constructor(panel) {
+    this.#panel = panel;
+  }
+
+  /** What is still unread stays ahead, so that a link that keeps failing starves no value. */
+  readEverything() {
+    for (const key of ALL_KEYS) this.#unread.add(key);
+  }
+
+  start() {
+    this.#unread = new Set(ALL_KEYS);
+    this.noteTouch();
+  }
+
+  /** Sets the keys that the visible screen shows. */
+  watch(keys) {
+    this.#watched = keys;
+    this.#round = [];
+  }
+
+  noteTouch() {
+    this.#touchedAt = now();
+  }
+
+  noteTap() {
+    this.#tappedAt = now();
+    this.noteTouch();
+  }
+
+  /** The `key` to read `at` a time, and whether as a `poll`. Another panel is asked only who it is. */
+  next(isOtherPanel) {
+    const { link, power } = this.#panel;
+    if (link.name === "failed") {
+      const isAwaited = this.#watched.length > 0 || power.isRestarting;
+      const at = isAwaited ? this.#readAt + lookAgainInMs(link) : Infinity;
+      return { key: "power", at, poll: false };
+    }
+    if (link.name !== "answering") return { key: "power", at: 0, poll: false };
+
+    const mayRead = (key) =>
+      key === "power" ||
+      (!power.isOff && (!isOtherPanel || IDENTITY_KEYS.includes(key)));
+    const unread = [...this.#unread].find(mayRead);
+    if (unread) return { key: unread, at: 0, poll: false };
+
+    this.#round = this.#round.filter(mayRead);
+    if (this.#round.length === 0) this.#planRound(mayRead);
+    return { key: this.#round[0], at: this.#nextPollAt(), poll: true };
+  }
+
+  noteReadBegun() {
+    this.#readAt = now();
+  }
+
+  noteReadEnded(key) {
+    this.#unread.delete(key);
+    this.#round = this.#round.filter((other) => other !== key);
+  }
+
+  #planRound(mayRead) {
+    const { queries } = this.#panel;
+    const polled = this.#watched.filter((key) => !queries.isLeftOut(key));
+    // An unanswered query holds a tap up for seconds, so a round has one at most.
+    const overdue =
+      now() - this.#tappedAt >= RETRY_AFTER_TAP_MS &&
+      queries.missing.find(
+        (key) =>
+          [...ALL_KEYS, "wifiMac"].includes(key) &&
+          mayRead(key) &&
+          queries.isDue(key),
+      );
+    const keys = new Set(["power", ...(overdue ? [overdue] : []), ...polled]);
+    this.#round = [...keys].filter(mayRead);
+    this.#roundLength = this.#round.length;
+  }
+
+  #nextPollAt() {
+    const isIdle = now() - this.#touchedAt >= IDLE_AFTER_MS;
+    const roundMs = isIdle ? IDLE_ROUND_MS : ROUND_MS;
+    return Math.max(
+      this.#readAt + roundMs / this.#roundLength,
+      this.#tappedAt + POLL_AFTER_TAP_MS,
+    );
+  }
+}

@@ -1,0 +1,78 @@
+import MonitorError, {
+  attempt,
+  isLinkFailure,
+} from "@/src/monitor/MonitorError";
+import { PHASE_LIMITS_MS } from "@/src/monitor/panel/phases";
+import { leavesInDoubt } from "@/src/monitor/retry";
+import { notCarriedOut } from "@/src/monitor/tasks/setValue";
+import { now } from "@/src/utils/async/clock";
+import { pause } from "@/src/utils/async/waits";
+
+const LOOK_EVERY_MS = 500;
+
+/** Gives the power that is read as `{ value }`, or why the link failed as `{ error }`. */
+const look = (remote) => attempt(remote.read("power"), isLinkFailure);
+
+async function isAlreadyOff(remote) {
+  while ((await remote.read("power")) === "off") {
+    if (!remote.panel.power.isAboutToStart) return true;
+    await pause(LOOK_EVERY_MS, remote.signal);
+  }
+  return false;
+}
+
+/** Neither a "P" nor a closed socket shows that a monitor is off. */
+const showsOff = (remote, { shutdowns, seen }) =>
+  seen.value === "off" ||
+  seen.error?.code === "unreachable" ||
+  remote.panel.power.shutdowns > shutdowns;
+
+/** Sends Power Off, and gives the change for `confirmOff`. Its `doubt` is what came in place of a "P". */
+export async function sendOff(remote) {
+  const { shutdowns } = remote.panel.power;
+  const { changesSent } = remote;
+  const { error } = await attempt(
+    remote.write("power", "off"),
+    (failure) => leavesInDoubt(failure) || isLinkFailure(failure),
+  );
+  if (error && remote.changesSent === changesSent) throw error;
+  const change = { shutdowns, doubt: error, seen: { error }, sentAt: now() };
+  // The first look shares the command's socket, where a monitor announces its standby.
+  return showsOff(remote, change)
+    ? change
+    : { ...change, seen: await look(remote) };
+}
+
+/** Gives "done" when the monitor says that it is in standby, or has left the network. */
+export async function confirmOff(remote, change, inTurn = (work) => work()) {
+  let { seen } = change;
+  const isOff = () => showsOff(remote, { ...change, seen });
+  while (!isOff()) {
+    if (now() - change.sentAt >= PHASE_LIMITS_MS.stopping) {
+      if (seen.value === null) throw new MonitorError("unreadable");
+      throw seen.error ?? notCarriedOut(change);
+    }
+    await pause(LOOK_EVERY_MS, remote.signal);
+    if (!isOff()) seen = await inTurn(() => look(remote));
+  }
+  return "done";
+}
+
+export async function powerOff({ remote, inTurn }) {
+  const change = await inTurn(async () => {
+    if (await isAlreadyOff(remote)) return null;
+    // This is also the last chance to learn the MAC that will wake it.
+    await remote.verify();
+    return sendOff(remote);
+  });
+  return change ? confirmOff(remote, change, inTurn) : "alreadyOff";
+}
+
+/** Waits until a monitor that is shutting down has finished, or has had its time. */
+export async function waitForShutdown({ remote, inTurn }) {
+  const isStopping = () => remote.panel.power.phase === "stopping";
+  while (isStopping()) {
+    await inTurn(() => look(remote));
+    if (isStopping()) await pause(LOOK_EVERY_MS, remote.signal);
+  }
+}
