@@ -1,17 +1,13 @@
-import { CommonActions, useNavigation } from "@react-navigation/native";
+import { useNavigation } from "@react-navigation/native";
 import { useCallback } from "react";
 
-const toControl = (id) => (state) => {
-  const control = state.routes.find(({ name }) => name === "Control");
-  return CommonActions.reset({
-    ...state,
-    routes: [state.routes[0], { ...control, name: "Control", params: { id } }],
-    index: 1,
-  });
-};
+import { toControl } from "@/src/hooks/navigation/stackChanges";
 
-/** Gives a function that shows a monitor in Control, with the list behind it. */
-export default function useOpenMonitor() {
+/** Gives a function that shows a monitor: in Control, or as another of the stack changes says. */
+export default function useOpenMonitor(change = toControl) {
   const navigation = useNavigation();
-  return useCallback((id) => navigation.dispatch(toControl(id)), [navigation]);
+  return useCallback(
+    (id) => navigation.dispatch(change(id)),
+    [navigation, change],
+  );
 }
