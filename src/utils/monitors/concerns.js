@@ -1,0 +1,49 @@
+import { otherWithSame } from "@/src/utils/monitors/matching";
+import { isOnOtherSubnet } from "@/src/utils/network/address";
+import { DAY_MS } from "@/src/utils/time/format";
+
+const WEEK_MS = 7 * DAY_MS;
+
+/** Makes `isOnOtherSubnet` for one network. It keeps its answers, as the totals ask of every host at every result. */
+export function otherSubnetTest(network) {
+  const answers = {};
+  return (host) => (answers[host] ??= isOnOtherSubnet(host, network));
+}
+
+/** Only Active standby answers while off, and only Eco leaves the network. */
+const standbyModeOf = (finding) =>
+  ({ standby: "active", switchedOff: "eco" })[finding?.status] ??
+  finding?.standbyMode;
+
+/** Why a monitor could not be started once it is off: "noMac", "otherSubnet" or null. */
+export function wakeObstacle(monitor, finding, { onOtherSubnet }) {
+  if (standbyModeOf(finding) === "active") return null;
+  if (!monitor.mac) return "noMac";
+  return !monitor.wakeAddress && onOtherSubnet(monitor.host)
+    ? "otherSubnet"
+    : null;
+}
+
+/**
+ * What will cause trouble with a monitor later, as `{ code }` with the `other` monitor
+ * if one is involved. `site` has all the `monitors`, and `onOtherSubnet(host)`.
+ */
+export function concernsOf(monitor, finding, site) {
+  const concerns = [];
+  if (finding?.overheating) concerns.push({ code: "overheating" });
+  if (finding?.otherMac) concerns.push({ code: "otherPanel" });
+  const silentFrom = finding?.answeredAt ?? finding?.silentSince;
+  if (silentFrom && finding.at - silentFrom >= WEEK_MS)
+    concerns.push({ code: "silent" });
+
+  const neighbour = otherWithSame("address", monitor, site.monitors);
+  if (neighbour) concerns.push({ code: "sameAddress", other: neighbour });
+  const twin = otherWithSame("mac", monitor, site.monitors);
+  if (twin) concerns.push({ code: "sameMac", other: twin });
+
+  // A phone is often on another subnet than all the monitors, so that alone marks none of them.
+  const obstacle = wakeObstacle(monitor, finding, site);
+  if (obstacle === "noMac" || (obstacle && standbyModeOf(finding) === "eco"))
+    concerns.push({ code: obstacle });
+  return concerns;
+}

@@ -1,0 +1,74 @@
+import {
+  concernsOf,
+  otherSubnetTest,
+  wakeObstacle,
+} from "@/src/utils/monitors/concerns";
+import { newMonitor } from "@/src/utils/monitors/record";
+import { DAY_MS } from "@/src/utils/time/format";
+
+const HALL = newMonitor({
+  name: "Hall",
+  host: "192.168.1.9",
+  mac: "02:00:5E:00:00:09",
+});
+const ELSEWHERE = { host: "192.168.20.4" };
+const onOtherSubnet = otherSubnetTest({
+  address: "192.168.1.2",
+  netmask: "255.255.255.0",
+});
+
+const room = (fields) =>
+  newMonitor({
+    name: "Room 4",
+    host: "192.168.1.4",
+    mac: "02:00:5E:00:00:04",
+    ...fields,
+  });
+
+const silentFor = (days) => ({
+  status: "noAnswer",
+  answeredAt: DAY_MS,
+  at: (1 + days) * DAY_MS,
+});
+
+test.each([
+  [{}, null, []],
+  [{ mac: null }, null, ["noMac"]],
+  [{ mac: null }, { status: "on", standbyMode: "active" }, []],
+  [{ mac: null }, { status: "standby" }, []],
+  [ELSEWHERE, null, []],
+  [ELSEWHERE, { status: "on", standbyMode: "eco" }, ["otherSubnet"]],
+  [ELSEWHERE, { status: "switchedOff" }, ["otherSubnet"]],
+  [ELSEWHERE, { status: "on", standbyMode: "active" }, []],
+  [
+    { ...ELSEWHERE, wakeAddress: "192.168.20.255" },
+    { status: "switchedOff" },
+    [],
+  ],
+  [{}, { status: "standby", otherMac: HALL.mac }, ["otherPanel"]],
+  [{ host: HALL.host }, null, ["sameAddress"]],
+  [{ host: HALL.host, deviceId: 2 }, null, []],
+  [
+    { mac: HALL.mac },
+    { status: "on", overheating: true },
+    ["overheating", "sameMac"],
+  ],
+  [{}, silentFor(6.9), []],
+  [{}, silentFor(7), ["silent"]],
+  [{}, { status: "noAnswer", silentSince: DAY_MS, at: 8 * DAY_MS }, ["silent"]],
+])(
+  "a monitor with %j, found %j, has the concerns %j",
+  (fields, finding, codes) => {
+    const monitor = room(fields);
+    const site = { monitors: [HALL, monitor], onOtherSubnet };
+    expect(concernsOf(monitor, finding, site).map(({ code }) => code)).toEqual(
+      codes,
+    );
+  },
+);
+
+test("before Power off, an unknown standby mode counts as Eco", () => {
+  expect(wakeObstacle(room(ELSEWHERE), null, { onOtherSubnet })).toBe(
+    "otherSubnet",
+  );
+});
