@@ -18,7 +18,9 @@ import MoveScreen from "@/src/screens/MoveScreen";
 import PresetScreen from "@/src/screens/PresetScreen";
 import ResultsScreen from "@/src/screens/ResultsScreen";
 import SettingsScreen from "@/src/screens/SettingsScreen";
+import WakeAddressScreen from "@/src/screens/WakeAddressScreen";
 import WakeSettingsScreen from "@/src/screens/WakeSettingsScreen";
+import { setResultsOpen, useListStore } from "@/src/store/listStore";
 import { useSessionStore } from "@/src/store/sessionStore";
 
 const SCREENS = {
@@ -33,6 +35,7 @@ const SCREENS = {
   Import: ImportScreen,
   Message: MessageScreen,
   Move: MoveScreen,
+  WakeAddress: WakeAddressScreen,
   Results: ResultsScreen,
   Settings: SettingsScreen,
   WakeSettings: WakeSettingsScreen,
@@ -54,11 +57,17 @@ const subjectOf = ({ params }) => params?.id;
 
 const Stack = createStackNavigator();
 
+// When Android recreates the activity, the stores live on and the navigator starts afresh.
+const noteResults = ({ routes }) =>
+  setResultsOpen(routes.some(({ name }) => name === "Results"));
+
 function firstScreens() {
-  const names = useSessionStore.getState().monitor
-    ? ["Monitors", "Control"]
-    : ["Monitors"];
-  return { routes: names.map((name) => ({ name })) };
+  const names = [
+    "Monitors",
+    useSessionStore.getState().monitor && "Control",
+    useListStore.getState().resultsOpen && "Results",
+  ];
+  return { routes: names.filter(Boolean).map((name) => ({ name })) };
 }
 
 export default function Navigator() {
@@ -69,6 +78,7 @@ export default function Navigator() {
       theme={THEME}
       initialState={initialState}
       documentTitle={{ enabled: false }}
+      onStateChange={noteResults}
       onReady={() => setReady(true)}
     >
       <Panes side={<MonitorList beside />}>

@@ -1,38 +1,45 @@
 import { useTranslation } from "react-i18next";
 
 import { UNKNOWN } from "@/constants/marks";
+import Targets from "@/src/components/features/selection/Targets";
 import FormPage from "@/src/components/layout/FormPage";
+import Banner from "@/src/components/ui/Banner";
 import Card from "@/src/components/ui/Card";
 import Field from "@/src/components/ui/Field";
 import Words from "@/src/components/ui/Words";
 import useForm from "@/src/hooks/forms/useForm";
 import useSelectedMonitors from "@/src/hooks/list/useSelectedMonitors";
+import useStartRun from "@/src/hooks/list/useStartRun";
 import {
   SCREEN_TEXT_LIMIT,
-  toScreenText,
+  spellForScreen,
 } from "@/src/monitor/protocol/screenText";
-import { runOnGroup } from "@/src/store/groupStore";
-import { stopSelecting } from "@/src/store/listStore";
 
 /** A message for the selected monitors' screens. Its button, with the count, is the one question. */
 export default function MessageScreen({ navigation }) {
   const { t } = useTranslation();
-  const ids = useSelectedMonitors().map(({ id }) => id);
-  const form = useForm({ message: "" }, ({ message }) => {
-    const text = toScreenText(message);
-    if (!text) return { errors: { message: "messageMissing" } };
-    runOnGroup({ type: "message", text, subject: text }, ids);
-    stopSelecting();
-    return {};
-  });
+  const monitors = useSelectedMonitors();
+  const start = useStartRun();
+  const form = useForm({ message: "" }, ({ message }) =>
+    spellForScreen(message).text
+      ? {}
+      : { errors: { message: "messageMissing" } },
+  );
+  const { text, dropped } = spellForScreen(form.draft.message);
+  const excess = text.length - SCREEN_TEXT_LIMIT;
+
+  function send() {
+    navigation.goBack();
+    start({ type: "message", text, subject: text });
+  }
 
   return (
     <FormPage
       form={form}
       title={t("action.message.name")}
-      submitText={t("message.send", { count: ids.length })}
-      disabled={ids.length === 0}
-      onSaved={() => navigation.popTo("Results")}
+      submitText={t("message.send", { count: monitors.length })}
+      disabled={monitors.length === 0 || excess > 0}
+      onSaved={send}
     >
       <Card>
         <Field
@@ -43,11 +50,21 @@ export default function MessageScreen({ navigation }) {
           onSubmitEditing={undefined}
         />
       </Card>
+      {excess > 0 && (
+        <Banner message={t("message.tooLong", { count: excess })} />
+      )}
+      {dropped.length > 0 && (
+        <Banner
+          tone="busy"
+          message={t("message.dropped", { characters: dropped.join(" ") })}
+        />
+      )}
       <Card caption={t("message.preview")}>
         <Words size="heading" weight="bold" centred>
-          {toScreenText(form.draft.message) || UNKNOWN}
+          {text || UNKNOWN}
         </Words>
       </Card>
+      <Targets monitors={monitors} />
     </FormPage>
   );
 }

@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 
 import GroupField from "@/src/components/features/editor/GroupField";
+import Targets from "@/src/components/features/selection/Targets";
 import FormPage from "@/src/components/layout/FormPage";
 import Card from "@/src/components/ui/Card";
 import PillButton from "@/src/components/ui/PillButton";
@@ -37,6 +38,7 @@ export default function MoveScreen({ navigation }) {
       <Card>
         <GroupField {...form.field("group")} />
       </Card>
+      <Targets monitors={monitors} />
       {monitors.some(({ group }) => group) && (
         <PillButton
           text={t("selection.ungroupCount", { count })}

@@ -1,62 +1,50 @@
 import { useIsFocused } from "@react-navigation/native";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useShallow } from "zustand/react/shallow";
 
 import ResultRow from "@/src/components/features/selection/ResultRow";
+import RunButtons from "@/src/components/features/selection/RunButtons";
 import RunSummary from "@/src/components/features/selection/RunSummary";
 import HeaderBar from "@/src/components/layout/HeaderBar";
 import LeaveGuard from "@/src/components/layout/LeaveGuard";
 import ListPage from "@/src/components/layout/ListPage";
-import ButtonRow from "@/src/components/ui/ButtonRow";
-import PillButton from "@/src/components/ui/PillButton";
 import StayAwake from "@/src/components/ui/StayAwake";
-import {
-  cancelRun,
-  retryFailed,
-  useGroupRunStore,
-} from "@/src/store/groupStore";
+import useListWording from "@/src/hooks/list/useListWording";
+import { useRunMonitors } from "@/src/hooks/list/useRunResults";
+import { cancelRun, useGroupRunStore } from "@/src/store/groupStore";
 
 const renderRow = ({ item }) => <ResultRow monitor={item} />;
 
-const leftUndone = ({ monitors, results, running }) =>
-  running ? [] : monitors.filter(({ id }) => !results[id] || results[id].error);
-
-export default function ResultsScreen({ navigation }) {
+export default function ResultsScreen() {
   const { t } = useTranslation();
+  const { actionName } = useListWording();
   const focused = useIsFocused();
-  const [action, monitors, running] = useGroupRunStore(
-    useShallow((run) => [run.action, run.monitors, run.running]),
+  const [action, running, startedAt] = useGroupRunStore(
+    useShallow((run) => [run.action, run.running, run.startedAt]),
   );
-  const undone = useGroupRunStore(useShallow(leftUndone));
+  // A filter holds for one run, as it could hide the next one's results.
+  const [chosen, setChosen] = useState(null);
+  const filter = chosen?.startedAt === startedAt ? chosen.total : null;
+  const monitors = useRunMonitors(filter);
 
   return (
     <>
       {running && <StayAwake />}
       {focused && (
         <ListPage
+          key={startedAt}
           header={
-            <HeaderBar
-              title={t(`action.${action.type}.name`)}
-              subtitle={action.subject}
+            <HeaderBar title={actionName(action)} subtitle={action.subject} />
+          }
+          intro={
+            <RunSummary
+              filter={filter}
+              onFilter={(total) => setChosen({ total, startedAt })}
             />
           }
-          intro={<RunSummary />}
-          footer={
-            <ButtonRow>
-              <PillButton
-                text={t(running ? "common.cancel" : "common.close")}
-                onPress={navigation.goBack}
-              />
-              {undone.length > 0 && (
-                <PillButton
-                  text={t("results.retry")}
-                  look="filled"
-                  onPress={retryFailed}
-                />
-              )}
-            </ButtonRow>
-          }
-          data={[...new Set([...undone, ...monitors])]}
+          footer={<RunButtons />}
+          data={monitors}
           renderItem={renderRow}
         />
       )}

@@ -1,13 +1,11 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import Card from "@/src/components/ui/Card";
 import PillButton from "@/src/components/ui/PillButton";
 import StayAwake from "@/src/components/ui/StayAwake";
 import Words from "@/src/components/ui/Words";
-import useWording from "@/src/hooks/app/useWording";
-import useAnnouncement from "@/src/hooks/interaction/useAnnouncement";
-import { findingOf } from "@/src/store/findings";
+import useNow from "@/src/hooks/list/useNow";
+import { findingOf, useFindingStore } from "@/src/store/findingStore";
 import {
   cancelRun,
   checkAll,
@@ -16,50 +14,40 @@ import {
 } from "@/src/store/groupStore";
 import { usePhoneStore } from "@/src/store/phoneStore";
 import { useSavedStore } from "@/src/store/savedStore";
+import { daysAgo, formatDate } from "@/src/utils/time/format";
 
-const STATES = ["on", "asleep", "standby", "stranger", "noAnswer"];
-
-const stateOf = ({ value, error }) =>
-  value?.state ?? (error.code === "stranger" ? "stranger" : "noAnswer");
-
-/** Check all, with the totals and the time of the last check. */
+/** Check all, with its progress, or the time since which every monitor has been checked. */
 export default function CheckBar() {
-  const { t } = useTranslation();
-  const say = useWording();
+  const { t, i18n } = useTranslation();
+  const now = useNow();
   const monitors = useSavedStore((saved) => saved.monitors);
   const local = usePhoneStore((phone) => phone.local);
   const busy = useGroupRunStore((run) => run.running);
-  const check = useCheckStore();
-  const { running, startedAt } = check;
+  const { running, results, monitors: checking } = useCheckStore();
+  const oldest = useFindingStore((findings) =>
+    Math.min(...monitors.map((each) => findingOf(findings, each)?.at ?? 0)),
+  );
 
-  const states = monitors
-    .flatMap((monitor) => findingOf(check, monitor) ?? [])
-    .map(stateOf);
-  const unchecked = startedAt && !running ? monitors.length - states.length : 0;
-  const counts = STATES.map((state) => [
-    state,
-    states.filter((each) => each === state).length,
-  ])
-    .concat([["unchecked", unchecked]])
-    .filter(([, total]) => total > 0)
-    .map(([state, total]) => t(`check.totals.${state}`, { total }));
-  const totals = say.totals(counts);
-  useAnnouncement(!running && totals);
+  function note() {
+    if (running) {
+      const done = Object.keys(results).length;
+      return t("check.progress", { done, total: checking.length });
+    }
+    const day = ["today", "yesterday"][daysAgo(oldest, now)];
+    return t(`check.${day ?? "earlier"}`, {
+      time: formatDate(oldest, day ? "time" : "dayAndTime", i18n.language),
+    });
+  }
 
   return (
-    <Card style={styles.bar}>
+    <View style={styles.bar}>
       <View style={styles.text}>
         <Words size="small" weight="strong">
-          {totals || t("list.count", { count: monitors.length })}
+          {t("list.count", { count: monitors.length })}
         </Words>
-        {startedAt && (
-          <Words size="tiny" weight="regular" tone="muted">
-            {running
-              ? t("check.progress", {
-                  done: states.length,
-                  total: monitors.length,
-                })
-              : t("check.checkedAt", { time: say.moment(startedAt) })}
+        {(running || oldest > 0) && (
+          <Words size="small" weight="regular" tone="muted">
+            {note()}
           </Words>
         )}
       </View>
@@ -72,26 +60,18 @@ export default function CheckBar() {
         onPress={running ? cancelRun : checkAll}
         style={styles.button}
       />
-    </Card>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   bar: {
-    padding: 6,
-    borderRadius: 30,
     flexDirection: "row",
     flexWrap: "wrap",
     alignItems: "center",
     justifyContent: "flex-end",
     gap: 6,
   },
-  text: {
-    flexGrow: 1,
-    flexBasis: 110,
-    marginLeft: 14,
-    paddingVertical: 4,
-    gap: 1,
-  },
+  text: { flexGrow: 1, flexBasis: 110, marginLeft: 10, gap: 1 },
   button: { paddingHorizontal: 16 },
 });

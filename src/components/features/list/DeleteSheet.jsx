@@ -1,8 +1,11 @@
 import { useTranslation } from "react-i18next";
 
+import Targets from "@/src/components/features/selection/Targets";
 import ConfirmSheet from "@/src/components/layout/ConfirmSheet";
+import { stopSelecting } from "@/src/store/listStore";
+import { deleteMonitors } from "@/src/store/monitorActions";
 
-export default function DeleteSheet({ monitors, onConfirm, onClose }) {
+export default function DeleteSheet({ monitors, onClose }) {
   const { t } = useTranslation();
   const count = monitors.length;
   return (
@@ -15,8 +18,12 @@ export default function DeleteSheet({ monitors, onConfirm, onClose }) {
       message={t("list.deleteHelp", { count })}
       confirmText={t("common.delete")}
       danger
-      onConfirm={onConfirm}
+      onConfirm={() =>
+        deleteMonitors(monitors.map(({ id }) => id)).then(stopSelecting)
+      }
       onClose={onClose}
-    />
+    >
+      {count > 1 && <Targets monitors={monitors} />}
+    </ConfirmSheet>
   );
 }

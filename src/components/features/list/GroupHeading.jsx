@@ -11,11 +11,11 @@ import {
   useListStore,
 } from "@/src/store/listStore";
 
-export default function GroupHeading({ group, members }) {
+export default function GroupHeading({ heading: { group, starred, members } }) {
   const { t } = useTranslation();
   const selecting = useListStore((list) => list.selected !== null);
   const checked = useListStore(allSelected(members));
-  const name = group ?? t("list.noGroup");
+  const name = group ?? t(starred ? "list.myRooms" : "list.noGroup");
 
   if (!selecting) return <Caption>{name}</Caption>;
   return (

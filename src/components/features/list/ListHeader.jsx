@@ -8,7 +8,7 @@ import RoundButton from "@/src/components/ui/RoundButton";
 import { setQuery, startSelecting, useListStore } from "@/src/store/listStore";
 
 /** Search and Select appear only for someone with `several` monitors. */
-export default function ListHeader({ found, several }) {
+export default function ListHeader({ shown, several }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const searching = useListStore((list) => list.query !== null);
@@ -42,7 +42,7 @@ export default function ListHeader({ found, several }) {
   return (
     <>
       {selecting ? (
-        <SelectionHeader found={found} />
+        <SelectionHeader shown={shown} />
       ) : (
         <HeaderBar title={t("list.title")} start={false} end={buttons} />
       )}

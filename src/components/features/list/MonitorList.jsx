@@ -4,27 +4,26 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import CheckBar from "@/src/components/features/list/CheckBar";
+import MovedBanner from "@/src/components/features/identity/MovedBanner";
 import GroupHeading from "@/src/components/features/list/GroupHeading";
 import ListHeader from "@/src/components/features/list/ListHeader";
 import MonitorMenu from "@/src/components/features/list/MonitorMenu";
 import MonitorRow from "@/src/components/features/list/MonitorRow";
+import NoMatch from "@/src/components/features/list/NoMatch";
 import NoMonitors from "@/src/components/features/list/NoMonitors";
+import StatusCard from "@/src/components/features/list/StatusCard";
 import OfflineBanner from "@/src/components/features/notices/OfflineBanner";
 import StorageBanner from "@/src/components/features/notices/StorageBanner";
 import SelectionBar from "@/src/components/features/selection/SelectionBar";
 import ListPage from "@/src/components/layout/ListPage";
-import EmptyState from "@/src/components/ui/EmptyState";
 import RoundButton from "@/src/components/ui/RoundButton";
+import useListedMonitors from "@/src/hooks/list/useListedMonitors";
+import { toPickedRow } from "@/src/hooks/navigation/stackChanges";
 import useOpenMonitor from "@/src/hooks/navigation/useOpenMonitor";
 import { checkAll } from "@/src/store/groupStore";
 import { setTopRow, useListStore } from "@/src/store/listStore";
 import { useSavedStore } from "@/src/store/savedStore";
-import {
-  inListOrder,
-  search,
-  withHeadings,
-} from "@/src/utils/monitors/listing";
+import { withHeadings } from "@/src/utils/monitors/listing";
 
 const idOf = ({ id }) => id;
 const typeOf = ({ members }) => (members ? "heading" : "monitor");
@@ -33,50 +32,53 @@ const typeOf = ({ members }) => (members ? "heading" : "monitor");
 export default function MonitorList({ beside = false }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const open = useOpenMonitor();
+  const open = useOpenMonitor(toPickedRow);
   const { bottom } = useSafeAreaInsets();
-  const monitors = useSavedStore((saved) => saved.monitors);
+  const count = useSavedStore((saved) => saved.monitors.length);
   const query = useListStore((list) => list.query ?? "");
+  const filter = useListStore((list) => list.filter);
   const selecting = useListStore((list) => list.selected !== null);
   const [menuFor, setMenuFor] = useState(null);
   const [firstRow] = useState(() => useListStore.getState().topRow);
   const list = useRef(null);
 
-  const ordered = useMemo(() => inListOrder(monitors), [monitors]);
-  const found = useMemo(() => search(ordered, query), [ordered, query]);
-  const items = useMemo(() => withHeadings(found), [found]);
+  const several = count > 1;
+  const { found, shown } = useListedMonitors();
+  const items = useMemo(() => withHeadings(shown), [shown]);
 
   useEffect(() => {
     if (useListStore.getState().topRow === 0)
       list.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [query]);
+  }, [query, filter]);
 
   const renderItem = useCallback(
     ({ item }) =>
       item.members ? (
-        <GroupHeading group={item.group} members={item.members} />
+        <GroupHeading heading={item} />
       ) : (
         <MonitorRow
           monitor={item}
           beside={beside}
+          several={several}
           onOpen={open}
           onMenu={setMenuFor}
         />
       ),
-    [beside, open],
+    [beside, several, open],
   );
 
-  if (monitors.length === 0) return <NoMonitors />;
+  if (count === 0) return <NoMonitors />;
   return (
     <>
       <ListPage
         ref={list}
-        header={<ListHeader found={found} several={monitors.length > 1} />}
+        header={<ListHeader shown={shown} several={several} />}
         intro={
           <>
             <StorageBanner />
             {!beside && <OfflineBanner />}
-            {monitors.length > 1 && !selecting && !query && <CheckBar />}
+            {several && <StatusCard found={found} />}
+            {!selecting && !query && <MovedBanner />}
           </>
         }
         footer={selecting && <SelectionBar />}
@@ -94,14 +96,8 @@ export default function MonitorList({ beside = false }) {
         renderItem={renderItem}
         // The bar above the list shows the check's progress.
         refreshing={false}
-        onRefresh={monitors.length > 1 ? checkAll : undefined}
-        ListEmptyComponent={
-          <EmptyState
-            icon="magnify"
-            title={t("list.noMatch")}
-            message={t("list.noMatchHelp")}
-          />
-        }
+        onRefresh={several ? checkAll : undefined}
+        ListEmptyComponent={NoMatch}
       />
       {!selecting && (
         <RoundButton
@@ -114,7 +110,11 @@ export default function MonitorList({ beside = false }) {
         />
       )}
       {menuFor && (
-        <MonitorMenu monitor={menuFor} onClose={() => setMenuFor(null)} />
+        <MonitorMenu
+          monitor={menuFor}
+          several={several}
+          onClose={() => setMenuFor(null)}
+        />
       )}
     </>
   );

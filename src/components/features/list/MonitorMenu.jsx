@@ -3,40 +3,62 @@ import { useTranslation } from "react-i18next";
 
 import DeleteSheet from "@/src/components/features/list/DeleteSheet";
 import ShareSheet from "@/src/components/features/sharing/ShareSheet";
-import MenuSheet from "@/src/components/layout/MenuSheet";
+import Sheet from "@/src/components/layout/Sheet";
+import Card from "@/src/components/ui/Card";
+import CardRow from "@/src/components/ui/CardRow";
+import Paragraph from "@/src/components/ui/Paragraph";
+import useConcerns from "@/src/hooks/list/useConcerns";
 import useMonitorLinks from "@/src/hooks/navigation/useMonitorLinks";
-import { deleteMonitors } from "@/src/store/monitorActions";
+import { reviseMonitors } from "@/src/store/monitorActions";
 
-export default function MonitorMenu({ monitor, onClose }) {
+/** A monitor's note and what can be done with it. The star and the concerns are for someone with `several`. */
+export default function MonitorMenu({ monitor, several, onClose }) {
   const { t } = useTranslation();
   const [step, setStep] = useState("menu");
+  const concerns = useConcerns(monitor, onClose);
   const links = useMonitorLinks(monitor.id, {
     onLeave: onClose,
     onShare: () => setStep("share"),
   });
+  const { id, name, note, starred } = monitor;
 
   if (step === "share")
     return <ShareSheet monitor={monitor} onClose={onClose} />;
-  if (step === "delete") {
-    return (
-      <DeleteSheet
-        monitors={[monitor]}
-        onConfirm={() => deleteMonitors([monitor.id])}
-        onClose={onClose}
-      />
-    );
+  if (step === "delete")
+    return <DeleteSheet monitors={[monitor]} onClose={onClose} />;
+
+  function toggleStar() {
+    onClose();
+    reviseMonitors([id], { starred: !starred });
   }
-  const remove = {
-    title: t("common.delete"),
-    icon: "trash-can-outline",
-    danger: true,
-    onPress: () => setStep("delete"),
-  };
+
   return (
-    <MenuSheet
-      title={monitor.name}
-      items={[...links, remove]}
-      onClose={onClose}
-    />
+    <Sheet title={name} onClose={onClose}>
+      {note && <Paragraph>{note}</Paragraph>}
+      {several &&
+        concerns.map(({ reason, remedy }) => (
+          <Card key={reason} ruled caption={reason}>
+            <CardRow {...remedy} />
+          </Card>
+        ))}
+      <Card ruled>
+        {several && (
+          <CardRow
+            title={t(starred ? "list.unstar" : "list.star")}
+            icon={starred ? "star" : "star-outline"}
+            onPress={toggleStar}
+          />
+        )}
+        {links.map((link) => (
+          <CardRow key={link.title} {...link} />
+        ))}
+        <CardRow
+          title={t("common.delete")}
+          icon="trash-can-outline"
+          danger
+          onPress={() => setStep("delete")}
+        />
+      </Card>
+    </Sheet>
   );
 }

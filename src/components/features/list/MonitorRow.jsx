@@ -3,6 +3,8 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { GAP } from "@/constants/metrics";
+import RowConcerns from "@/src/components/features/list/RowConcerns";
+import RowRemedies from "@/src/components/features/list/RowRemedies";
 import RowStatus from "@/src/components/features/list/RowStatus";
 import Glyph from "@/src/components/ui/Glyph";
 import Mark from "@/src/components/ui/Mark";
@@ -15,12 +17,20 @@ import { useSessionStore } from "@/src/store/sessionStore";
 import { endpointOf } from "@/src/utils/network/address";
 
 /** It picks its own state out of the stores, so that one monitor's change redraws one row. */
-export default memo(function MonitorRow({ monitor, beside, onOpen, onMenu }) {
+export default memo(function MonitorRow({
+  monitor,
+  beside,
+  several,
+  onOpen,
+  onMenu,
+}) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { id, name } = monitor;
+  const { id, name, note, starred } = monitor;
   const active = useSessionStore((session) => session.monitor?.id === id);
   const checked = useListStore((list) => list.selected?.has(id));
+  const searching = useListStore((list) => Boolean(note && list.query));
+  const mending = useListStore((list) => list.filter === "concern");
   const selecting = checked !== undefined;
   const control = selecting
     ? { role: "checkbox", checked, onPress: () => toggleSelected([id]) }
@@ -30,30 +40,43 @@ export default memo(function MonitorRow({ monitor, beside, onOpen, onMenu }) {
     <View
       style={[styles.row, (checked ?? (active && beside)) && styles.outlined]}
     >
-      <Tappable style={styles.main} {...control}>
-        <View style={[styles.disc, active && styles.activeDisc]}>
-          <Glyph name="monitor" size={24} tone={active ? "onAccent" : "ink"} />
-        </View>
-        <View style={styles.text}>
-          <Words size="small" weight="regular" tone="muted">
-            <Words weight="bold">{name}</Words>
-            {` · ${endpointOf(monitor)}`}
-          </Words>
-          <RowStatus monitor={monitor} />
-        </View>
-        {selecting && (
-          <View style={styles.mark}>
-            <Mark kind="checkbox" checked={checked} />
+      <View style={styles.line}>
+        <Tappable style={styles.main} {...control}>
+          <View style={[styles.disc, active && styles.activeDisc]}>
+            <Glyph
+              name={starred ? "star" : "monitor"}
+              size={24}
+              tone={active ? "onAccent" : "ink"}
+            />
           </View>
+          <View style={styles.text}>
+            <Words size="small" weight="regular" tone="muted">
+              <Words weight="bold">{name}</Words>
+              {` · ${endpointOf(monitor)}`}
+            </Words>
+            <RowStatus monitor={monitor} several={several} />
+            {several && <RowConcerns monitor={monitor} />}
+            {searching && (
+              <Words size="small" weight="regular" tone="muted">
+                {note}
+              </Words>
+            )}
+          </View>
+          {selecting && (
+            <View style={styles.mark}>
+              <Mark kind="checkbox" checked={checked} />
+            </View>
+          )}
+        </Tappable>
+        {!selecting && (
+          <RoundButton
+            icon="dots-vertical"
+            label={t("list.optionsFor", { name })}
+            onPress={() => onMenu(monitor)}
+          />
         )}
-      </Tappable>
-      {!selecting && (
-        <RoundButton
-          icon="dots-vertical"
-          label={t("list.optionsFor", { name })}
-          onPress={() => onMenu(monitor)}
-        />
-      )}
+      </View>
+      {mending && !selecting && <RowRemedies monitor={monitor} />}
     </View>
   );
 });
@@ -61,15 +84,13 @@ export default memo(function MonitorRow({ monitor, beside, onOpen, onMenu }) {
 const useStyles = themedStyles((palette) => ({
   row: {
     marginBottom: GAP,
-    paddingRight: 4,
-    flexDirection: "row",
-    alignItems: "center",
     borderRadius: 33,
     borderWidth: 2,
     borderColor: "transparent",
     backgroundColor: palette.card,
   },
   outlined: { borderColor: palette.accent },
+  line: { paddingRight: 4, flexDirection: "row", alignItems: "center" },
   main: {
     flex: 1,
     padding: 8,

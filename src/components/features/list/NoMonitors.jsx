@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import ListHeader from "@/src/components/features/list/ListHeader";
 import StorageBanner from "@/src/components/features/notices/StorageBanner";
+import ScanButton from "@/src/components/features/scanning/ScanButton";
 import Page from "@/src/components/layout/Page";
 import EmptyState from "@/src/components/ui/EmptyState";
 import PillButton from "@/src/components/ui/PillButton";
@@ -11,7 +12,7 @@ export default function NoMonitors() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
-    <Page header={<ListHeader found={[]} />}>
+    <Page header={<ListHeader shown={[]} />}>
       <StorageBanner />
       <EmptyState
         icon="monitor-shimmer"
@@ -24,6 +25,7 @@ export default function NoMonitors() {
           look="filled"
           onPress={() => navigation.navigate("Add")}
         />
+        <ScanButton />
         <PillButton
           text={t("importing.title")}
           icon="tray-arrow-down"

@@ -1,49 +1,64 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { View } from "react-native";
 
-import { GAP } from "@/constants/metrics";
-import Card from "@/src/components/ui/Card";
+import { CARD_RADIUS, GAP } from "@/constants/metrics";
+import Mark from "@/src/components/ui/Mark";
 import StatusLine from "@/src/components/ui/StatusLine";
+import Tappable from "@/src/components/ui/Tappable";
 import Words from "@/src/components/ui/Words";
 import useWording from "@/src/hooks/app/useWording";
+import { toControlOverResults } from "@/src/hooks/navigation/stackChanges";
+import useOpenMonitor from "@/src/hooks/navigation/useOpenMonitor";
+import themedStyles from "@/src/hooks/theme/themedStyles";
+import { useDetailsStore } from "@/src/store/findingStore";
 import { useGroupRunStore } from "@/src/store/groupStore";
+import { findMonitor, useSavedStore } from "@/src/store/savedStore";
 
-export default function ResultRow({ monitor }) {
+/** What a run did to one monitor. It opens that monitor. */
+export default function ResultRow({ monitor: { id, name } }) {
   const { t } = useTranslation();
   const say = useWording();
-  const result = useGroupRunStore((run) => run.results[monitor.id]);
-  const waiting = useGroupRunStore(
-    (run) => run.running && !run.results[monitor.id],
+  const styles = useStyles();
+  const open = useOpenMonitor(toControlOverResults);
+  const action = useGroupRunStore((run) => run.action);
+  const result = useGroupRunStore((run) => run.results[id]);
+  const deleted = useSavedStore((saved) => !findMonitor(id, saved));
+  const details = useDetailsStore(
+    (all) => action.type === "details" && result?.outcome === "done" && all[id],
   );
-
-  function status() {
-    if (result?.error)
-      return { tone: "bad", text: say.briefProblem(result.error) };
-    if (result) return { tone: "good", text: t("common.done") };
-    return waiting
-      ? { tone: "busy", text: t("results.working") }
-      : { tone: "muted", text: t("results.notReached") };
-  }
+  const status = result
+    ? say.outcome(result, action)
+    : { tone: "busy", text: t("results.working") };
 
   return (
-    <Card accessible style={styles.row}>
-      <Words weight="bold" style={styles.name}>
-        {monitor.name}
-      </Words>
-      <StatusLine {...status()} />
-    </Card>
+    <Tappable style={styles.row} disabled={deleted} onPress={() => open(id)}>
+      <View style={styles.text}>
+        <Words weight="bold">{name}</Words>
+        <StatusLine {...status} />
+        {details && (
+          <Words size="small" weight="regular" tone="muted">
+            {[details.model, details.serial, details.firmware]
+              .filter(Boolean)
+              .join(" · ")}
+          </Words>
+        )}
+      </View>
+      <Mark kind="button" />
+    </Tappable>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((palette) => ({
   row: {
     marginBottom: GAP,
-    paddingVertical: 14,
-    paddingHorizontal: 18,
+    paddingVertical: 10,
+    paddingLeft: 18,
+    paddingRight: 12,
     flexDirection: "row",
-    flexWrap: "wrap",
-    justifyContent: "space-between",
-    rowGap: 2,
+    alignItems: "center",
+    gap: GAP,
+    borderRadius: CARD_RADIUS,
+    backgroundColor: palette.card,
   },
-  name: { flexShrink: 1 },
-});
+  text: { flex: 1, gap: 2 },
+}));

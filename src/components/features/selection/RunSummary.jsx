@@ -1,32 +1,26 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
+import { useShallow } from "zustand/react/shallow";
 
+import { GAP } from "@/constants/metrics";
+import Totals from "@/src/components/features/list/Totals";
 import Banner from "@/src/components/ui/Banner";
 import Card from "@/src/components/ui/Card";
 import ProgressBar from "@/src/components/ui/ProgressBar";
 import Words from "@/src/components/ui/Words";
 import useWording from "@/src/hooks/app/useWording";
-import useAnnouncement from "@/src/hooks/interaction/useAnnouncement";
+import { RUN_TONES, useRunCounts } from "@/src/hooks/list/useRunResults";
 import { useGroupRunStore } from "@/src/store/groupStore";
 
-export default function RunSummary() {
+/** How far the run has come, and its totals, one of which may be the `filter`. */
+export default function RunSummary({ filter, onFilter }) {
   const { t } = useTranslation();
   const say = useWording();
-  const { monitors, results, running, stoppedBy } = useGroupRunStore();
-  const total = monitors.length;
-  const reported = monitors.filter(({ id }) => results[id]).length;
-  const failed = monitors.filter(({ id }) => results[id]?.error).length;
-
-  const summary = [
-    t("results.done", { done: reported - failed, total }),
-    failed > 0 && t("results.failed", { total: failed }),
-    !running &&
-      reported < total &&
-      t("results.unreached", { total: total - reported }),
-  ]
-    .filter(Boolean)
-    .join(" · ");
-  useAnnouncement(!running && summary);
+  const [total, running, stoppedBy] = useGroupRunStore(
+    useShallow((run) => [run.monitors.length, run.running, run.stoppedBy]),
+  );
+  const counts = useRunCounts();
+  const { done = 0, accepted = 0, working = 0 } = counts;
 
   return (
     <>
@@ -34,15 +28,32 @@ export default function RunSummary() {
         <Banner tone="busy" message={say.problem({ code: stoppedBy })} />
       )}
       <Card style={styles.card}>
-        <Words weight="strong">{summary}</Words>
-        <ProgressBar
-          label={t("results.progress")}
-          done={reported}
-          total={total}
+        <View style={styles.progress}>
+          <Words weight="strong">
+            {accepted > done
+              ? t("results.accepted", { accepted, total })
+              : t("results.done", { done, total })}
+          </Words>
+          <ProgressBar
+            label={t("results.progress")}
+            done={total - working}
+            total={total}
+          />
+        </View>
+        <Totals
+          tones={RUN_TONES}
+          counts={counts}
+          section="results.totals"
+          chosen={filter}
+          settled={!running}
+          onChoose={onFilter}
         />
       </Card>
     </>
   );
 }
 
-const styles = StyleSheet.create({ card: { padding: 18 } });
+const styles = StyleSheet.create({
+  card: { padding: GAP, gap: 4 },
+  progress: { padding: 10, gap: 10 },
+});

@@ -1,20 +1,17 @@
-import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import RunQuestion from "@/src/components/features/selection/RunQuestion";
 import SelectionMenu from "@/src/components/features/selection/SelectionMenu";
-import ConfirmSheet from "@/src/components/layout/ConfirmSheet";
 import ButtonRow from "@/src/components/ui/ButtonRow";
 import Card from "@/src/components/ui/Card";
 import PillButton from "@/src/components/ui/PillButton";
 import useSelectedMonitors from "@/src/hooks/list/useSelectedMonitors";
-import { runOnGroup, useGroupRunStore } from "@/src/store/groupStore";
-import { stopSelecting } from "@/src/store/listStore";
+import { useGroupRunStore } from "@/src/store/groupStore";
 
 /** What can be done to the selected monitors. Whatever changes panels is asked about first. */
 export default function SelectionBar() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const monitors = useSelectedMonitors();
   const [menuOpen, setMenuOpen] = useState(false);
   const [action, setAction] = useState(null);
@@ -22,14 +19,10 @@ export default function SelectionBar() {
   const count = monitors.length;
   const button = { compact: true, disabled: count === 0 || busy };
 
-  const run = () => {
-    runOnGroup(
-      action,
-      monitors.map(({ id }) => id),
-    );
-    stopSelecting();
-    navigation.navigate("Results", undefined, { pop: true });
-  };
+  function ask(chosen) {
+    setMenuOpen(false);
+    setAction(chosen);
+  }
 
   return (
     <Card>
@@ -57,18 +50,14 @@ export default function SelectionBar() {
       {menuOpen && (
         <SelectionMenu
           monitors={monitors}
-          onAction={setAction}
+          onAction={ask}
           onClose={() => setMenuOpen(false)}
         />
       )}
       {action && (
-        <ConfirmSheet
-          title={t(`action.${action.type}.question`, {
-            count,
-            subject: action.subject,
-          })}
-          confirmText={t(`action.${action.type}.name`)}
-          onConfirm={run}
+        <RunQuestion
+          action={action}
+          monitors={monitors}
           onClose={() => setAction(null)}
         />
       )}

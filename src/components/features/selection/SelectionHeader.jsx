@@ -11,10 +11,10 @@ import {
   useListStore,
 } from "@/src/store/listStore";
 
-/** "Select all" takes the monitors that the search has `found`. */
-export default function SelectionHeader({ found }) {
+/** "Select all" takes the monitors that the search and the filter leave `shown`. */
+export default function SelectionHeader({ shown }) {
   const { t } = useTranslation();
-  const ids = found.map(({ id }) => id);
+  const ids = shown.map(({ id }) => id);
   const all = useListStore(allSelected(ids));
   return (
     <HeaderBar

@@ -2,135 +2,88 @@ import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { INPUT_ICONS } from "@/constants/inputIcons";
 import DeleteSheet from "@/src/components/features/list/DeleteSheet";
-import MenuSheet from "@/src/components/layout/MenuSheet";
-import useWording from "@/src/hooks/app/useWording";
+import CopyInputsSheet from "@/src/components/features/selection/CopyInputsSheet";
+import PresetChoiceSheet from "@/src/components/features/selection/PresetChoiceSheet";
+import SettingSheet from "@/src/components/features/selection/SettingSheet";
+import ValueSheet from "@/src/components/features/selection/ValueSheet";
+import Sheet from "@/src/components/layout/Sheet";
+import Card from "@/src/components/ui/Card";
+import CardRow from "@/src/components/ui/CardRow";
 import useDocuments from "@/src/hooks/inventory/useDocuments";
-import { stopSelecting } from "@/src/store/listStore";
-import { deleteMonitors } from "@/src/store/monitorActions";
+import useReport from "@/src/hooks/list/useReport";
+import useStartRun from "@/src/hooks/list/useStartRun";
+import { toTop } from "@/src/hooks/navigation/stackChanges";
 import { useSavedStore } from "@/src/store/savedStore";
-import { inputsToShow } from "@/src/utils/monitors/inputs";
 
 /** The rarer actions on a selection. `onAction` gets those that still need the user's yes. */
-export default function SelectionMenu({ monitors, onAction, onClose }) {
+export default function SelectionMenu(props) {
+  const { monitors, onAction, onClose } = props;
   const { t } = useTranslation();
-  const say = useWording();
   const navigation = useNavigation();
   const documents = useDocuments();
-  const presets = useSavedStore((saved) => saved.prefs.presets);
-  const [step, setStep] = useState("menu");
-  const ids = monitors.map(({ id }) => id);
+  const exportReport = useReport();
+  const start = useStartRun();
+  const hasPresets = useSavedStore((saved) => saved.prefs.presets.length > 0);
+  const [step, setStep] = useState(null);
 
-  const closeAnd =
-    (act, ...details) =>
-    () => {
-      onClose();
-      act(...details);
-    };
-  const choice = (action, icon, detail) => ({
-    title: action.subject,
-    icon,
-    detail,
-    onPress: closeAnd(onAction, action),
-  });
+  if (step === "input") return <ValueSheet name="input" {...props} />;
+  if (step === "preset") return <PresetChoiceSheet {...props} />;
+  if (step === "setting") return <SettingSheet {...props} />;
+  if (step === "copyInputs") return <CopyInputsSheet {...props} />;
+  if (step === "delete") return <DeleteSheet {...props} />;
 
-  if (step === "delete") {
-    return (
-      <DeleteSheet
-        monitors={monitors}
-        onConfirm={() => deleteMonitors(ids).then(stopSelecting)}
-        onClose={onClose}
-      />
-    );
-  }
-  if (step === "input") {
-    const inputs = [
-      ...new Set(monitors.flatMap((monitor) => inputsToShow(monitor))),
-    ];
-    const items = inputs.map((input) =>
-      choice(
-        { type: "input", input, subject: say.value("input", input) },
-        INPUT_ICONS[input],
-      ),
-    );
-    return (
-      <MenuSheet
-        key={step}
-        title={t("action.input.name")}
-        items={items}
-        onClose={onClose}
-      />
-    );
-  }
-  if (step === "preset") {
-    const items = presets.map((preset) =>
-      choice(
-        { type: "preset", preset, subject: preset.name },
-        "play-outline",
-        say.preset(preset),
-      ),
-    );
-    return (
-      <MenuSheet
-        key={step}
-        title={t("action.preset.name")}
-        items={items}
-        onClose={onClose}
-      />
-    );
-  }
-
-  const noPresets = presets.length === 0 && {
+  const next = (name) => () => setStep(name);
+  const closeAnd = (act, subject) => () => {
+    onClose();
+    act(subject);
+  };
+  const open = (screen) => closeAnd(navigation.dispatch, toTop(screen));
+  const noPresets = !hasPresets && {
     disabled: true,
     detail: t("selection.noPresets"),
   };
-  const items = [
-    {
-      title: t("action.input.name"),
-      icon: "video-input-hdmi",
-      onPress: () => setStep("input"),
-    },
-    {
-      title: t("action.preset.name"),
-      icon: "play-outline",
-      onPress: () => setStep("preset"),
-      ...noPresets,
-    },
-    {
-      title: t("action.message.name"),
-      icon: "message-text-outline",
-      onPress: closeAnd(navigation.navigate, "Message", undefined, {
-        pop: true,
-      }),
-    },
-    {
-      title: t("selection.move"),
-      icon: "folder-outline",
-      onPress: closeAnd(navigation.navigate, "Move", undefined, { pop: true }),
-    },
-    {
-      title: t("sharing.export"),
-      icon: "tray-arrow-up",
-      onPress: closeAnd(documents.exportList, monitors),
-    },
-    {
-      title: t("sharing.printCards"),
-      icon: "printer-outline",
-      onPress: closeAnd(documents.printCards, monitors),
-    },
-    {
-      title: t("common.delete"),
-      icon: "trash-can-outline",
-      danger: true,
-      onPress: () => setStep("delete"),
-    },
-  ];
+
+  // prettier-ignore
+  const sections = {
+    "selection.onMonitors": [
+      ["action.input.name",    "video-input-hdmi",     next("input")],
+      ["action.preset.name",   "play-outline",         next("preset"), noPresets],
+      ["action.set.name",      "tune-variant",         next("setting")],
+      ["action.message.name",  "message-text-outline", open("Message")],
+      ["action.showName.name", "crosshairs-gps",       () => onAction({ type: "showName" })],
+      ["action.details.name",  "information-outline",  closeAnd(start, { type: "details" })],
+    ],
+    "sharing.title": [
+      ["report.export",        "file-table-outline",   closeAnd(exportReport, monitors)],
+      ["sharing.export",       "tray-arrow-up",        closeAnd(documents.exportList, monitors)],
+      ["sharing.printCards",   "printer-outline",      closeAnd(documents.printCards, monitors)],
+    ],
+    "selection.inList": [
+      ["selection.move",       "folder-outline",       open("Move")],
+      ["copyInputs.title",     "content-copy",         next("copyInputs")],
+      ["wakeAddress.title",    "access-point",         open("WakeAddress")],
+      ["common.delete",        "trash-can-outline",    next("delete"), { danger: true }],
+    ],
+  };
   return (
-    <MenuSheet
-      title={t("list.count", { count: ids.length })}
-      items={items}
+    <Sheet
+      title={t("list.count", { count: monitors.length })}
       onClose={onClose}
-    />
+    >
+      {Object.entries(sections).map(([caption, rows]) => (
+        <Card key={caption} ruled caption={t(caption)}>
+          {rows.map(([title, icon, onPress, traits]) => (
+            <CardRow
+              key={title}
+              title={t(title)}
+              icon={icon}
+              onPress={onPress}
+              {...traits}
+            />
+          ))}
+        </Card>
+      ))}
+    </Sheet>
   );
 }

@@ -1,0 +1,24 @@
+import { View } from "react-native";
+
+import CardRow from "@/src/components/ui/CardRow";
+import useConcerns from "@/src/hooks/list/useConcerns";
+import themedStyles from "@/src/hooks/theme/themedStyles";
+
+/** The way to mend each of a monitor's concerns, under its row. */
+export default function RowRemedies({ monitor }) {
+  const styles = useStyles();
+  return useConcerns(monitor).map(({ reason, remedy }) => (
+    <View key={reason} style={styles.remedy}>
+      <CardRow {...remedy} />
+    </View>
+  ));
+}
+
+const useStyles = themedStyles((palette) => ({
+  remedy: {
+    marginHorizontal: 14,
+    paddingVertical: 2,
+    borderTopWidth: 1,
+    borderTopColor: palette.line,
+  },
+}));

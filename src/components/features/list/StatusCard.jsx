@@ -1,0 +1,66 @@
+import { StyleSheet } from "react-native";
+import { useShallow } from "zustand/react/shallow";
+
+import { GAP } from "@/constants/metrics";
+import CheckBar from "@/src/components/features/list/CheckBar";
+import Totals from "@/src/components/features/list/Totals";
+import Card from "@/src/components/ui/Card";
+import useSite from "@/src/hooks/list/useSite";
+import { findingOf, useFindingStore } from "@/src/store/findingStore";
+import { useCheckStore } from "@/src/store/groupStore";
+import { setFilter, useListStore } from "@/src/store/listStore";
+import { countsOf, totalsOf } from "@/src/utils/monitors/totals";
+
+const TONES = {
+  concern: "busy",
+  on: "good",
+  asleep: "busy",
+  starting: "busy",
+  restarting: "busy",
+  stopping: "busy",
+  standby: "muted",
+  switchedOff: "muted",
+  noAnswer: "bad",
+  failed: "bad",
+  otherPanel: "bad",
+  unchecked: "muted",
+};
+
+/** Check all, and the totals of the monitors that the search has `found`. */
+export default function StatusCard({ found }) {
+  const site = useSite();
+  const filter = useListStore((list) => list.filter);
+  const searching = useListStore((list) => Boolean(list.query));
+  const checked = useCheckStore((check) => check.action && !check.running);
+  const counts = useFindingStore(
+    useShallow((findings) =>
+      countsOf(
+        found.flatMap((each) =>
+          totalsOf(each, findingOf(findings, each), site),
+        ),
+      ),
+    ),
+  );
+  // "60 not checked" under "60 monitors" would tell nothing.
+  const unchecked = counts.unchecked === found.length ? 0 : counts.unchecked;
+  const telling = { ...counts, unchecked };
+
+  // Check all gives way to a search, as the keyboard leaves little room for rows.
+  if (searching && !filter && !Object.values(telling).some(Boolean))
+    return null;
+  return (
+    <Card style={styles.card}>
+      {!searching && <CheckBar />}
+      <Totals
+        tones={TONES}
+        counts={telling}
+        section="totals"
+        chosen={filter}
+        settled={checked && !searching}
+        onChoose={setFilter}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ card: { padding: GAP, gap: GAP } });

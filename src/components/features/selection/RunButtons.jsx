@@ -1,0 +1,42 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+
+import ButtonRow from "@/src/components/ui/ButtonRow";
+import PillButton from "@/src/components/ui/PillButton";
+import useReport from "@/src/hooks/list/useReport";
+import { useRunCounts } from "@/src/hooks/list/useRunResults";
+import { retryFailed, useGroupRunStore } from "@/src/store/groupStore";
+
+export default function RunButtons() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const exportReport = useReport();
+  const run = useGroupRunStore();
+  const { done = 0, accepted = 0 } = useRunCounts();
+  const { action, monitors, running } = run;
+  const canRetry = !running && done + accepted < monitors.length;
+  const forReport = action.type === "details";
+
+  return (
+    <ButtonRow>
+      <PillButton
+        text={t(running ? "common.cancel" : "common.close")}
+        onPress={navigation.goBack}
+      />
+      {!running && (
+        <PillButton
+          text={t("report.export")}
+          look={forReport ? "filled" : "plain"}
+          onPress={() => exportReport(monitors, run)}
+        />
+      )}
+      {canRetry && (
+        <PillButton
+          text={t("results.retry")}
+          look={forReport ? "plain" : "filled"}
+          onPress={retryFailed}
+        />
+      )}
+    </ButtonRow>
+  );
+}

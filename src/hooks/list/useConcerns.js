@@ -1,0 +1,47 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+
+import useListWording from "@/src/hooks/list/useListWording";
+import useSite from "@/src/hooks/list/useSite";
+import useOpenMonitor from "@/src/hooks/navigation/useOpenMonitor";
+import { findingOf, useFindingStore } from "@/src/store/findingStore";
+import { concernsOf } from "@/src/utils/monitors/concerns";
+
+// The editor's field that mends a concern. The others are mended from Control.
+const FIELD_TO_EDIT = {
+  noMac: "mac",
+  sameMac: "mac",
+  sameAddress: "host",
+  otherSubnet: "wakeAddress",
+};
+
+/** A monitor's concerns, each as its `reason` and a card row that leads to the `remedy`. */
+export default function useConcerns(monitor, onLeave) {
+  const { t } = useTranslation();
+  const { age } = useListWording();
+  const navigation = useNavigation();
+  const open = useOpenMonitor();
+  const finding = useFindingStore((findings) => findingOf(findings, monitor));
+  const answeredAt = finding?.answeredAt;
+  const { id } = monitor;
+
+  function mend(code) {
+    const focus = FIELD_TO_EDIT[code];
+    onLeave?.();
+    if (focus) navigation.navigate("Editor", { id, focus });
+    else open(id);
+  }
+
+  return concernsOf(monitor, finding, useSite()).map(({ code, other }) => ({
+    reason: t(`concern.${code}.reason`, {
+      name: other?.name,
+      ...(answeredAt && { context: "since", age: age(answeredAt) }),
+    }),
+    remedy: {
+      icon: "wrench-outline",
+      title: t(`concern.${code}.remedy`),
+      detail: t(`concern.${code}.help`),
+      onPress: () => mend(code),
+    },
+  }));
+}
