@@ -119,7 +119,7 @@ test("while selecting, every button in sight is for the monitors that are ticked
   await app.fill({ Message: "Hello" });
   for (const name of ["Lab 1", "Lab 2", "Room 4"]) await app.row(name).click();
   await app.tap("Show on 2 monitors");
-  await app.expectText("2 of 2 done");
+  await app.expectText("2 of 2 accepted");
   expect(
     school.panels.filter(({ message }) => message).map(({ name }) => name),
   ).toEqual(["Room 4", "Lab 2"]);
@@ -162,4 +162,33 @@ test("after Check all, the active row still tells when its monitor goes", async 
   school.panel("Room 4").clearFaults();
   await app.tap("Try again");
   await expect(app.row("Room 4")).toContainText("On · HDMI 1");
+});
+
+test("a run starts in sight, though a draft lies over the last one's results", async ({
+  app,
+}) => {
+  await app.select("Lab 1");
+  await app.tap("Power on", "Power on");
+  await app.expectText("1 of 1 done");
+  await app.tap("Options for Lab 2", "Edit");
+  await app.fill({ Name: "Half typed" });
+
+  await app.select("Lab 1", "Lab 2");
+  await app.tap("Power on", "Power on");
+  await app.expectText("2 of 2 done");
+  await app.tap("Close");
+  await expect(app.field("Name")).toHaveValue("Half typed");
+});
+
+test("with details open, another row shows its own, and they do not stack up", async ({
+  app,
+  school,
+}) => {
+  await app.tap("Options for Room 4", "Monitor details");
+  await app.row("Lab 1").click();
+  await app.expectText(school.panel("Lab 1").serial);
+  await app.tap("Options for Lab 2", "Monitor details");
+  await app.expectText(school.panel("Lab 2").serial);
+  await app.tap("Back");
+  await app.expectRoom("Lab 1");
 });
