@@ -11,7 +11,6 @@ const ES_MODULES = [
   "@shopify/flash-list",
   "p-limit",
   "qr/",
-  "sonner-native",
   "standard-navigation",
   "uuid",
   "yocto-queue",

@@ -78,14 +78,3 @@ export const adjust = (label, value) => seekBar(label, "onChange", value);
 /** Android gives Back to the top window. */
 export const pressBack = () =>
   happen(topSheet()?.props.onRequestClose ?? activity.back);
-
-/** A tap that gesture-handler recognises around a view, and so keeps from any Pressable. */
-export function tapGesture(view) {
-  const gesture = view.props.gesture
-    ?.toGestureArray()
-    .find(({ handlerName }) => handlerName === "TapGestureHandler");
-  if (!gesture) return tapGesture(view.parent);
-  require("react-native-gesture-handler/jest-utils").fireGestureHandler(
-    gesture,
-  );
-}
