@@ -1,4 +1,9 @@
-const { withMainActivity } = require("expo/config-plugins");
+const {
+  AndroidConfig,
+  withAndroidManifest,
+  withGradleProperties,
+  withMainActivity,
+} = require("expo/config-plugins");
 
 const { version } = require("./package.json");
 
@@ -29,6 +34,29 @@ const withoutOldLinks = (config) =>
     return mod;
   });
 
+// The template's 512 MB of Metaspace may not see a release build through.
+const withMoreGradleMemory = (config) =>
+  withGradleProperties(config, (mod) => {
+    AndroidConfig.BuildProperties.updateAndroidBuildProperty(
+      mod.modResults,
+      "org.gradle.jvmargs",
+      "-Xmx4096m -XX:MaxMetaspaceSize=1024m",
+    );
+    return mod;
+  });
+
+// The camera permission implies both features, and a store would hide the app from tablets without them.
+const withOptionalCamera = (config) =>
+  withAndroidManifest(config, (mod) => {
+    mod.modResults.manifest["uses-feature"] = [
+      "android.hardware.camera",
+      "android.hardware.camera.autofocus",
+    ].map((name) => ({
+      $: { "android:name": name, "android:required": "false" },
+    }));
+    return mod;
+  });
+
 module.exports = {
   name: "Boardwand",
   slug: "boardwand",
@@ -56,10 +84,11 @@ module.exports = {
       "android.permission.INTERNET",
       "android.permission.ACCESS_NETWORK_STATE",
       "android.permission.ACCESS_WIFI_STATE",
-      "android.permission.VIBRATE",
+      "android.permission.CAMERA",
     ],
-    // Expo's template adds these. The file picker and share sheet need none of them.
+    // Expo adds these. The pickers, the share sheet and touch feedback need none of them.
     blockedPermissions: [
+      "android.permission.VIBRATE",
       "android.permission.SYSTEM_ALERT_WINDOW",
       "android.permission.READ_EXTERNAL_STORAGE",
       "android.permission.WRITE_EXTERNAL_STORAGE",
@@ -67,7 +96,10 @@ module.exports = {
   },
   plugins: [
     withoutOldLinks,
+    withMoreGradleMemory,
+    withOptionalCamera,
     ["expo-dev-client", { addGeneratedScheme: false }],
+    ["expo-image-picker", { microphonePermission: false }],
     [
       "expo-localization",
       { supportedLocales: ["en", "de", "fr", "es"], supportsRTL: false },

@@ -44,7 +44,7 @@ test("the sockets' Java is linked in", () => {
   );
 });
 
-test("with the libraries' manifests merged in, no permission brings a prompt", async () => {
+test("with the libraries' manifests merged in, only the camera brings a prompt", async () => {
   const manifests = await Promise.all(
     libraries
       .map(({ sourceDir }) =>
@@ -67,11 +67,37 @@ test("with the libraries' manifests merged in, no permission brings a prompt", a
   expect([...asked].sort()).toEqual([
     "ACCESS_NETWORK_STATE",
     "ACCESS_WIFI_STATE",
+    "CAMERA",
     "CHANGE_NETWORK_STATE",
     "CHANGE_WIFI_MULTICAST_STATE",
     "INTERNET",
-    "VIBRATE",
   ]);
+});
+
+test("a device needs no camera", () => {
+  expect(
+    android.manifest.manifest["uses-feature"].map(({ $ }) => Object.values($)),
+  ).toEqual([
+    ["android.hardware.camera", "false"],
+    ["android.hardware.camera.autofocus", "false"],
+  ]);
+});
+
+test("no library brings ML Kit, which reports usage, into a release", () => {
+  const lines = libraries.flatMap(({ sourceDir }) =>
+    fs
+      .readdirSync(sourceDir)
+      .filter((file) => file.startsWith("build.gradle"))
+      .flatMap((file) => read(sourceDir, file).split("\n")),
+  );
+  const uses = lines.filter((line) => /mlkit|code-scanner/.test(line));
+  expect(uses.filter((line) => !/^\s*debug/.test(line))).toEqual([]);
+});
+
+test("Gradle has the memory for a release build", () => {
+  expect(
+    android.gradleProperties.filter(({ key }) => key === "org.gradle.jvmargs"),
+  ).toMatchObject([{ value: "-Xmx4096m -XX:MaxMetaspaceSize=1024m" }]);
 });
 
 test("cloud backup is off", () => {
