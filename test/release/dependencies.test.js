@@ -40,6 +40,17 @@ test.each(Object.entries(PINNED))("%s is pinned at %s", (name, version) => {
   expect([declared[name], installed(name)]).toEqual([version, version]);
 });
 
+test.each(["react-native", "react-native-worklets"])(
+  "Reanimated's build accepts this %s",
+  (name) => {
+    const line = (library) => installed(library).replace(/\d+$/, "x");
+    const { fabric } = readJson(
+      "node_modules/react-native-reanimated/compatibility.json",
+    );
+    expect(fabric[line("react-native-reanimated")][name]).toContain(line(name));
+  },
+);
+
 describe("the TCP library's Java is patched", () => {
   const JAVA =
     "node_modules/react-native-tcp-socket/android/src/main/java/com/asterinet/react/tcpsocket";

@@ -5,12 +5,10 @@ const path = require("node:path");
 const { expo, readJson } = require("./project");
 
 // The Hermes compiler has no build for Linux on Arm.
-const FLAGS =
-  process.platform === "linux" && process.arch !== "x64"
-    ? ["--no-bytecode"]
-    : [];
+const COMPILES = process.platform !== "linux" || process.arch === "x64";
 
 let output;
+let bundle;
 /** Every file in the bundle, from the project's root. */
 let sources;
 
@@ -23,9 +21,9 @@ beforeAll(async () => {
     "--source-maps",
     "--output-dir",
     output,
-    ...FLAGS,
+    ...(COMPILES ? [] : ["--no-bytecode"]),
   );
-  const bundle = path.join(
+  bundle = path.join(
     output,
     readJson(output, "metadata.json").fileMetadata.android.bundle,
   );
@@ -35,6 +33,10 @@ beforeAll(async () => {
 });
 
 afterAll(() => fs.rmSync(output, { recursive: true, force: true }));
+
+(COMPILES ? test : test.skip)("Hermes compiles it all to under 5.5 MB", () => {
+  expect(fs.statSync(bundle).size).toBeLessThan(5_500_000);
+});
 
 test.each([
   "index.js",
