@@ -2,8 +2,8 @@
 import QRCode from "qrcode";
 
 import { PAPER } from "@/constants/palettes";
+import { pause } from "@/src/utils/async/waits";
 import { monitorLink } from "@/src/utils/inventory/link";
-import { endpointOf } from "@/src/utils/network/address";
 
 // Three rows of 82 mm fit both A4 and the shorter Letter. Each row is a line of inline
 // boxes, which no browser splits across pages.
@@ -19,10 +19,11 @@ article {
 }
 h2 { font-size: 20pt; }
 h2.long { font-size: 13pt; }
-svg { flex: 1 1 0; min-height: 0; width: 100%; }
-code { font-size: 10pt; }`;
+svg { flex: 1 1 0; min-height: 0; width: 100%; }`;
 
 const LONG_NAME = 20;
+// A slow phone draws this many codes in about a tenth of a second.
+const CARDS_AT_ONCE = 30;
 
 const escapeHtml = (text) =>
   text.replace(/[&<>"']/g, (mark) => `&#${mark.charCodeAt(0)};`);
@@ -37,14 +38,28 @@ async function card(monitor, help) {
   const size = monitor.name.length > LONG_NAME ? ' class="long"' : "";
   return `<article>
 <h2 dir="auto"${size}>${escapeHtml(monitor.name)}</h2>
-${code}<code>${escapeHtml(endpointOf(monitor))}</code>
-<p>${escapeHtml(help)}</p>
+${code}<p>${escapeHtml(help)}</p>
 </article>`;
 }
 
-/** A page to print, six cards to a sheet, that loads nothing from elsewhere. */
-export async function roomCardsHtml(monitors, { title, help, language }) {
-  const cards = await Promise.all(monitors.map((each) => card(each, help)));
+/**
+ * A page to print, six cards to a sheet, that loads nothing from elsewhere. Between batches of
+ * many cards it tells `onProgress` how many are made, and gives null if `signal` has aborted.
+ */
+export async function roomCardsHtml(
+  monitors,
+  { title, help, language },
+  { onProgress, signal } = {},
+) {
+  const cards = [];
+  for (const monitor of monitors) {
+    if (cards.length > 0 && cards.length % CARDS_AT_ONCE === 0) {
+      onProgress?.(cards.length);
+      await pause(0);
+      if (signal?.aborted) return null;
+    }
+    cards.push(await card(monitor, help));
+  }
   return `<!DOCTYPE html>
 <html lang="${escapeHtml(language)}">
 <head>
