@@ -1,5 +1,6 @@
 import { useEffect, useState } from "react";
 
+import BusyCover from "@/src/components/features/importing/BusyCover";
 import ImportPreview from "@/src/components/features/importing/ImportPreview";
 import ImportSource from "@/src/components/features/importing/ImportSource";
 import LeaveGuard from "@/src/components/layout/LeaveGuard";
@@ -7,8 +8,7 @@ import useImport from "@/src/hooks/inventory/useImport";
 
 export default function ImportScreen({ navigation }) {
   const [text, setText] = useState("");
-  const { rows, ticked, problem, done, preview, tick, confirm, startOver } =
-    useImport();
+  const { preview, done, ...importing } = useImport();
 
   useEffect(() => {
     const fromSettings =
@@ -19,24 +19,28 @@ export default function ImportScreen({ navigation }) {
   if (done) return null;
   return (
     <>
-      {rows ? (
+      {preview ? (
         <ImportPreview
-          rows={rows}
-          ticked={ticked}
-          onTick={tick}
-          onConfirm={confirm}
+          preview={preview}
+          ticked={importing.ticked}
+          onAnswer={importing.answer}
+          onTick={importing.tick}
+          onConfirm={importing.confirm}
         />
       ) : (
         <ImportSource
           text={text}
-          problem={problem}
+          problem={importing.problem}
           onChangeText={setText}
-          onSource={preview}
+          onChooseFile={importing.chooseFile}
+          onPaste={importing.paste}
+          onPreview={() => importing.readText(text)}
         />
       )}
+      {importing.busy && <BusyCover />}
       <LeaveGuard
-        active={Boolean(rows || text.trim())}
-        onBack={rows && startOver}
+        active={Boolean(preview || text.trim())}
+        onBack={preview && importing.startOver}
       />
     </>
   );

@@ -1,25 +1,32 @@
+import { withinLimit } from "@/src/store/monitorActions";
 import { tell, tellFailure } from "@/src/store/noticeStore";
 import { runtime } from "@/src/store/runtime";
-import { save } from "@/src/store/savedStore";
+import { save, useSavedStore } from "@/src/store/savedStore";
+import { applyImport } from "@/src/utils/inventory/applyImport";
 import { exportCsv } from "@/src/utils/inventory/exportCsv";
-import { applyImport } from "@/src/utils/inventory/planImport";
-import { readFile } from "@/src/utils/inventory/readFile";
-import { roomCardsHtml } from "@/src/utils/inventory/roomCards";
+import { applySettings } from "@/src/utils/inventory/importSettings";
+import { writeSetup } from "@/src/utils/inventory/setupFile";
 import { inListOrder } from "@/src/utils/monitors/listing";
 
 const notShared = () => tellFailure("sharing.failed");
 
-/** The text of a file that the user picks, or null if they pick none. */
-export async function chooseFile() {
-  const file = await runtime.services.files.pick();
-  return file && readFile(file);
-}
+/** The file that the user picks, still unread, or null if they pick none. */
+export const pickFile = () => runtime.services.files.pick();
 
-export async function importRows(rows) {
-  const outcome = await save(({ monitors }) => ({
-    monitors: applyImport(rows, monitors),
-  }));
-  if (!outcome.errors) tell("importing.done", { count: rows.length });
+/** Saves a preview's ticked `rows` and `settings` in one transaction. */
+export async function saveImport({ rows, settings }) {
+  let imported;
+  const outcome = await save(({ monitors, prefs }) => {
+    imported = applyImport(rows, monitors);
+    return {
+      ...withinLimit(imported.monitors),
+      prefs: applySettings(settings, prefs),
+    };
+  });
+  if (!outcome.errors) {
+    const key = settings.length > 0 ? "importing.setupDone" : "importing.done";
+    tell(key, { count: imported.count });
+  }
   return outcome;
 }
 
@@ -34,10 +41,12 @@ export const exportMonitors = (monitors, { decimalSeparator }) =>
     text: exportCsv(inListOrder(monitors), { decimalSeparator }),
   });
 
+export const shareSetup = (monitors) =>
+  shareFile({
+    name: "boardwand-setup.json",
+    mimeType: "application/json",
+    text: writeSetup(inListOrder(monitors), useSavedStore.getState().prefs),
+  });
+
 export const shareText = (text) =>
   runtime.services.sharing.text(text).catch(notShared);
-
-export const printCards = (monitors, wording) =>
-  roomCardsHtml(inListOrder(monitors), wording)
-    .then((html) => runtime.services.printer.print(html))
-    .catch(() => tellFailure("sharing.notPrinted"));

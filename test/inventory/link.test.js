@@ -1,11 +1,12 @@
+import { INPUTS } from "@/constants/inputs";
 import {
   isMonitorLink,
   monitorLink,
   readLink,
 } from "@/src/utils/inventory/link";
-import { planImport } from "@/src/utils/inventory/planImport";
+import { newMonitor } from "@/src/utils/monitors/record";
 
-import { lines, refusalOf } from "./support";
+import { imported, lines, preview, refusalOf } from "./support";
 
 const lab = {
   name: "Lab 1",
@@ -15,6 +16,8 @@ const lab = {
   group: "North wing",
   deviceId: 0,
   wakeAddress: null,
+  note: null,
+  inputs: {},
 };
 
 test("writes only the fields that are set", () => {
@@ -39,7 +42,7 @@ test.each([
   };
   const link = monitorLink(monitor);
   expect(readLink(link)).toEqual(monitor);
-  expect(planImport(`Use this (${link}).`, [])).toMatchObject([
+  expect(preview(`Use this (${link}).`).rows).toMatchObject([
     { values: monitor },
   ]);
 });
@@ -72,12 +75,46 @@ test("pasted links are rows, with their lines", () => {
     "boardwand://moni",
     "boardwand://monitor?name=B&ip=10.0.5",
   );
-  expect(planImport(text, [])).toMatchObject([
+  expect(preview(text).rows).toMatchObject([
     { line: 2, kind: "new" },
     { line: 4, problems: [{ code: "brokenLink" }] },
-    { line: 5, name: "B", problems: [{ field: "host" }] },
+    { line: 5, values: { name: "B" }, problems: [{ field: "host" }] },
   ]);
-  expect(refusalOf(() => planImport("boardwand://moni", []))).toEqual({
+  expect(refusalOf(() => preview("boardwand://moni"))).toEqual({
     code: "brokenLink",
   });
+});
+
+test("carries the names of the inputs that are shown", () => {
+  const shown = {
+    hdmi1: { name: "Laptop" },
+    hdmi3: { name: "Caméra", shown: true },
+  };
+  const inputs = { ...shown, vga: { name: "Old", shown: false } };
+  const link = monitorLink({ ...lab, inputs });
+  expect(link).toBe(`${monitorLink(lab)}&hdmi1=Laptop&hdmi3=Cam%C3%A9ra`);
+  expect(readLink(link).inputs).toEqual(shown);
+  expect(imported(link)[0].inputs).toEqual(shown);
+});
+
+test("takes only the names that keep it under 250 characters, and so replaces no saved ones", () => {
+  const inputs = Object.fromEntries(
+    INPUTS.map(({ value }) => [value, { name: value.padEnd(40, "x") }]),
+  );
+  const saved = newMonitor({ ...lab, inputs });
+  const link = monitorLink(saved);
+  expect(link.length).toBeLessThan(250);
+  expect(Object.keys(readLink(link).inputs)).toEqual([
+    "hdmi1",
+    "hdmi2",
+    "hdmiFront",
+  ]);
+  expect(preview(link, { monitors: [saved] }).rows).toMatchObject([
+    { kind: "unchanged" },
+  ]);
+});
+
+test("of two inputs with one name, the first keeps it", () => {
+  const { inputs } = readLink(`${monitorLink(lab)}&hdmi1=PC&vga=pc`);
+  expect(inputs).toEqual({ hdmi1: { name: "PC" } });
 });

@@ -1,49 +1,95 @@
+import { getStringAsync } from "expo-clipboard";
 import { useState } from "react";
 
-import { importRows } from "@/src/store/inventoryActions";
+import { pickFile, saveImport } from "@/src/store/inventoryActions";
+import { tellProblem } from "@/src/store/noticeStore";
 import { useSavedStore } from "@/src/store/savedStore";
-import { planImport } from "@/src/utils/inventory/planImport";
+import InventoryError from "@/src/utils/inventory/InventoryError";
+import { openFile } from "@/src/utils/inventory/openFile";
+import { previewImport } from "@/src/utils/inventory/previewImport";
 
-// What needs the user's attention comes first: among a thousand rows it would be missed.
-const urgency = ({ kind, warnings }) =>
-  [
-    kind === "wrong",
-    kind === "conflict",
-    warnings.length > 0,
-    kind === "changed",
-    kind === "new",
-    true,
-  ].indexOf(true);
+const nextFrame = () =>
+  new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
 
-/** An import's way from some text, through its preview's `rows` or a `problem`, to `done`. */
+/** A fresh preview. A row that does what it did in the `earlier` one keeps the tick that it had. */
+function previewOf(source, answers = {}, earlier = null) {
+  const saved = useSavedStore.getState();
+  const { ticked, ...preview } = previewImport(source, answers, saved);
+  const before = new Map(earlier?.preview.rows.map((row) => [row.line, row]));
+  for (const row of preview.rows) {
+    const old = before.get(row.line);
+    if (old?.kind === row.kind && old.saved?.id === row.saved?.id)
+      ticked[earlier.ticked.has(old) ? "add" : "delete"](row);
+  }
+  return { preview: { ...preview, source, answers }, ticked };
+}
+
+/**
+ * An import's way from a source, through its `preview` or a `problem`, to `done`.
+ * It is `busy` while it reads or saves.
+ */
 export default function useImport() {
   const [state, setState] = useState({});
+  const [busy, setBusy] = useState(false);
+  const { preview, ticked } = state;
 
-  async function preview(getText) {
+  /** Goes on to the state that `work` gives. The spinner is drawn first, as the work blocks. */
+  async function advance(work) {
+    setBusy(true);
     try {
-      const text = await getText();
-      if (text === null) return;
-      const rows = planImport(text, useSavedStore.getState().monitors).sort(
-        (a, b) => urgency(a) - urgency(b),
-      );
-      setState({ rows, ticked: new Set(rows.filter((row) => row.ticked)) });
+      await nextFrame();
+      setState(await work());
     } catch (error) {
-      setState({ problem: error.problem ?? { code: "unreadable" } });
+      if (error instanceof InventoryError)
+        return setState({ problem: error.problem });
+      tellProblem("unexpected");
+      throw error;
+    } finally {
+      setBusy(false);
     }
   }
 
-  function tick(rows, on) {
-    const ticked = new Set(state.ticked);
-    for (const row of rows) ticked[on ? "add" : "delete"](row);
-    setState({ ...state, ticked });
-  }
+  const unreadable = () => setState({ problem: { code: "unreadable" } });
+  const readText = (text) => advance(() => previewOf({ text }));
+  const readFile = (file) =>
+    file && advance(async () => previewOf(await openFile(file)));
 
-  async function confirm() {
-    const { errors } = await importRows(
-      [...state.ticked].sort((a, b) => a.line - b.line),
+  const answer = (key, value) =>
+    advance(() =>
+      // Another sheet has other rows and columns.
+      key === "sheet"
+        ? previewOf(preview.source, { sheet: value })
+        : previewOf(
+            preview.source,
+            { ...preview.answers, [key]: value },
+            state,
+          ),
     );
-    if (!errors) setState({ done: true });
+
+  async function save() {
+    const isTicked = (row) => ticked.has(row);
+    const { errors } = await saveImport({
+      rows: preview.rows.filter(isTicked),
+      settings: preview.settings.filter(isTicked),
+    });
+    return errors ? state : { done: true };
   }
 
-  return { ...state, preview, tick, confirm, startOver: () => setState({}) };
+  return {
+    ...state,
+    busy,
+    readText,
+    chooseFile: () => pickFile().then(readFile, unreadable),
+    paste: () => getStringAsync().then(readText, unreadable),
+    answer,
+    /** Ticks the rows `on`, after it has unticked the rows `off`. */
+    tick({ on = [], off = [] }) {
+      const next = new Set(ticked);
+      for (const row of off) next.delete(row);
+      for (const row of on) next.add(row);
+      setState({ preview, ticked: next });
+    },
+    confirm: () => advance(save),
+    startOver: () => setState({}),
+  };
 }

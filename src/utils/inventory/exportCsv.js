@@ -1,26 +1,41 @@
-import { inputsText } from "@/src/utils/inventory/settings";
+import { inputsText } from "@/src/utils/inventory/inputSettings";
 import { writeCsv } from "@/src/utils/inventory/writeCsv";
 
-// Not TRUE, which Excel translates. Blank, so that an old file unlearns nothing.
-const flag = (on) => (on ? "yes" : "");
-
-const COLUMNS = {
-  name: ({ name }) => name,
-  ip: ({ host }) => host,
-  port: ({ port }) => port,
-  mac: ({ mac }) => mac,
-  group: ({ group }) => group,
-  "device id": ({ deviceId }) => deviceId,
-  "wake address": ({ wakeAddress }) => wakeAddress,
-  "input settings": ({ inputs }) => inputsText(inputs),
-  paced: ({ paced }) => flag(paced),
-  "mac learnt": ({ macLearnt }) => flag(macLearnt),
+const HEADINGS = {
+  name: "name",
+  host: "ip",
+  port: "port",
+  mac: "mac",
+  group: "group",
+  deviceId: "device id",
+  wakeAddress: "wake address",
+  inputs: "input settings",
+  paced: "paced",
+  note: "note",
+  starred: "starred",
 };
 
-/** Monitors with all their settings. Excel expects ";" where decimals have a comma. */
-export function exportCsv(monitors, { decimalSeparator } = {}) {
+/** What is exported and imported of a monitor. */
+export const PORTABLE_FIELDS = Object.keys(HEADINGS);
+
+/** The headings that every export begins with. */
+export const USUAL_HEADINGS = Object.values(HEADINGS).slice(0, 5);
+
+function cellOf(monitor, field) {
+  const value = monitor[field];
+  // Not TRUE, which Excel translates. Blank, so that an old file takes nothing away.
+  if (typeof value === "boolean") return value ? "yes" : null;
+  return field === "inputs" ? inputsText(value) : value;
+}
+
+/** Whether two monitors would be exported with the same cell for a field. */
+export const agreeOn = (field, one, other) =>
+  cellOf(one, field) === cellOf(other, field);
+
+/** Monitors with all their settings. The options are those of `writeCsv`. */
+export function exportCsv(monitors, options) {
   const rows = monitors.map((monitor) =>
-    Object.values(COLUMNS).map((cell) => cell(monitor)),
+    PORTABLE_FIELDS.map((field) => cellOf(monitor, field)),
   );
-  return writeCsv([Object.keys(COLUMNS), ...rows], { decimalSeparator });
+  return writeCsv([Object.values(HEADINGS), ...rows], options);
 }

@@ -1,6 +1,21 @@
-export const MAX_MONITORS = 2000;
-const MAX_MEGABYTES = 1;
-export const MAX_BYTES = MAX_MEGABYTES * 1024 * 1024;
+import InventoryError from "@/src/utils/inventory/InventoryError";
 
-export const TOO_MANY = { code: "tooMany", limit: MAX_MONITORS };
-export const TOO_BIG = { code: "tooBig", megabytes: MAX_MEGABYTES };
+const MEGABYTE = 1024 * 1024;
+
+export const MAX_BYTES = 5 * MEGABYTE;
+export const MAX_ROWS = 20_000;
+export const MAX_COLUMNS = 256;
+/** Longer than any field allows. The time to tidy a run of combining marks grows with its square. */
+export const MAX_CELL = 2000;
+/** What a workbook's XML may come to once it is unzipped. */
+export const MAX_UNZIPPED_BYTES = 32 * MEGABYTE;
+
+export function checkSize(bytes) {
+  if (bytes > MAX_BYTES)
+    throw new InventoryError({ code: "tooBig", limit: MAX_BYTES / MEGABYTE });
+}
+
+export function checkRowCount(count) {
+  if (count > MAX_ROWS)
+    throw new InventoryError({ code: "tooManyRows", limit: MAX_ROWS });
+}

@@ -1,61 +1,116 @@
 import { useIsFocused } from "@react-navigation/native";
+import { useDeferredValue, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { useKeyboardState } from "react-native-keyboard-controller";
 
-import ImportRow, {
-  KINDS,
-} from "@/src/components/features/importing/ImportRow";
+import ChoiceSheet from "@/src/components/features/importing/ChoiceSheet";
+import ColumnsCard from "@/src/components/features/importing/ColumnsCard";
+import ConfirmButton from "@/src/components/features/importing/ConfirmButton";
+import ImportRow from "@/src/components/features/importing/ImportRow";
+import QuestionBanner from "@/src/components/features/importing/QuestionBanner";
+import RowFinder from "@/src/components/features/importing/RowFinder";
+import SetupCard from "@/src/components/features/importing/SetupCard";
 import HeaderBar from "@/src/components/layout/HeaderBar";
 import ListPage from "@/src/components/layout/ListPage";
 import Banner from "@/src/components/ui/Banner";
-import PillButton from "@/src/components/ui/PillButton";
-import useWording from "@/src/hooks/app/useWording";
+import { searchRows } from "@/src/utils/inventory/previewImport";
+
+// These replace what is saved, so they wait for a tick.
+const KINDS_TO_ACCEPT = ["moved", "conflict"];
 
 /** What an import would do. `ticked` is the set of rows that it will save. */
-export default function ImportPreview({ rows, ticked, onTick, onConfirm }) {
+export default function ImportPreview({
+  preview,
+  ticked,
+  onAnswer,
+  onTick,
+  onConfirm,
+}) {
   const { t } = useTranslation();
-  const say = useWording();
+  const { source, question, choices, settings, listed } = preview;
+  const [query, setQuery] = useState("");
+  const [changing, setChanging] = useState(null);
+  const wanted = useDeferredValue(query);
+  const found = useMemo(() => searchRows(listed, wanted), [listed, wanted]);
+  // The cards make way for the keyboard, which would cover the search and what it finds.
+  const isTyping = useKeyboardState(({ isVisible }) => isVisible);
   const focused = useIsFocused();
   if (!focused) return null;
 
-  const ofKind = (kind) => rows.filter((row) => row.kind === kind);
-  const totals = Object.keys(KINDS)
-    .filter((kind) => ofKind(kind).length > 0)
-    .map((kind) =>
-      t(`importing.totals.${kind}`, { count: ofKind(kind).length }),
+  const cards = (
+    <>
+      {question && (
+        <QuestionBanner
+          preview={preview}
+          onAnswer={onAnswer}
+          onOther={setChanging}
+        />
+      )}
+      {choices.host && <ColumnsCard preview={preview} onChange={setChanging} />}
+      {settings.length > 0 && (
+        <SetupCard settings={settings} ticked={ticked} onTick={onTick} />
+      )}
+    </>
+  );
+  const offers = KINDS_TO_ACCEPT.map((kind) => {
+    const rows = found.filter((row) => row.kind === kind);
+    const values = { count: rows.length };
+    const tickThem = {
+      text: t(`importing.accept.${kind}`, values),
+      onPress: () => onTick({ on: rows }),
+    };
+    return (
+      rows.length > 0 && (
+        <Banner
+          key={kind}
+          tone="accent"
+          message={t(`importing.explain.${kind}`, values)}
+          actions={[tickThem]}
+        />
+      )
     );
-  const conflicts = ofKind("conflict");
-  const acceptAll = {
-    text: t("importing.acceptConflicts"),
-    onPress: () => onTick(conflicts, true),
-  };
+  });
 
   return (
-    <ListPage
-      header={<HeaderBar title={t("importing.title")} />}
-      intro={
-        <Banner
-          tone="accent"
-          title={say.totals(totals)}
-          message={t(
-            conflicts.length > 0
-              ? "importing.conflictHelp"
-              : "importing.previewHelp",
-          )}
-          actions={conflicts.length > 1 ? [acceptAll] : []}
+    <>
+      <ListPage
+        header={
+          <HeaderBar title={t("importing.title")} subtitle={source.name} />
+        }
+        intro={
+          <>
+            {!isTyping && cards}
+            <RowFinder
+              rows={listed}
+              found={found}
+              query={query}
+              ticked={ticked}
+              onChangeQuery={setQuery}
+              onTick={onTick}
+            />
+            {!isTyping && offers}
+          </>
+        }
+        footer={
+          <ConfirmButton
+            preview={preview}
+            ticked={ticked}
+            onConfirm={onConfirm}
+          />
+        }
+        data={found}
+        renderItem={({ item }) => (
+          <ImportRow row={item} ticked={ticked.has(item)} onTick={onTick} />
+        )}
+      />
+      {changing && (
+        <ChoiceSheet
+          preview={preview}
+          subject={changing}
+          onAnswer={onAnswer}
+          onClose={() => setChanging(null)}
         />
-      }
-      footer={
-        <PillButton
-          text={t("importing.confirm", { count: ticked.size })}
-          look="filled"
-          disabled={ticked.size === 0}
-          onPress={onConfirm}
-        />
-      }
-      data={rows}
-      renderItem={({ item }) => (
-        <ImportRow row={item} ticked={ticked.has(item)} onTick={onTick} />
       )}
-    />
+    </>
   );
 }

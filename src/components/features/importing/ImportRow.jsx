@@ -1,78 +1,90 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { UNKNOWN } from "@/constants/marks";
 import { CARD_RADIUS, GAP } from "@/constants/metrics";
 import Mark from "@/src/components/ui/Mark";
 import StatusLine from "@/src/components/ui/StatusLine";
 import Tappable from "@/src/components/ui/Tappable";
 import Words from "@/src/components/ui/Words";
 import themedStyles from "@/src/hooks/theme/themedStyles";
+import { canBeTicked, lacksMac } from "@/src/utils/inventory/previewImport";
 import { endpointOf } from "@/src/utils/network/address";
 
-/** Each kind of row, with its tone. */
-export const KINDS = {
-  new: "good",
-  changed: "accent",
-  conflict: "busy",
-  unchanged: "muted",
+const TONES = {
+  moved: "busy",
   wrong: "bad",
+  conflict: "busy",
+  changed: "accent",
+  new: "good",
+  unchanged: "muted",
+  skipped: "muted",
 };
+
+const QUOTED_LENGTH = 60;
 
 export default function ImportRow({ row, ticked, onTick }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { kind, line, name, values, changes, problems, warnings } = row;
+  const { kind, line, values, saved, changed, problems, warnings } = row;
+  const isRefused = problems.length > 0;
 
-  const change = ({ field, from, to }) =>
-    ["inputs", "paced", "macLearnt"].includes(field)
-      ? t(`importing.changed.${field}`)
-      : t("importing.change", {
-          field: t(`field.${field}`),
-          from: from ?? UNKNOWN,
-          to: to ?? UNKNOWN,
-        });
-  const cause = (problem) =>
-    problem.code === "field"
-      ? t(problem.text ? "importing.badCell" : "importing.blankCell", {
-          field: t(`field.${problem.field}`),
-          text: problem.text.slice(0, 60),
-          cause: t(`invalid.${problem.error}`),
-        })
-      : t(`importing.problem.${problem.code}`, problem);
+  const change = (field) =>
+    t(
+      [
+        `importing.changed.${field}`,
+        saved[field] === null ? "importing.added" : "importing.change",
+      ],
+      { field: t(`field.${field}`), from: saved[field], to: values[field] },
+    );
+  const cause = ({ code, text, ...problem }) => {
+    const quoted = { ...problem, text: text?.slice(0, QUOTED_LENGTH) };
+    if (code !== "field") return t(`importing.problem.${code}`, quoted);
+    return t(text ? "importing.badCell" : "importing.blankCell", {
+      ...quoted,
+      field: t(`field.${problem.field}`),
+      cause: t(`invalid.${problem.error}`),
+    });
+  };
   const notes = (texts, tone) =>
     texts.length > 0 && (
       <Words size="small" tone={tone}>
         {texts.join("\n")}
       </Words>
     );
+  const status = [
+    t(`importing.kind.${kind}`),
+    isRefused && line && t("importing.line", { line }),
+    values.group,
+    values.mac,
+  ];
 
   const content = (
     <View style={styles.text}>
-      {name !== "" && <Words weight="bold">{name}</Words>}
-      <StatusLine
-        tone={KINDS[kind]}
-        text={t("importing.rowStatus", {
-          kind: t(`importing.kind.${kind}`),
-          line,
-        })}
-      />
-      {values &&
-        notes(
-          [
-            [endpointOf(values), values.mac, values.group]
-              .filter(Boolean)
-              .join(" · "),
-          ],
-          "muted",
+      <Words weight="bold">
+        {values.name}
+        {!isRefused && (
+          <Words size="small" weight="regular" tone="muted">
+            {` · ${endpointOf(values)}`}
+          </Words>
         )}
-      {notes(changes.map(change), "ink")}
-      {notes(problems.map(cause), "bad")}
+      </Words>
+      <StatusLine
+        tone={TONES[kind]}
+        text={
+          <>
+            {status.filter(Boolean).join(" · ")}
+            {lacksMac(row) && " · "}
+            {lacksMac(row) && notes([t("importing.noMac")], "busy")}
+          </>
+        }
+      />
+      {notes(changed.map(change), "ink")}
+      {notes(problems.map(cause), TONES[kind])}
       {notes(warnings.map(cause), "busy")}
     </View>
   );
 
-  if (["wrong", "unchanged"].includes(kind))
+  if (!canBeTicked(row))
     return (
       <View accessible tabIndex={0} style={styles.row}>
         {content}
@@ -83,7 +95,7 @@ export default function ImportRow({ row, ticked, onTick }) {
       role="checkbox"
       checked={ticked}
       style={styles.row}
-      onPress={() => onTick([row], !ticked)}
+      onPress={() => onTick({ [ticked ? "off" : "on"]: [row] })}
     >
       {content}
       <Mark kind="checkbox" checked={ticked} />
@@ -102,5 +114,5 @@ const useStyles = themedStyles((palette) => ({
     borderRadius: CARD_RADIUS,
     backgroundColor: palette.card,
   },
-  text: { flex: 1, gap: 2 },
+  text: { flex: 1, gap: 3 },
 }));

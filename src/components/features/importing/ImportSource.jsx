@@ -1,4 +1,3 @@
-import { getStringAsync } from "expo-clipboard";
 import { useTranslation } from "react-i18next";
 
 import HeaderBar from "@/src/components/layout/HeaderBar";
@@ -9,14 +8,15 @@ import Card from "@/src/components/ui/Card";
 import Field from "@/src/components/ui/Field";
 import Paragraph from "@/src/components/ui/Paragraph";
 import PillButton from "@/src/components/ui/PillButton";
-import { chooseFile } from "@/src/store/inventoryActions";
 
-/** Where the text comes from. `onSource` gets a function that gives it. */
+/** The three ways in: a file, the clipboard and typed text. */
 export default function ImportSource({
   text,
   problem,
   onChangeText,
-  onSource,
+  onChooseFile,
+  onPaste,
+  onPreview,
 }) {
   const { t } = useTranslation();
   return (
@@ -27,7 +27,7 @@ export default function ImportSource({
           text={t("importing.preview")}
           look="filled"
           disabled={!text.trim()}
-          onPress={() => onSource(() => text)}
+          onPress={onPreview}
         />
       }
     >
@@ -40,12 +40,12 @@ export default function ImportSource({
           <PillButton
             text={t("importing.chooseFile")}
             icon="file-delimited-outline"
-            onPress={() => onSource(chooseFile)}
+            onPress={onChooseFile}
           />
           <PillButton
             text={t("importing.paste")}
             icon="content-paste"
-            onPress={() => onSource(getStringAsync)}
+            onPress={onPaste}
           />
         </ButtonRow>
       </Card>

@@ -7,6 +7,7 @@ const ADDRESS = "(add?ress?e?|addr|direccion)";
 const GROUP = "(group|gruppen?|groupe|grupo)";
 const BUILDING = "(building|gebaude|batiment|edificio)";
 const PLACE = "(location|standort|ort|emplacement|lieu|ubicacion)";
+const HOST = "(host|hote|client(host)?|computer|rechner|dns)";
 
 /** The word alone, or with its companion on either side: "IP address", "Adresse IP". */
 const phrase = (word, companion) => `${companion}?${word}${companion}?`;
@@ -14,26 +15,35 @@ const phrase = (word, companion) => `${companion}?${word}${companion}?`;
 // Each field's headings, the surest first. A bare "ID" is a row number or an asset tag.
 const HEADINGS = {
   host: [
-    phrase("(lan|static)?ipv?", ADDRESS),
+    phrase(`(${phrase("(lan|static|client)?ipv?", ADDRESS)})`, DEVICE),
     ADDRESS,
     "host|hote",
-    "hostname",
+  ],
+  mac: [
+    phrase(
+      `(${phrase("(lan|ethernet|wired)?mac(lan|ethernet)?", ADDRESS)})`,
+      DEVICE,
+    ),
+    `(physical|physische|hardware|hw|ethernet)${ADDRESS}|${ADDRESS}(physique|fisica)`,
+  ],
+  port: [
+    phrase("((tcp|telnet)(port|puerto)|(port|puerto)(tcp|telnet))", NUMBER),
+    phrase("(port|puerto)", NUMBER),
   ],
   name: [
-    `${NAME}|${DEVICE}${NAME}|${NAME}${DEVICE}`,
+    phrase(NAME, DEVICE),
     phrase(ROOM, NAME),
     phrase(ROOM, NUMBER),
     "label|bezeichnung|libelle",
     DEVICE,
-    "host(name)?",
+    `host|${HOST}${NAME}|${NAME}${HOST}`,
     PLACE,
   ],
-  port: [phrase("(tcp|telnet)?(port|puerto)(tcp|telnet)?", NUMBER)],
-  mac: [
-    phrase("(lan|ethernet|wired)?mac(lan|ethernet)?", ADDRESS),
-    `(physical|physische|hardware|ethernet)${ADDRESS}|${ADDRESS}(physique|fisica)`,
-  ],
   group: [phrase(GROUP, NAME), phrase(BUILDING, NAME), PLACE, "site|campus"],
+  note: [
+    "not[ea]s?|notiz(en)?",
+    "(comment|remark|commentaire|remarque|comentario)s?|observaciones|kommentare?|(be|an)merkung(en)?",
+  ],
   deviceId: [`${DEVICE}id|id${DEVICE}`],
   wakeAddress: [
     `(wake|wol|weck)${ADDRESS}|${ADDRESS}(reveil|activacion)`,
@@ -41,7 +51,7 @@ const HEADINGS = {
   ],
   inputs: ["inputsettings"],
   paced: ["paced"],
-  macLearnt: ["maclearnt"],
+  starred: ["starred"],
 };
 
 const PATTERNS = Object.entries(HEADINGS).map(([field, sources]) => [
@@ -49,11 +59,11 @@ const PATTERNS = Object.entries(HEADINGS).map(([field, sources]) => [
   sources.map((source) => new RegExp(`^(${source})$`)),
 ]);
 
-/** In the order in which they claim a column that two of them could use. */
-export const COLUMN_FIELDS = Object.keys(HEADINGS);
+const MAX_HEADING = 80;
 
 /** The fields that a cell could be the heading of, each with its rank (0 is surest). */
 export function readHeading(cell) {
+  if (!cell || cell.length > MAX_HEADING) return {};
   const letters = cell
     .toLowerCase()
     .normalize("NFD")
@@ -65,7 +75,3 @@ export function readHeading(cell) {
   ]);
   return Object.fromEntries(ranks.filter(([, rank]) => rank >= 0));
 }
-
-/** The fields that these cells name. */
-export const fieldsNamed = (cells) =>
-  new Set(cells.flatMap((cell) => Object.keys(readHeading(cell))));

@@ -1,0 +1,49 @@
+import { dropApostrophes } from "@/src/utils/inventory/apostrophes";
+import InventoryError from "@/src/utils/inventory/InventoryError";
+import {
+  checkRowCount,
+  MAX_CELL,
+  MAX_COLUMNS,
+} from "@/src/utils/inventory/limits";
+import { tidy } from "@/src/utils/monitors/fields";
+import { parseMac, squeeze } from "@/src/utils/network/address";
+
+// Titles and headers come on top of the rows that the limit counts.
+const SPARE_ROWS = 100;
+
+export const TOO_WIDE = { code: "tooWide" };
+
+export const hasWords = (text) => /[\p{L}\p{N}]/u.test(text);
+
+/** True for a mistyped address too: it tells monitors' rows from titles and headers. */
+export const looksLikeAddress = (cell = "") =>
+  /^\d+([.,]\d+){3}([:/][\d.]*)?$/.test(squeeze(cell));
+
+/** Twelve digits and nothing else are more often a serial number or a barcode. */
+export const looksLikeMac = (cell) =>
+  cell.length >= 12 && /\D/.test(cell) && parseMac(cell) !== null;
+
+/** What tools and people write for a value that they don't have. */
+export const meansNothing = (cell) =>
+  /^[[(<]?([-–—?*]+|#?n\/[as]|na|none|null|unknown|incomplete)[\])>]?$/i.test(
+    cell,
+  );
+
+/** A cell's text. Some tools write `="007"` where others write `'007`. */
+export function readCell(cell) {
+  const text = cell && tidy(cell.trim().slice(0, MAX_CELL));
+  return /^="([^"]*)"$/.exec(text)?.[1] ?? dropApostrophes(text);
+}
+
+/** Reads each `{ line, cells }`, keeps those with a letter or digit, and stops at the limits. */
+export function collectRows(records) {
+  const rows = [];
+  for (const record of records) {
+    if (record.cells.slice(MAX_COLUMNS).some(hasWords))
+      throw new InventoryError(TOO_WIDE);
+    const cells = record.cells.slice(0, MAX_COLUMNS).map(readCell);
+    if (cells.some(hasWords)) rows.push({ ...record, cells });
+    checkRowCount(rows.length - SPARE_ROWS);
+  }
+  return rows;
+}
