@@ -2,10 +2,10 @@ import { setStringAsync } from "expo-clipboard";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import QRCode from "react-native-qrcode-svg";
 
 import { CARD_RADIUS } from "@/constants/metrics";
 import { PAPER } from "@/constants/palettes";
+import QrCode from "@/src/components/features/sharing/QrCode";
 import Sheet from "@/src/components/layout/Sheet";
 import ButtonRow from "@/src/components/ui/ButtonRow";
 import Paragraph from "@/src/components/ui/Paragraph";
@@ -29,12 +29,7 @@ export default function ShareSheet({ monitor, onClose }) {
         aria-label={t("sharing.code", { name: monitor.name })}
         style={styles.paper}
       >
-        <QRCode
-          value={link}
-          size={200}
-          color={PAPER.ink}
-          backgroundColor={PAPER.ground}
-        />
+        <QrCode text={link} size={200} />
       </View>
       <Paragraph centred>{t("sharing.help")}</Paragraph>
       <Words selectable size="tiny" weight="regular" tone="muted" centred>
