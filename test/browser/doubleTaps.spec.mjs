@@ -1,11 +1,6 @@
+import { centreOf } from "./harness/devices.mjs";
 import { expect, test } from "./harness/index.mjs";
 import { changesTo } from "./harness/samples.mjs";
-
-async function centreOf(control) {
-  await control.hover();
-  const { x, y, width, height } = await control.boundingBox();
-  return [x + width / 2, y + height / 2];
-}
 
 test("a double tap on a row does not press what Control has in that place", async ({
   app,
@@ -48,4 +43,22 @@ test("a double tap neither skips a preview nor closes the sheet that it opened",
   await doubleTap("Options for Hall");
   await expect(app.sheet("Hall")).toBeVisible();
   expect((await phone.stored()).monitors).toHaveLength(1);
+});
+
+test("a slow and inexact double tap presses nothing in the sheet that it opened", async ({
+  app,
+  page,
+  phone,
+}) => {
+  await phone.open({ active: "Room 4", clock: true });
+  await app.tap("More settings");
+  await expect(app.button("Sound mode")).toContainText("Classroom");
+  await app.button("Sound mode").hover();
+  const [x, y] = await centreOf(app.button("Sound mode"));
+  await phone.withTimeStopped(async () => {
+    await page.mouse.click(x, y);
+    for (let frame = 0; frame < 25; frame += 1) await page.clock.runFor(16);
+    await page.mouse.click(x + 40, y + 10);
+  });
+  await expect(app.radio("Classroom")).toBeChecked();
 });

@@ -1,4 +1,5 @@
 import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
+import { useLayoutEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { Modal, StyleSheet, useWindowDimensions, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
@@ -7,18 +8,30 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { CARD_RADIUS, GUTTER, READING_WIDTH } from "@/constants/metrics";
 import SheetFailure from "@/src/components/layout/SheetFailure";
 import RoundButton from "@/src/components/ui/RoundButton";
-import TapShield, { shieldTap } from "@/src/components/ui/TapShield";
+import TapShield, {
+  noteTap,
+  shieldSheet,
+  shieldTap,
+} from "@/src/components/ui/TapShield";
 import Words from "@/src/components/ui/Words";
 import themedStyles from "@/src/hooks/theme/themedStyles";
 
 const SLIDE_IN = { duration: 180 };
+const FULL_HEIGHT = { snapPoints: ["100%"], enableDynamicSizing: false };
 
 /**
  * A bottom sheet, open while mounted. The Modal around it takes the back button and keeps
  * TalkBack and the keyboard inside. With a `label` in place of a `title` it has no heading,
- * and closes only by its own buttons or the back button.
+ * and closes only by its own buttons or the back button. A `tall` one fills the window, so
+ * that a field at its top stays put and clear of the keyboard.
  */
-export default function Sheet({ title, label = title, onClose, children }) {
+export default function Sheet({
+  title,
+  label = title,
+  tall,
+  onClose,
+  children,
+}) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { top, bottom, left, right } = useSafeAreaInsets();
@@ -27,6 +40,7 @@ export default function Sheet({ title, label = title, onClose, children }) {
     right,
     (useWindowDimensions().width - READING_WIDTH) / 2,
   );
+  useLayoutEffect(shieldSheet, []);
 
   return (
     <Modal
@@ -41,7 +55,8 @@ export default function Sheet({ title, label = title, onClose, children }) {
           style={[StyleSheet.absoluteFill, styles.scrim]}
           onStartShouldSetResponder={() => Boolean(title)}
           onResponderRelease={(event) => {
-            shieldTap(event);
+            noteTap(event);
+            shieldTap();
             onClose();
           }}
         />
@@ -61,6 +76,7 @@ export default function Sheet({ title, label = title, onClose, children }) {
           topInset={top + GUTTER}
           onClose={onClose}
           style={[styles.sheet, { marginHorizontal: margin }]}
+          {...(tall && FULL_HEIGHT)}
         >
           <BottomSheetScrollView keyboardShouldPersistTaps="handled">
             <View style={[styles.content, { paddingBottom: bottom + 20 }]}>

@@ -2,7 +2,7 @@ import { Pressable, StyleSheet } from "react-native";
 
 import { DIMMED } from "@/constants/metrics";
 import { feelTap } from "@/src/components/ui/haptics";
-import { shieldTap } from "@/src/components/ui/TapShield";
+import { noteTap, shieldTap } from "@/src/components/ui/TapShield";
 
 /**
  * The base of all that can be pressed: its role and state, and a look and a tick when it is.
@@ -20,7 +20,8 @@ export default function Tappable({
   ...rest
 }) {
   const press = (event) => {
-    if (!repeatable) shieldTap(event);
+    noteTap(event);
+    if (!repeatable) shieldTap();
     onPress();
     feelTap();
   };
