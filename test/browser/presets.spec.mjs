@@ -1,3 +1,4 @@
+import { onPhoneAndTablet } from "./harness/devices.mjs";
 import { expect, test } from "./harness/index.mjs";
 import { LESSON, changesTo } from "./harness/samples.mjs";
 
@@ -15,7 +16,7 @@ test("the only saved monitor, fully off, shows the laptop's input one tap after 
   await app.fill({ Name: "Room 4", "IP address": panel.host });
   await app.tap("Save");
   await app.row("Room 4").click();
-  await app.dismissToast("MAC address saved.");
+  await app.expectText("MAC address saved.");
   await app.radio("USB Type-C").click();
   await app.tap("Presets", "New preset", "Save");
   await expect(app.button("Start lesson")).toBeVisible();
@@ -104,36 +105,69 @@ test("a preset names the step that failed, and can be retried or cancelled", asy
   expect(changesTo(library)).toEqual([]);
 });
 
-test("presets are changed, renamed and deleted without touching the monitor", async ({
-  app,
-  phone,
-  school,
-}) => {
-  await phone.open({ active: "Room 4", prefs });
-  await app.tap("Presets", "New preset", "Save");
-  await app.expectText("Enter a name.");
-  await app.fill({ Name: "start LESSON" });
-  await app.tap("Save");
-  await app.expectText("This name is already in use.");
-  await app.tap("Back", "Discard", "Presets", "Edit Start lesson");
+onPhoneAndTablet(() => {
+  test("presets are changed, renamed and deleted without touching the monitor", async ({
+    app,
+    phone,
+    school,
+  }) => {
+    await phone.open({ active: "Room 4", prefs });
+    await app.tap("Presets", "New preset", "Save");
+    await app.expectText("Enter a name.");
+    await app.fill({ Name: "start LESSON" });
+    await app.tap("Save");
+    await app.expectText("This name is already in use.");
+    await app.tap("Back", "Discard", "Presets", "Edit Start lesson");
 
-  await app.fill({ Name: "Film" });
-  for (const name of ["Brightness", "Sound mode"])
-    await app.checkbox(name).click();
-  await app.tap("Increase Volume", "Sound mode");
-  await app.radio("Movie").click();
-  await app.tap("Save");
-  await expect(app.button("Film")).toBeVisible();
-  expect((await phone.stored()).prefs.presets).toEqual([
-    {
-      ...LESSON,
-      name: "Film",
-      values: { input: "hdmi2", volume: 36, mute: false, soundMode: "movie" },
-    },
-  ]);
+    await app.fill({ Name: "Film" });
+    await expect(app.button("Sound mode")).toBeDisabled();
+    for (const name of ["Brightness", "Sound mode"])
+      await app.checkbox(name).click();
+    await app.tap("Increase Volume", "Sound mode");
+    await app.radio("Movie").click();
+    await app.tap("Save");
+    await expect(app.button("Film")).toBeVisible();
+    expect((await phone.stored()).prefs.presets).toEqual([
+      {
+        ...LESSON,
+        name: "Film",
+        values: { input: "hdmi2", volume: 36, mute: false, soundMode: "movie" },
+      },
+    ]);
 
-  await app.tap("Presets", "Edit Film", "Delete", "Delete");
-  await app.expectRoom("Room 4");
-  await expect(app.button("Film")).toBeHidden();
-  expect(changesTo(school.panel("Room 4"))).toEqual([]);
+    await app.tap("Presets", "Edit Film", "Delete", "Delete");
+    await app.expectRoom("Room 4");
+    await expect(app.button("Film")).toBeHidden();
+    expect(changesTo(school.panel("Room 4"))).toEqual([]);
+  });
+
+  test("a preset follows its input when that is renamed, and no two inputs read the same", async ({
+    app,
+    phone,
+    school,
+  }) => {
+    await phone.open({
+      active: "Room 4",
+      monitors: [
+        { panel: "Room 4", inputs: { dp: { name: "Laptop" } } },
+        { panel: "Lab 2", inputs: { vga: { name: "Laptop" } } },
+      ],
+      prefs,
+    });
+    await app.tap("More settings", "Inputs");
+    await app.fill({ DisplayPort: "hdmi 1" });
+    await app.tap("Save");
+    await app.expectText("This name is already in use.");
+    await app.fill({ DisplayPort: "Desk PC" });
+    await app.tap("Save");
+    await expect(app.heading("Advanced")).toBeVisible();
+    await app.tap("Back", "Presets");
+    await expect(app.button("Edit Start lesson")).toContainText("Desk PC");
+
+    await app.tap("Close", "Start lesson");
+    await app.expectText("“Start lesson” is set");
+    expect(school.panel("Room 4").values.input).toBe("dp");
+    await app.tap("Room 4, change room", "Lab 2", "Start lesson");
+    await expect.poll(() => school.panel("Lab 2").values.input).toBe("vga");
+  });
 });

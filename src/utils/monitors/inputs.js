@@ -25,16 +25,23 @@ const readNames = formReader(
   Object.fromEntries(INPUTS.map(({ value }) => [value, FIELDS.label])),
 );
 
-/** Gives `{ inputs }` with only what differs from the defaults, or `{ errors }`. */
-export function readInputsDraft(draft) {
+/**
+ * Gives `{ inputs }` with only what differs from the defaults, or `{ errors }`. No two inputs
+ * may read the same, and one with no name reads as `labelOf(input)`.
+ */
+export function readInputsDraft(draft, labelOf) {
   const { values: names, errors } = readNames(draft);
   if (errors) return { errors };
   const inputs = {};
-  const taken = new Set();
+  const taken = new Set(
+    INPUTS.filter(
+      ({ value, standard }) =>
+        !names[value] && (standard || draft[shownField(value)]),
+    ).map(({ value }) => nameKey(labelOf(value))),
+  );
   for (const { value, standard } of INPUTS) {
     const [name, shown] = [names[value], draft[shownField(value)]];
     if (name) {
-      // Presets find an input by its name.
       if (taken.has(nameKey(name))) return { errors: { [value]: "nameTaken" } };
       taken.add(nameKey(name));
       inputs[value] = { name };

@@ -9,7 +9,7 @@ import Mark from "@/src/components/ui/Mark";
 import Paragraph from "@/src/components/ui/Paragraph";
 import Tappable from "@/src/components/ui/Tappable";
 import useForm from "@/src/hooks/forms/useForm";
-import { reviseMonitors } from "@/src/store/monitorActions";
+import { saveInputs } from "@/src/store/presetActions";
 import {
   inputsDraftOf,
   readInputsDraft,
@@ -19,16 +19,17 @@ import {
 /** Renames a monitor's inputs, and chooses which of them Control shows. */
 export default function InputsForm({ monitor }) {
   const { t } = useTranslation();
+  const labelOf = (input) => t(`option.input.${input}`);
   const form = useForm(
     () => inputsDraftOf(monitor),
     (draft) => {
-      const { inputs, errors } = readInputsDraft(draft);
-      return errors ? { errors } : reviseMonitors([monitor.id], { inputs });
+      const { inputs, errors } = readInputsDraft(draft, labelOf);
+      return errors ? { errors } : saveInputs(monitor.id, inputs);
     },
   );
 
   function row({ value }) {
-    const input = t(`option.input.${value}`);
+    const input = labelOf(value);
     const shown = form.draft[shownField(value)];
     return (
       <View key={value} style={styles.row}>

@@ -1,11 +1,9 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { PARAMS } from "@/constants/params";
-import ParamControl from "@/src/components/features/params/ParamControl";
+import PresetLine from "@/src/components/features/presets/PresetLine";
 import ConfirmSheet from "@/src/components/layout/ConfirmSheet";
 import FormPage from "@/src/components/layout/FormPage";
-import ButtonRow from "@/src/components/ui/ButtonRow";
 import Card from "@/src/components/ui/Card";
 import Field from "@/src/components/ui/Field";
 import PillButton from "@/src/components/ui/PillButton";
@@ -15,10 +13,10 @@ import { useSavedStore } from "@/src/store/savedStore";
 import { useSessionStore } from "@/src/store/sessionStore";
 import { inputsToShow } from "@/src/utils/monitors/inputs";
 import {
-  inputFor,
   PRESET_KEYS,
   presetFrom,
   startingValue,
+  valuesFor,
   withValue,
 } from "@/src/utils/monitors/presets";
 
@@ -34,11 +32,7 @@ export default function PresetForm({ monitor, preset }) {
     savePreset,
   );
   const [deleting, setDeleting] = useState(false);
-
-  const { values } = form.draft;
-  const kept = PRESET_KEYS.filter((key) => key in values);
-  const keep = (key, value) =>
-    form.change(withValue(form.draft, key, value, monitor));
+  const values = valuesFor(form.draft, monitor);
 
   return (
     <FormPage form={form} title={t(preset ? "presets.edit" : "presets.add")}>
@@ -49,45 +43,23 @@ export default function PresetForm({ monitor, preset }) {
           {...form.field("name")}
         />
       </Card>
-      <Card caption={t("presets.keep")}>
-        <ButtonRow>
-          {PRESET_KEYS.map((key) => (
-            <PillButton
-              key={key}
-              compact
-              role="checkbox"
-              text={t(PARAMS[key].label)}
-              icon={
-                key in values ? "checkbox-marked" : "checkbox-blank-outline"
-              }
-              checked={key in values}
-              onPress={() =>
-                keep(key, key in values ? null : startingValue(key, present))
-              }
-            />
-          ))}
-        </ButtonRow>
+      <Card ruled caption={t("presets.keep")}>
+        {PRESET_KEYS.map((key) => (
+          <PresetLine
+            key={key}
+            name={key}
+            monitor={monitor}
+            options={
+              key === "input" ? inputsToShow(monitor, values.input) : undefined
+            }
+            kept={key in values}
+            value={values[key] ?? startingValue(key, present)}
+            onChange={(value) =>
+              form.change(withValue(form.draft, key, value, monitor))
+            }
+          />
+        ))}
       </Card>
-      {kept.length > 0 && (
-        <Card caption={t("presets.values")} ruled>
-          {kept.map((key) => (
-            <ParamControl
-              key={key}
-              name={key}
-              monitor={monitor}
-              options={
-                key === "input"
-                  ? inputsToShow(monitor, values.input)
-                  : undefined
-              }
-              value={
-                key === "input" ? inputFor(form.draft, monitor) : values[key]
-              }
-              onChange={(value) => keep(key, value)}
-            />
-          ))}
-        </Card>
-      )}
       {preset && (
         <PillButton
           text={t("common.delete")}
