@@ -5,6 +5,7 @@ export const TEXT_SIZES = {
   lead: 18,
   heading: 20,
   title: 24,
+  figure: 32,
 };
 
 export const FONTS = {
@@ -15,6 +16,8 @@ export const FONTS = {
 };
 
 export const TARGET = 48;
+/** For a tablet that is worked standing up. */
+export const LARGE_TARGET = 72;
 export const GUTTER = 12;
 export const GAP = 8;
 export const CARD_RADIUS = 25;

@@ -5,6 +5,7 @@ import { ADVANCED_KEYS, keysWhere } from "@/constants/params";
 import SessionBanners from "@/src/components/features/control/SessionBanners";
 import SessionHeader from "@/src/components/features/control/SessionHeader";
 import LiveParam from "@/src/components/features/params/LiveParam";
+import RoomCheck from "@/src/components/features/rooms/RoomCheck";
 import ShareSheet from "@/src/components/features/sharing/ShareSheet";
 import Page from "@/src/components/layout/Page";
 import Card from "@/src/components/ui/Card";
@@ -47,6 +48,7 @@ export default function AdvancedScreen() {
       {sharing && (
         <ShareSheet monitor={monitor} onClose={() => setSharing(false)} />
       )}
+      <RoomCheck monitor={monitor} />
     </Page>
   );
 }

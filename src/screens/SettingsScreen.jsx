@@ -39,6 +39,14 @@ export default function SettingsScreen({ navigation }) {
       </Card>
       <Card ruled>
         <LanguageRow />
+        <CardRow
+          role="switch"
+          icon="lightbulb-on-outline"
+          title={t("settings.keepScreenOn")}
+          detail={t("settings.keepScreenOnHelp")}
+          checked={prefs.keepScreenOn}
+          onPress={() => savePrefs({ keepScreenOn: !prefs.keepScreenOn })}
+        />
       </Card>
       <Card ruled caption={t("list.title")}>
         <CardRow

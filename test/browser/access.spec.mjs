@@ -110,7 +110,7 @@ test("power, input, audio and picture fit 390 × 844, with thumb-sized targets",
     .or(app.slider())
     .or(app.switch())
     .all();
-  expect(controls).toHaveLength(27);
+  expect(controls).toHaveLength(28);
   for (const control of controls) {
     const { y, width, height } = await control.boundingBox();
     expect(y + height).toBeLessThanOrEqual(844);

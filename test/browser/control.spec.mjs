@@ -15,7 +15,7 @@ test("Control works the panel, and follows the panel's own buttons", async ({
 }) => {
   for (const name of ["Mute", "Freeze", "Blank"])
     await app.switch(name).click();
-  await app.drag("Brightness", 40);
+  await app.drag("Brightness", 43);
   await app.tap("Decrease Brightness");
   await app.button("Increase Volume").click({ clickCount: 3 });
   await expect
@@ -24,8 +24,8 @@ test("Control works the panel, and follows the panel's own buttons", async ({
       mute: true,
       freeze: true,
       videoMute: true,
-      brightness: 39,
-      volume: 23,
+      brightness: 40,
+      volume: 35,
     });
 
   await app.button("Decrease Volume").hover();
@@ -110,7 +110,7 @@ test("Advanced sets every other parameter, and follows the panel", async ({
     await app.radio(option).click();
     await expect(app.button(picker)).toContainText(option);
   }
-  await app.switch("Video mute").click();
+  await app.switch("Blank").click();
 
   await expect
     .poll(() => panel.values)

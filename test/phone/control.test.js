@@ -70,7 +70,7 @@ test("the panel ends on TalkBack's last value, and the thumb follows it again", 
 test("a panel that is powered off is woken by three magic packets", async () => {
   const room = await inRoom4();
   await tap("Power off");
-  await see(/^The monitor was switched off/);
+  await see("Room 4 seems to be off");
   await see("Disconnected");
   expect(room.power).toBe("eco");
 

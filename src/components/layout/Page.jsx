@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { GAP, GUTTER, READING_WIDTH } from "@/constants/metrics";
 import Footer from "@/src/components/layout/Footer";
+import PinnedBar, { BAR_OVERLAP } from "@/src/components/layout/PinnedBar";
 
 const KEYBOARD_AWARE = {
   // Room between a field and the keyboard, for the field's hint or error and for the footer.
@@ -15,10 +16,21 @@ const KEYBOARD_AWARE = {
   mode: "layout",
 };
 
-/** A screen: its header over a column that scrolls. One with fields has a `footer`, which rides on the keyboard. */
-export default function Page({ ref, header, footer, fullWidth, children }) {
+/**
+ * A screen: its header over a column that scrolls. One with fields has a `footer`, which
+ * rides on the keyboard. `pinned` buttons float at the foot.
+ */
+export default function Page({
+  ref,
+  header,
+  footer,
+  pinned,
+  fullWidth,
+  children,
+}) {
   const { bottom } = useSafeAreaInsets();
   const Scroller = footer ? KeyboardAwareScrollView : ScrollView;
+  const clearance = pinned ? BAR_OVERLAP : footer ? 0 : bottom;
   return (
     <View style={styles.page}>
       {header}
@@ -32,12 +44,13 @@ export default function Page({ ref, header, footer, fullWidth, children }) {
           style={[
             styles.column,
             !fullWidth && styles.narrow,
-            { paddingBottom: GUTTER + (footer ? 0 : bottom) },
+            { paddingBottom: GUTTER + clearance },
           ]}
         >
           {children}
         </View>
       </Scroller>
+      {pinned && <PinnedBar>{pinned}</PinnedBar>}
       {footer && (
         <KeyboardStickyView offset={{ opened: bottom }}>
           <Footer>{footer}</Footer>

@@ -31,11 +31,11 @@ export default function Banner({
   useAnnouncement(title ?? message);
   return (
     <View role={tone === "bad" ? "alert" : "status"} style={styles.banner}>
-      <View style={styles.row}>
+      <View style={[styles.row, title && styles.fromTop]}>
         <Glyph name={icon} tone={tone} />
         <View style={styles.text}>
           {title && (
-            <Words weight="bold" tone={tone}>
+            <Words weight="bold" tone={tone === "accent" ? "ink" : tone}>
               {title}
             </Words>
           )}
@@ -74,6 +74,7 @@ const useStyles = themedStyles((palette) => ({
     gap: 10,
     paddingHorizontal: 4,
   },
+  fromTop: { alignItems: "flex-start" },
   text: { flex: 1, gap: 2 },
   dismiss: { margin: -10 },
 }));

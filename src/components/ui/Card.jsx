@@ -5,8 +5,15 @@ import { CARD_RADIUS, GUTTER } from "@/constants/metrics";
 import Caption from "@/src/components/ui/Caption";
 import themedStyles from "@/src/hooks/theme/themedStyles";
 
-/** A rounded ground under a caption. With `ruled`, a line divides its children. */
-export default function Card({ caption, ruled, style, children, ...rest }) {
+/** A rounded ground under a caption. With `ruled`, a line divides its children. With `grow`, it takes spare height. */
+export default function Card({
+  caption,
+  ruled,
+  grow,
+  style,
+  children,
+  ...rest
+}) {
   const styles = useStyles();
   const rule = (child, index) => (
     <View key={child.key} style={index > 0 && styles.ruledRow}>
@@ -14,9 +21,17 @@ export default function Card({ caption, ruled, style, children, ...rest }) {
     </View>
   );
   return (
-    <View>
+    <View style={grow && styles.grown}>
       {caption && <Caption>{caption}</Caption>}
-      <View style={[styles.card, ruled && styles.ruled, style]} {...rest}>
+      <View
+        style={[
+          styles.card,
+          ruled && styles.ruled,
+          grow && styles.grown,
+          style,
+        ]}
+        {...rest}
+      >
         {ruled ? Children.toArray(children).map(rule) : children}
       </View>
     </View>
@@ -30,6 +45,7 @@ const useStyles = themedStyles((palette) => ({
     gap: GUTTER,
     backgroundColor: palette.card,
   },
+  grown: { flexGrow: 1 },
   ruled: { paddingVertical: 2, gap: 0 },
   ruledRow: { borderTopWidth: 1, borderTopColor: palette.line },
 }));

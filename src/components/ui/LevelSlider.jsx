@@ -1,15 +1,18 @@
-import Slider from "@react-native-community/slider";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { UNKNOWN } from "@/constants/marks";
-import { DIMMED, TARGET } from "@/constants/metrics";
+import { DIMMED } from "@/constants/metrics";
 import RoundButton from "@/src/components/ui/RoundButton";
+import SliderTrack from "@/src/components/ui/SliderTrack";
 import Tag from "@/src/components/ui/Tag";
 import Words from "@/src/components/ui/Words";
 import useHoldToRepeat from "@/src/hooks/interaction/useHoldToRepeat";
-import usePalette from "@/src/hooks/theme/usePalette";
+
+// A held button covers the range at the same pace whatever its stride.
+const MS_PER_UNIT = 80;
+const LARGE_BUTTON = { look: "plain", size: 64 };
 
 // prettier-ignore
 const KEY_STEPS = {
@@ -19,7 +22,8 @@ const KEY_STEPS = {
 
 /**
  * A number between minus and plus buttons. `onSlide` gets the values on the way, and
- * `onChange` the one that a finger lets go of. A null `value` is unknown.
+ * `onChange` the one that a finger lets go of. A null `value` is unknown, and an `unset` one
+ * only a default. The buttons move to the next multiple of `stride`.
  */
 export default function LevelSlider({
   label,
@@ -27,12 +31,15 @@ export default function LevelSlider({
   min,
   max,
   value,
+  unset,
+  stride = 1,
+  large,
   disabled,
   onSlide,
   onChange,
 }) {
   const { t } = useTranslation();
-  const palette = usePalette();
+  const [swipes, setSwipes] = useState(0);
   // While a finger holds the thumb, nothing else moves it.
   const [held, setHeld] = useState(null);
   if (disabled && held !== null) setHeld(null);
@@ -42,47 +49,65 @@ export default function LevelSlider({
     const next = Math.min(max, Math.max(min, shown + by));
     if (next !== shown) onSlide(next);
   };
-  const cannotStep = disabled || shown === null;
-  const minus = useHoldToRepeat(() => step(-1), cannotStep);
-  const plus = useHoldToRepeat(() => step(1), cannotStep);
+  const repeat = {
+    everyMs: stride * MS_PER_UNIT,
+    disabled: disabled || shown === null,
+  };
+  const minus = useHoldToRepeat(
+    () => step(-(shown % stride || stride)),
+    repeat,
+  );
+  const plus = useHoldToRepeat(() => step(stride - (shown % stride)), repeat);
+  const valueText =
+    shown === null
+      ? t("common.unknown")
+      : unset
+        ? t("common.notSet")
+        : undefined;
 
   return (
-    <View style={styles.frame}>
-      <View style={styles.heading}>
+    <View style={[styles.frame, large && styles.large]}>
+      <View
+        aria-disabled={disabled}
+        style={[styles.heading, disabled && styles.dimmed]}
+      >
         <View style={styles.titles}>
-          <Words weight="strong">{label}</Words>
+          <Words size={large ? "heading" : "body"} weight="strong">
+            {label}
+          </Words>
           {tag && <Tag>{tag}</Tag>}
         </View>
-        <Words size="heading" weight="bold">
-          {shown ?? UNKNOWN}
+        {unset && (
+          <Words size="small" weight="regular" tone="muted">
+            {t("common.notSet")}
+          </Words>
+        )}
+        <Words
+          size={large ? "figure" : "heading"}
+          weight={unset ? "regular" : "bold"}
+          tone={unset ? "muted" : "ink"}
+        >
+          {unset ? `(${shown})` : (shown ?? UNKNOWN)}
         </Words>
       </View>
       <View style={styles.controls}>
         <RoundButton
           icon="minus"
           label={t("common.decrease", { label })}
+          {...(large && LARGE_BUTTON)}
           {...minus}
         />
-        <Slider
-          // Disabled in mid-drag, the native slider would never end that drag.
-          key={disabled}
+        <SliderTrack
+          // A drag that a swipe or disabling cuts short never ends, so a new track takes over.
+          key={`${swipes} ${disabled}`}
           accessibilityLabel={label}
           accessibilityHint={tag}
-          aria-valuemin={min}
-          aria-valuemax={max}
-          aria-valuenow={shown ?? min}
-          aria-valuetext={shown === null ? t("common.unknown") : undefined}
-          // Android reads no aria-value here.
-          accessibilityValue={{
-            text: shown === null ? t("common.unknown") : "",
-          }}
-          aria-disabled={disabled}
-          tabIndex={disabled ? -1 : 0}
-          disabled={disabled}
-          minimumValue={min}
-          maximumValue={max}
-          step={1}
+          {...{ min, max, valueText, disabled }}
           value={shown ?? min}
+          onSwipe={() => {
+            setHeld(null);
+            setSwipes(swipes + 1);
+          }}
           onSlidingStart={setHeld}
           onValueChange={(next) => {
             // TalkBack changes the value with no start and no end.
@@ -98,18 +123,11 @@ export default function LevelSlider({
             event.preventDefault();
             step(KEY_STEPS[event.key]);
           }}
-          trackHeight={6}
-          thumbSize={20}
-          // `style` goes to a wrapper. Only a prop reaches the SeekBar, which takes the touches.
-          minHeight={TARGET}
-          minimumTrackTintColor={palette.accent}
-          maximumTrackTintColor={palette.track}
-          thumbTintColor={shown === null ? palette.track : palette.accent}
-          style={[styles.slider, disabled && styles.dimmed]}
         />
         <RoundButton
           icon="plus"
           label={t("common.increase", { label })}
+          {...(large && LARGE_BUTTON)}
           {...plus}
         />
       </View>
@@ -119,6 +137,7 @@ export default function LevelSlider({
 
 const styles = StyleSheet.create({
   frame: { paddingTop: 10 },
+  large: { paddingBottom: 10, paddingHorizontal: 4, gap: 4 },
   heading: {
     flexDirection: "row",
     alignItems: "center",
@@ -133,7 +152,5 @@ const styles = StyleSheet.create({
     columnGap: 10,
   },
   controls: { flexDirection: "row", alignItems: "center", gap: 6 },
-  // A browser that took a drag over for scrolling would never report its end.
-  slider: { flex: 1, height: TARGET, touchAction: "none" },
   dimmed: { opacity: DIMMED },
 });

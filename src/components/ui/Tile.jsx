@@ -3,33 +3,44 @@ import Tappable from "@/src/components/ui/Tappable";
 import Words from "@/src/components/ui/Words";
 import themedStyles from "@/src/hooks/theme/themedStyles";
 
-/** An icon over a word, lit while `checked`. */
+/** Largest first, each with the `width` that it needs. */
+export const TILE_SIZES = {
+  wide: { width: 220, iconSize: 38, textSize: "heading", besideText: 86 },
+  large: { width: 120, iconSize: 34, textSize: "lead" },
+  medium: { width: 90, iconSize: 30, textSize: "small" },
+  small: { width: 70, iconSize: 26, textSize: "tiny" },
+};
+
+/** An icon over a word, or in the "wide" size beside it, lit while `checked`. */
 export default function Tile({
   icon,
   text,
-  label = text,
+  note,
+  size,
   checked,
   style,
   ...rest
 }) {
   const styles = useStyles();
+  const { iconSize, textSize } = TILE_SIZES[size];
+  const wide = size === "wide";
   const tone = checked ? "onAccent" : "ink";
   return (
     <Tappable
-      label={label}
+      label={text}
       checked={checked}
-      style={[styles.tile, checked && styles.lit, style]}
+      style={[styles.tile, wide && styles.wide, checked && styles.lit, style]}
       {...rest}
     >
-      <Glyph name={icon} size={26} tone={tone} />
+      <Glyph name={icon} size={iconSize} tone={tone} />
       <Words
-        size="tiny"
+        size={textSize}
         weight="strong"
         tone={tone}
-        centred
+        centred={!wide}
         style={styles.text}
       >
-        {text}
+        {note ? `${text} ${note}` : text}
       </Words>
     </Tappable>
   );
@@ -37,15 +48,21 @@ export default function Tile({
 
 const useStyles = themedStyles((palette) => ({
   tile: {
-    minHeight: 68,
+    minHeight: 56,
     borderRadius: 18,
-    paddingVertical: 6,
-    paddingHorizontal: 1,
+    paddingVertical: 4,
     alignItems: "center",
     justifyContent: "center",
     gap: 2,
     backgroundColor: palette.glass,
   },
+  wide: {
+    flexDirection: "row",
+    justifyContent: "flex-start",
+    paddingLeft: 24,
+    paddingRight: 8,
+    gap: 16,
+  },
   lit: { backgroundColor: palette.accent },
-  text: { maxWidth: "100%" },
+  text: { maxWidth: "100%", flexShrink: 1 },
 }));

@@ -1,4 +1,3 @@
-import { useRoomStore } from "@/src/store/roomStore";
 import { useSessionStore } from "@/src/store/sessionStore";
 
 /** Whether the session takes commands. A quick reconnect keeps its values, and queues taps. */
@@ -9,9 +8,7 @@ export const takesCommands = ({ status, values, strangerMac }) =>
 
 /** Whether the controls of a monitor that is on can be used. */
 export default function useControlsEnabled() {
-  const asking = useRoomStore((room) => room.waiting !== null);
-  const isOn = useSessionStore(
+  return useSessionStore(
     (session) => takesCommands(session) && session.values.power !== "off",
   );
-  return isOn && !asking;
 }

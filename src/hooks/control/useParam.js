@@ -1,5 +1,4 @@
 import useControlsEnabled from "@/src/hooks/control/useControlsEnabled";
-import { whenInRoom } from "@/src/store/roomStore";
 import {
   setValue,
   slideValue,
@@ -11,7 +10,7 @@ export default function useParam(key) {
   return {
     value: useSessionStore((session) => session.values[key]),
     disabled: !useControlsEnabled(),
-    onChange: (value) => whenInRoom(() => setValue(key, value)),
-    onSlide: (value) => whenInRoom(() => slideValue(key, value)),
+    onChange: (value) => setValue(key, value),
+    onSlide: (value) => slideValue(key, value),
   };
 }

@@ -1,18 +1,17 @@
 import { useEffect, useEffectEvent, useState } from "react";
 
-const REPEAT_MS = 70;
-
 /** Props for a button that acts on a tap, and again and again while it is held. */
-export default function useHoldToRepeat(action, disabled) {
+export default function useHoldToRepeat(action, { everyMs, disabled }) {
   const [held, setHeld] = useState(false);
   const repeat = useEffectEvent(action);
   if (held && disabled) setHeld(false);
 
   useEffect(() => {
     if (!held) return undefined;
-    const timer = setInterval(() => repeat(), REPEAT_MS);
+    repeat();
+    const timer = setInterval(() => repeat(), everyMs);
     return () => clearInterval(timer);
-  }, [held]);
+  }, [held, everyMs]);
 
   return {
     disabled,

@@ -63,3 +63,30 @@ export async function beyondTheKeyboard(surface) {
   }
   return left;
 }
+
+/** Words that break across two lines. */
+export const brokenWords = (surface) =>
+  surface.evaluate((root) => {
+    const texts = document.createTreeWalker(root, NodeFilter.SHOW_TEXT);
+    const broken = [];
+    while (texts.nextNode()) {
+      const node = texts.currentNode;
+      for (const { 0: word, index } of node.data.matchAll(/\p{L}+/gu)) {
+        const range = new Range();
+        range.setStart(node, index);
+        range.setEnd(node, index + word.length);
+        const lines = [...range.getClientRects()].map(({ top }) => top);
+        if (new Set(lines).size > 1) broken.push(word);
+      }
+    }
+    return broken;
+  });
+
+/** Whether all of a control is in the window, with nothing over its top or bottom edge. */
+export const inReach = (control) =>
+  control.evaluate((node) => {
+    const { x, width, top, bottom } = node.getBoundingClientRect();
+    return [top + 1, bottom - 1].every((y) =>
+      node.contains(document.elementFromPoint(x + width / 2, y)),
+    );
+  });

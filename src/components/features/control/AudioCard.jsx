@@ -1,36 +1,30 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
-import LiveParam from "@/src/components/features/params/LiveParam";
-import Card from "@/src/components/ui/Card";
+import LevelCard from "@/src/components/features/control/LevelCard";
+import PillButton from "@/src/components/ui/PillButton";
 import Tile from "@/src/components/ui/Tile";
+import useControlLayout from "@/src/hooks/control/useControlLayout";
 import useSwitch from "@/src/hooks/control/useSwitch";
 
 export default function AudioCard() {
   const { t } = useTranslation();
+  const { twoColumns, large } = useControlLayout();
+  const mute = { icon: "volume-off", ...useSwitch("mute") };
+  const size = large ? "large" : "small";
   return (
-    <Card caption={t("control.audio")} style={styles.card}>
-      <View style={styles.volume}>
-        <LiveParam name="volume" />
-      </View>
-      <Tile
-        icon="volume-off"
-        style={styles.mute}
-        {...useSwitch("mute", t("param.mute"))}
-      />
-    </Card>
+    <LevelCard
+      caption={t("control.audio")}
+      name="volume"
+      beside={
+        !twoColumns && <Tile size={size} style={styles[size]} {...mute} />
+      }
+      under={twoColumns && <PillButton large={large} {...mute} />}
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  card: {
-    paddingVertical: 2,
-    flexDirection: "row",
-    flexWrap: "wrap",
-    alignItems: "center",
-    gap: 0,
-    columnGap: 8,
-  },
-  volume: { flexGrow: 1000, flexBasis: 220 },
-  mute: { flexGrow: 1, minWidth: 72, marginVertical: 10 },
+  small: { minWidth: 68, minHeight: 68 },
+  large: { minWidth: 104, minHeight: 104 },
 });

@@ -1,22 +1,22 @@
 import { useTranslation } from "react-i18next";
 
 import StatusLine from "@/src/components/ui/StatusLine";
+import useSituation from "@/src/hooks/control/useSituation";
 import { useSessionStore } from "@/src/store/sessionStore";
-import { isUnderWay, useTaskStore } from "@/src/store/taskStore";
 
 const TONES = { connected: "good", connecting: "busy", disconnected: "bad" };
 
-/** The active monitor's connection. Between a wake's attempts it counts as connecting. */
+/** The active monitor's connection. Waiting for it to wake or restart counts as connecting. */
 export default function ConnectionStatus(props) {
   const { t } = useTranslation();
-  const waking = useTaskStore(isUnderWay);
+  const situation = useSituation();
+  const awaited = situation === "starting" || situation === "restarting";
   const status = useSessionStore((session) =>
-    waking && session.status === "disconnected" ? "connecting" : session.status,
-  );
-  const switchedOff = useSessionStore(
-    (session) => session.values.power === "off",
+    awaited && session.status === "disconnected"
+      ? "connecting"
+      : session.status,
   );
   const tone =
-    status === "disconnected" && switchedOff ? "muted" : TONES[status];
+    status === "disconnected" && situation === "off" ? "muted" : TONES[status];
   return <StatusLine tone={tone} text={t(`status.${status}`)} {...props} />;
 }

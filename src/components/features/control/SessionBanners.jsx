@@ -1,90 +1,63 @@
-import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { useShallow } from "zustand/react/shallow";
 
+import OffBanner from "@/src/components/features/control/OffBanner";
 import SubnetBanner from "@/src/components/features/editor/SubnetBanner";
+import CardBanner from "@/src/components/features/identity/CardBanner";
+import StrangerBanner from "@/src/components/features/identity/StrangerBanner";
 import OfflineBanner from "@/src/components/features/notices/OfflineBanner";
 import Banner from "@/src/components/ui/Banner";
 import useWording from "@/src/hooks/app/useWording";
-import { reviseMonitors } from "@/src/store/monitorActions";
+import useSituation from "@/src/hooks/control/useSituation";
 import { savePrefs, useSavedStore } from "@/src/store/savedStore";
-import {
-  dismissOverheating,
-  reconnect,
-  useSessionStore,
-} from "@/src/store/sessionStore";
-import { isUnderWay, useTaskStore } from "@/src/store/taskStore";
+import { reconnect, useSessionStore } from "@/src/store/sessionStore";
+import { useTaskStore } from "@/src/store/taskStore";
+
+/** Whether a wake has gone unanswered since the monitor was last connected. */
+function useWakeFailed() {
+  const connected = useSessionStore(({ status }) => status === "connected");
+  const failsNow = useTaskStore(({ error }) => error?.code === "noWake");
+  const [failedBefore, setFailedBefore] = useState(false);
+  const failed = !connected && (failsNow || failedBefore);
+  if (failed !== failedBefore) setFailedBefore(failed);
+  return failed;
+}
 
 /** Whatever stands between the user and the active monitor, and what to do about it. */
 export default function SessionBanners({ monitor }) {
   const { t } = useTranslation();
   const say = useWording();
-  const navigation = useNavigation();
-  const waking = useTaskStore(isUnderWay);
+  const situation = useSituation();
+  const wakeFailed = useWakeFailed();
+  const lastError = useSessionStore((session) => session.lastError);
   // Once read, the warning comes back only when it may explain a failure.
   const subnetNoted = useSavedStore((saved) => saved.prefs.subnetNoted);
-  const [status, lastError, strangerMac, overheating, power] = useSessionStore(
-    useShallow((session) => [
-      session.status,
-      session.lastError,
-      session.strangerMac,
-      session.overheating,
-      session.values.power,
-    ]),
-  );
-
-  const edit = {
-    text: t("control.editAddress"),
-    onPress: () =>
-      navigation.navigate("Editor", { id: monitor.id, focus: "host" }),
-  };
-  const accept = {
-    text: t("control.acceptMonitor"),
-    onPress: () =>
-      reviseMonitors([monitor.id], { mac: strangerMac, macLearnt: true }),
-  };
-  const retry = { text: t("control.tryAgain"), onPress: reconnect };
-  const onWillDo = lastError === "unreachable" && monitor.mac;
+  const failed = situation === "failed" || (situation === "off" && wakeFailed);
 
   return (
     <>
       <OfflineBanner />
-      {overheating && (
+      <StrangerBanner monitor={monitor} />
+      {failed && (
         <Banner
-          icon="thermometer-alert"
-          title={t("control.overheating")}
-          message={t("control.overheatingHelp")}
-          onDismiss={dismissOverheating}
+          message={say.problem({ code: lastError ?? "unreachable" })}
+          actions={[{ text: t("control.tryAgain"), onPress: reconnect }]}
         />
       )}
-      {strangerMac && (
-        <Banner
-          title={t("control.stranger")}
-          message={t("control.strangerHelp", {
-            name: monitor.name,
-            saved: monitor.mac,
-            found: strangerMac,
-          })}
-          actions={[edit, accept]}
-        />
+      {situation === "off" && !failed && <OffBanner monitor={monitor} />}
+      {situation === "standby" && (
+        <Banner tone="accent" icon="power-sleep" message={t("control.isOff")} />
       )}
-      {lastError && lastError !== "offline" && !waking && (
-        <Banner
-          message={say.problem({ code: lastError })}
-          actions={onWillDo ? [] : [retry]}
-        />
-      )}
-      {power === "off" && !waking && (
+      {situation === "restarting" && (
         <Banner
           tone="accent"
-          icon="power-sleep"
-          // With no link, someone may have switched it on since.
-          message={t(
-            status === "disconnected" ? "control.wentOff" : "control.isOff",
-          )}
+          icon="restart"
+          title={t("control.restarting")}
+          message={t("control.restartingHelp")}
         />
       )}
-      {(!subnetNoted || lastError) && (
+      <CardBanner monitor={monitor} />
+      {(!subnetNoted || failed) && (
         <SubnetBanner
           monitor={monitor}
           onDismiss={

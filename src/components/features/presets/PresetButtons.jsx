@@ -1,18 +1,20 @@
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet } from "react-native";
 
-import { GAP, GUTTER } from "@/constants/metrics";
+import { GAP, GUTTER, TARGET } from "@/constants/metrics";
 import ButtonRow from "@/src/components/ui/ButtonRow";
 import Card from "@/src/components/ui/Card";
 import PillButton from "@/src/components/ui/PillButton";
 import RoundButton from "@/src/components/ui/RoundButton";
 import Words from "@/src/components/ui/Words";
+import useControlLayout from "@/src/hooks/control/useControlLayout";
 import useTaskButton from "@/src/hooks/control/useTaskButton";
 import { useSavedStore } from "@/src/store/savedStore";
 
-/** A button for each preset: a row of chips, or where there is room a card of their own. */
-export default function PresetButtons({ inCard, onManage }) {
+/** A button for each preset: a row of chips, or in two columns a card of their own. */
+export default function PresetButtons({ onManage }) {
   const { t } = useTranslation();
+  const { twoColumns, large } = useControlLayout();
   const taskButton = useTaskButton();
   const buttons = useSavedStore((saved) => saved.prefs.presets).map(
     (preset) => (
@@ -20,14 +22,15 @@ export default function PresetButtons({ inCard, onManage }) {
         key={preset.id}
         text={preset.name}
         icon="play-outline"
-        compact={!inCard}
-        style={!inCard && styles.chip}
+        large={large}
+        compact={!large}
+        style={!twoColumns && styles.chip}
         {...taskButton({ type: "preset", preset })}
       />
     ),
   );
 
-  if (inCard) {
+  if (twoColumns) {
     return (
       <Card caption={t("presets.title")} style={styles.card}>
         {buttons.length > 0 ? (
@@ -38,9 +41,8 @@ export default function PresetButtons({ inCard, onManage }) {
           </Words>
         )}
         <RoundButton
-          icon="plus"
-          look="plain"
-          size={52}
+          icon={buttons.length > 0 ? "pencil-outline" : "plus"}
+          size={large ? 56 : TARGET}
           label={t("presets.title")}
           onPress={onManage}
         />

@@ -3,9 +3,8 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { TARGET } from "@/constants/metrics";
-import RecentRooms from "@/src/components/features/rooms/RecentRooms";
+import RoomSheet from "@/src/components/features/rooms/RoomSheet";
 import HeaderTitle from "@/src/components/layout/HeaderTitle";
-import Sheet from "@/src/components/layout/Sheet";
 import Tappable from "@/src/components/ui/Tappable";
 import { useSavedStore } from "@/src/store/savedStore";
 import { endpointOf } from "@/src/utils/network/address";
@@ -28,11 +27,7 @@ export default function RoomTitle({ monitor }) {
       >
         <HeaderTitle {...titles} icon="menu-down" />
       </Tappable>
-      {changing && (
-        <Sheet title={t("rooms.change")} onClose={close}>
-          <RecentRooms onLeave={close} />
-        </Sheet>
-      )}
+      {changing && <RoomSheet monitor={monitor} onClose={close} />}
     </>
   );
 }

@@ -1,26 +1,42 @@
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import RecentRooms from "@/src/components/features/rooms/RecentRooms";
+import RoomSheet from "@/src/components/features/rooms/RoomSheet";
 import Sheet from "@/src/components/layout/Sheet";
+import ButtonRow from "@/src/components/ui/ButtonRow";
 import Paragraph from "@/src/components/ui/Paragraph";
 import PillButton from "@/src/components/ui/PillButton";
-import { confirmRoom, dropWaitingCommand } from "@/src/store/roomStore";
-import { useSessionStore } from "@/src/store/sessionStore";
+import Words from "@/src/components/ui/Words";
+import { closeRoom, confirmRoom } from "@/src/store/roomStore";
 
-/** Holds the first command after a long absence: the room may have a colleague's lesson by now. */
-export default function StillHereSheet() {
+/** Only an answer puts it away, so a tap meant for Control does nothing. Back leaves the room. */
+export default function StillHereSheet({ monitor }) {
   const { t } = useTranslation();
-  const name = useSessionStore((session) => session.monitor?.name);
+  const navigation = useNavigation();
+  const [changing, setChanging] = useState(false);
+  const question = t("rooms.stillIn", { name: monitor.name });
+
+  const leave = () => {
+    navigation.navigate("Monitors", undefined, { pop: true });
+    closeRoom();
+  };
+
+  if (changing)
+    return <RoomSheet monitor={monitor} onClose={() => setChanging(false)} />;
   return (
-    <Sheet title={t("rooms.stillIn", { name })} onClose={dropWaitingCommand}>
-      <Paragraph>{t("rooms.stillInHelp")}</Paragraph>
-      <PillButton
-        text={t("rooms.yes")}
-        icon="check"
-        look="filled"
-        onPress={confirmRoom}
-      />
-      <RecentRooms caption={t("rooms.change")} onLeave={dropWaitingCommand} />
+    <Sheet label={question} onClose={leave}>
+      <Words role="heading" aria-level={1} size="title" weight="bold" centred>
+        {question}
+      </Words>
+      <Paragraph centred>{t("rooms.stillInHelp")}</Paragraph>
+      <ButtonRow>
+        <PillButton
+          text={t("rooms.change")}
+          onPress={() => setChanging(true)}
+        />
+        <PillButton text={t("rooms.yes")} look="filled" onPress={confirmRoom} />
+      </ButtonRow>
     </Sheet>
   );
 }
