@@ -1,11 +1,6 @@
 import { centreOf, onPhoneAndTablet } from "./harness/devices.mjs";
 import { expect, test } from "./harness/index.mjs";
-import {
-  ALL_ROOMS,
-  changesTo,
-  LESSON,
-  minutesAgo,
-} from "./harness/samples.mjs";
+import { ALL_ROOMS, changesTo, minutesAgo } from "./harness/samples.mjs";
 
 const lastIn = (minutes) => ({
   active: "Room 4",

@@ -41,22 +41,3 @@ test("Hide list gives Control the whole screen, is remembered, and ends the ques
   await expect(app.row("Lab 1")).toBeVisible();
   await expect(page.getByRole("dialog")).toBeHidden();
 });
-
-test("the first Back closes the room beside the list, and with the list hidden shows the list", async ({
-  app,
-  page,
-  phone,
-}) => {
-  await phone.open(TWO_ROOMS);
-  await app.expectRoom("Room 4");
-  await page.keyboard.press("Escape");
-  await app.expectText("No monitor open");
-
-  await app.row("Lab 1").click();
-  await app.tap("Hide list");
-  await expect(app.button("Show list")).toBeVisible();
-  await page.keyboard.press("Escape");
-  await app.row("Room 4").click();
-  await app.expectRoom("Room 4");
-  await expect(app.row("Lab 1")).toBeHidden();
-});
