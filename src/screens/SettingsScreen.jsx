@@ -20,7 +20,7 @@ const ICONS = {
 export default function SettingsScreen({ navigation }) {
   const { t } = useTranslation();
   const { monitors, prefs } = useSavedStore();
-  const { exportList, printCards } = useDocuments();
+  const { exportList, shareSetup, printCards } = useDocuments();
   const none = monitors.length === 0;
 
   return (
@@ -53,6 +53,13 @@ export default function SettingsScreen({ navigation }) {
           icon="tray-arrow-down"
           title={t("importing.title")}
           onPress={() => navigation.navigate("Import")}
+        />
+        <CardRow
+          icon="share-variant-outline"
+          title={t("sharing.shareSetup")}
+          detail={t("sharing.setupHelp")}
+          disabled={none}
+          onPress={() => shareSetup(monitors)}
         />
         <CardRow
           icon="tray-arrow-up"

@@ -33,8 +33,6 @@ export function enterRoom(id) {
 /** Leaves no monitor open. */
 export const closeRoom = () => activate(null);
 
-export const whenInRoom = (command) => command();
-
 /** Decides, on a return to the app, whether to ask which room the user is in. */
 export function reconsiderRoom() {
   const used = useSavedStore

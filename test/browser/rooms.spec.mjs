@@ -1,6 +1,11 @@
 import { centreOf, onPhoneAndTablet } from "./harness/devices.mjs";
 import { expect, test } from "./harness/index.mjs";
-import { ALL_ROOMS, changesTo, minutesAgo } from "./harness/samples.mjs";
+import {
+  ALL_ROOMS,
+  changesTo,
+  LESSON,
+  minutesAgo,
+} from "./harness/samples.mjs";
 
 const lastIn = (minutes) => ({
   active: "Room 4",
@@ -119,6 +124,27 @@ onPhoneAndTablet(() => {
       .poll(() => changesTo(school.panel("Lab 2")))
       .toEqual(["~0004 1"]);
     expect(changesTo(school.panel("Room 4"))).toEqual([]);
+  });
+
+  test("the offer to finish a preset waits for the answer", async ({
+    app,
+    page,
+    phone,
+    school,
+  }) => {
+    school.panel("Room 4").change({ power: "eco" });
+    school.panel("Room 4").bootMs = 600_000;
+    await phone.open({
+      ...lastIn(1),
+      prefs: { presets: [LESSON] },
+      clock: true,
+    });
+    await app.tap("Start lesson");
+    await app.expectText("Waking…");
+    await stayAway({ page, phone });
+    await expect(app.text("Finish now")).toBeHidden();
+    await app.tap("Yes, I’m here");
+    await expect(app.button("Finish now")).toBeVisible();
   });
 
   test("Back leaves the question for the list, whose rows never ask", async ({

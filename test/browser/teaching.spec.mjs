@@ -117,6 +117,28 @@ onPhoneAndTablet(() => {
     }
   });
 
+  test("Advanced says what the monitor reports, and which levels are not set", async ({
+    app,
+    phone,
+  }) => {
+    await phone.open({ active: "Lab 1" });
+    await app.tap("More settings");
+    await expect(app.button("Standby power mode")).toContainText(
+      "The monitor reports: Active",
+    );
+    await expect(app.slider("Treble")).toHaveAttribute(
+      "aria-valuetext",
+      "Not set",
+    );
+    await expect(app.text("Not set")).toHaveCount(5);
+    await app.drag("Treble", 30);
+    await expect(app.text("Not set")).toHaveCount(4);
+    await app.tap("Standby power mode");
+    await expect(app.radio("Active")).toContainText("reported by the monitor");
+    await app.radio("Eco").click();
+    await app.expectText("The monitor reports: Eco");
+  });
+
   test("a monitor that can be woken only seems to be off, until On has failed", async ({
     app,
     page,

@@ -144,13 +144,7 @@ const styles = StyleSheet.create({
     gap: 8,
     paddingHorizontal: 8,
   },
-  titles: {
-    flex: 1,
-    flexDirection: "row",
-    flexWrap: "wrap",
-    alignItems: "center",
-    columnGap: 10,
-  },
+  titles: { flex: 1, gap: 3 },
   controls: { flexDirection: "row", alignItems: "center", gap: 6 },
   dimmed: { opacity: DIMMED },
 });

@@ -5,7 +5,8 @@ import { GUTTER, TEXT_SIZES } from "@/constants/metrics";
 import usePanes from "@/src/hooks/navigation/usePanes";
 
 // The least room that each layout needs, with text at its normal size.
-const TWO_COLUMNS = { width: 640, height: 360 };
+const CAPTIONS = { width: 0, height: 630 };
+const TWO_COLUMNS = { width: 640, height: 480 };
 const INPUTS_IN_PAIRS = { width: 640, height: 640 };
 const LARGE_IN_TWO_COLUMNS = { width: 790, height: 690 };
 const LARGE_IN_ONE_COLUMN = { width: 440, height: 940 };
@@ -17,6 +18,7 @@ const spacingIn = (width) =>
 
 /**
  * How Control fills its pane: in one column or two, and with `large` targets or usual ones.
+ * A short pane has no `captions`, which keeps the volume in sight.
  * `spacing` is "tight", "usual" or "wide": how much room a row of three buttons has for icons.
  */
 export default function useControlLayout() {
@@ -35,6 +37,7 @@ export default function useControlLayout() {
   return {
     twoColumns,
     large,
+    captions: fits(CAPTIONS),
     columnWidth,
     inputColumns: twoColumns && fits(INPUTS_IN_PAIRS) ? 2 : 4,
     spacing: spacingIn(columnWidth / textScale),

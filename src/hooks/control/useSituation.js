@@ -4,9 +4,8 @@ import { isUnderWay, useTaskStore } from "@/src/store/taskStore";
 function situationOf({ monitor, status, panelStatus, lastError, values }) {
   if (lastError === "offline") return "offline";
   if (panelStatus === "restarting") return "restarting";
-  const wentOff = values.power === "off" || panelStatus === "switchedOff";
   // In Eco standby a monitor leaves the network, and its MAC is all that waking it takes.
-  if (lastError === "unreachable" && (monitor.mac || wentOff)) return "off";
+  if (lastError === "unreachable" && monitor.mac) return "off";
   if (lastError) return "failed";
   if (values.power !== "off") return null;
   return status === "connected" ? "standby" : "off";

@@ -61,9 +61,7 @@ export default function ControlPage({ monitor }) {
           />
         </View>
       </View>
-      {sheet === "keys" && (
-        <MenuKeysSheet monitor={monitor} onClose={closeSheet} />
-      )}
+      {sheet === "keys" && <MenuKeysSheet onClose={closeSheet} />}
       {sheet === "presets" && <PresetsSheet onClose={closeSheet} />}
       <RoomCheck monitor={monitor} />
     </Page>

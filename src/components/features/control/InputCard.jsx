@@ -14,7 +14,7 @@ import { inputsToShow } from "@/src/utils/monitors/inputs";
 export default function InputCard({ monitor }) {
   const { t } = useTranslation();
   const say = useWording();
-  const { columnWidth, inputColumns } = useControlLayout();
+  const { captions, columnWidth, inputColumns } = useControlLayout();
   const { value, disabled, onChange } = useParam("input");
   // Volume is read after the input, so by then the monitor has had its chance to name it.
   const unknown = useSessionStore(
@@ -27,7 +27,7 @@ export default function InputCard({ monitor }) {
       caption={
         unknown
           ? t("control.currentInput", { input: UNKNOWN })
-          : t("param.input")
+          : captions && t("param.input")
       }
       role="radiogroup"
       aria-label={t("param.input")}

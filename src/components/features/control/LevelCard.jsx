@@ -10,9 +10,9 @@ const STRIDE = 5;
 
 /** A card around one parameter's slider, with buttons `beside` or `under` it. */
 export default function LevelCard({ caption, name, beside, under }) {
-  const { large } = useControlLayout();
+  const { large, captions } = useControlLayout();
   return (
-    <Card grow caption={caption} style={styles.card}>
+    <Card grow caption={captions && caption} style={styles.card}>
       <View style={styles.row}>
         <View style={styles.level}>
           <LiveParam name={name} stride={STRIDE} large={large} />

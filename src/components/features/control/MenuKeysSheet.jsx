@@ -7,23 +7,20 @@ import ButtonRow from "@/src/components/ui/ButtonRow";
 import Card from "@/src/components/ui/Card";
 import PillButton from "@/src/components/ui/PillButton";
 import RoundButton from "@/src/components/ui/RoundButton";
-import useWording from "@/src/hooks/app/useWording";
 import useControlsEnabled from "@/src/hooks/control/useControlsEnabled";
-import useMenuKeys from "@/src/hooks/control/useMenuKeys";
+import { pressKey } from "@/src/store/sessionStore";
 
 const KEY_SIZE = 72;
 
-export default function MenuKeysSheet({ monitor, onClose }) {
+export default function MenuKeysSheet({ onClose }) {
   const { t } = useTranslation();
-  const say = useWording();
   const enabled = useControlsEnabled();
-  const { press, error } = useMenuKeys(monitor);
 
   const key = (name) => ({
     label: t(`keys.${name}`),
     disabled: !enabled,
     repeatable: true,
-    onPress: () => press(name),
+    onPress: () => pressKey(name),
   });
   const arrow = (name) => (
     <RoundButton icon={`chevron-${name}`} size={KEY_SIZE} {...key(name)} />
@@ -34,10 +31,7 @@ export default function MenuKeysSheet({ monitor, onClose }) {
 
   return (
     <Sheet title={t("keys.title")} onClose={onClose}>
-      {error && <Banner message={say.problem(error)} />}
-      {!enabled && !error && (
-        <Banner tone="accent" message={t("keys.unavailable")} />
-      )}
+      {!enabled && <Banner tone="accent" message={t("keys.unavailable")} />}
       <Card style={styles.pad}>
         {arrow("up")}
         <View style={styles.middle}>

@@ -52,7 +52,7 @@ export default function SessionBanners({ monitor }) {
         <Banner
           tone="accent"
           icon="restart"
-          title={t("control.restarting")}
+          title={t("finding.restarting")}
           message={t("control.restartingHelp")}
         />
       )}

@@ -1,14 +1,19 @@
 import TaskSheet from "@/src/components/features/power/TaskSheet";
 import IncomingLink from "@/src/components/features/sharing/IncomingLink";
+import PrintingSheet from "@/src/components/features/sharing/PrintingSheet";
+import { useRoomStore } from "@/src/store/roomStore";
 import { useTaskStore } from "@/src/store/taskStore";
 
 /** The sheets that belong to no one screen. */
 export default function Interruptions() {
   const hasTask = useTaskStore((task) => task.action !== null);
+  // An offer to finish a preset waits until the user has said which room this is.
+  const inDoubt = useRoomStore((room) => room.inDoubt);
   return (
     <>
-      {hasTask && <TaskSheet />}
+      {hasTask && !inDoubt && <TaskSheet />}
       <IncomingLink />
+      <PrintingSheet />
     </>
   );
 }

@@ -6,9 +6,9 @@ import { useSessionStore } from "@/src/store/sessionStore";
 /** The control for one of the active monitor's parameters. */
 export default function LiveParam({ name, ...look }) {
   const unset = useSessionStore(
-    ({ chosen }) => !PARAMS[name].readable && !chosen?.[name],
+    ({ chosen }) => !PARAMS[name].readable && !chosen[name],
   );
-  const reported = useSessionStore((session) => session.reported?.[name]);
+  const reported = useSessionStore((session) => session.reported[name]);
   return (
     <ParamControl
       {...{ name, unset, reported }}

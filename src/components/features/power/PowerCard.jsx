@@ -10,7 +10,7 @@ import { setValue, useSessionStore } from "@/src/store/sessionStore";
 
 export default function PowerCard({ monitor }) {
   const { t } = useTranslation();
-  const { large, spacing } = useControlLayout();
+  const { large, captions, spacing } = useControlLayout();
   const power = useSessionStore((session) => session.values.power);
   const connected = useSessionStore(takesCommands);
   const taskButton = useTaskButton();
@@ -24,7 +24,7 @@ export default function PowerCard({ monitor }) {
   const wakeLook = monitor.mac ? "outlined" : "faint";
 
   return (
-    <Card caption={t("param.power")}>
+    <Card caption={captions && t("param.power")}>
       <ButtonRow>
         <PillButton
           snug
