@@ -1,5 +1,6 @@
 import { create } from "zustand";
 
+import { reportBug } from "@/src/store/bugStore";
 import { tellFailure } from "@/src/store/noticeStore";
 import { runtime } from "@/src/store/runtime";
 import { NOTHING_SAVED } from "@/src/utils/storage/SavedData";
@@ -13,13 +14,6 @@ export const useSavedStore = create(() => ({
 
 export const findMonitor = (id, { monitors } = useSavedStore.getState()) =>
   monitors.find((monitor) => monitor.id === id) ?? null;
-
-/** What to tell the user of a failed save. Anything but a StorageError is a bug, and is logged. */
-function explain(error) {
-  if (error instanceof StorageError) return `storage.${error.code}`;
-  console.error(error);
-  return "storage.fault";
-}
 
 /**
  * Stores what `change(data)` returns. `change` sees the latest data, and may return
@@ -35,14 +29,17 @@ export async function save(change) {
     });
     return refusal;
   } catch (error) {
-    tellFailure(explain(error));
+    if (error instanceof StorageError) tellFailure(`storage.${error.code}`);
+    else reportBug(error);
     return { errors: {} };
   }
 }
 
 /** For what the app notes by itself, and would note again: a failure troubles nobody. */
 export const remember = (change) =>
-  runtime.savedData.update(change).catch((error) => void explain(error));
+  runtime.savedData.update(change).catch((error) => {
+    if (!(error instanceof StorageError)) reportBug(error);
+  });
 
 export const savePrefs = (changes) =>
   save(({ prefs }) => ({ prefs: { ...prefs, ...changes } }));

@@ -48,6 +48,7 @@ const FINDING = z.compile(
       cause: z.nullish(text),
       otherMac: z.nullish(mac),
       answeredAt: z.nullish(z.number()),
+      silentSince: z.nullish(z.number()),
       offAt: z.nullish(z.number()),
       overheating: z.nullish(z.boolean()),
       standbyMode: z.nullish(text),

@@ -7,16 +7,16 @@ import TestReport from "@/src/components/features/editor/TestReport";
 import Banner from "@/src/components/ui/Banner";
 import PillButton from "@/src/components/ui/PillButton";
 import useWording from "@/src/hooks/app/useWording";
-import useErrand from "@/src/hooks/work/useErrand";
+import useCancellable from "@/src/hooks/work/useCancellable";
+import { tryAddress } from "@/src/store/longWork";
 import { useSavedStore } from "@/src/store/savedStore";
-import { tryAddress } from "@/src/store/visits";
 import { otherWithSame } from "@/src/utils/monitors/matching";
 
 /** `onNews` gets the height on the page of anything new, which may be out of sight. */
 export default function ConnectionTest({ form, onNews }) {
   const { t } = useTranslation();
   const say = useWording();
-  const test = useErrand();
+  const test = useCancellable();
   const [tested, setTested] = useState(null);
   const { values, errors } = form.readForTest();
   const { id, host } = form.entered;
