@@ -20,7 +20,7 @@ export default function MoveList({ onClose }) {
   const { t } = useTranslation();
   const monitors = useSavedStore((saved) => saved.monitors);
   // A check that is still running must not add a move that the user has not read.
-  const [moves] = useState(() => knownMoves());
+  const [moves] = useState(() => knownMoves(monitors));
   const [unticked, setUnticked] = useState({});
   const [rows, setRows] = useState(ROWS_AT_A_TIME);
   const ticked = moves.filter(({ monitor }) => !unticked[monitor.id]);
@@ -31,6 +31,7 @@ export default function MoveList({ onClose }) {
     if (!errors) onClose();
   }
 
+  if (moves.length === 0) return <Paragraph>{t("identity.noMoves")}</Paragraph>;
   return (
     <>
       <Paragraph>{t("identity.fixHelp")}</Paragraph>

@@ -11,7 +11,7 @@ export default function MovedBanner() {
   const { t } = useTranslation();
   const [fixing, setFixing] = useState(false);
   const monitors = useSavedStore((saved) => saved.monitors);
-  const count = useMemo(() => knownMoves({ monitors }).length, [monitors]);
+  const count = useMemo(() => knownMoves(monitors).length, [monitors]);
   return (
     <>
       {count > 0 && (

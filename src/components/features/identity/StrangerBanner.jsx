@@ -63,7 +63,9 @@ export default function StrangerBanner({ monitor }) {
           actions={[isOwnersAddress ? edit : fix, carried]}
         />
       )}
-      {sheet === "fix" && <FixAddressesSheet onClose={close} />}
+      {sheet === "fix" && (
+        <FixAddressesSheet strangerMac={mac} onClose={close} />
+      )}
       {sheet === "carried" && owner && (
         <ConfirmSheet
           title={t("identity.carriedQuestion", names)}
