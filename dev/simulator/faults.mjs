@@ -37,6 +37,7 @@ export const FAULT_GROUPS = {
       "refuse",
     ),
     splitMs: amount("Last character comes late (ms)"),
+    duplicateMs: amount("A second copy comes late (ms)"),
     slowSwitchMs: amount("Power and input take (ms)"),
     staleMs: amount("Reads its old state for (ms)"),
     shutdownMs: amount("Still reads on as it shuts down for (ms)"),

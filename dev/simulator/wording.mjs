@@ -56,7 +56,10 @@ export function replyPackets(text, infoLine, faults) {
   }
   const rest = faults.splitMs ? line.slice(-1) : line;
   packets.push({ text: ended(rest, faults), afterMs, completes: true });
-  if (faults.duplicate) packets.push({ text: ended(text, faults), afterMs });
+  if (faults.duplicate) {
+    afterMs += faults.duplicateMs;
+    packets.push({ text: ended(text, faults), afterMs });
+  }
   if (faults.info === "after") {
     packets.push({ text: info, afterMs: afterMs + INFO_GAP_MS });
   }

@@ -90,6 +90,9 @@ export default class PanelRegistry extends EventEmitter {
       .on("reply", (command, result) =>
         panels.get(command.deviceId).noteReply(command, result),
       )
+      .on("doubtfulReply", ({ deviceId }) =>
+        panels.get(deviceId).link.noteDoubtfulReply(),
+      )
       .on("unanswered", (command) =>
         panels.get(command.deviceId).noteUnanswered(command),
       )

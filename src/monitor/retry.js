@@ -14,6 +14,7 @@ const ASK_AGAIN_MS = 30_000;
 const ASK_BUSY_AGAIN_MS = 3000;
 const ASK_AGAIN_LIMIT_MS = 600_000;
 
+const LOSSES_IN_A_ROW = 3;
 const DROPS_IN_A_ROW = 3;
 const LOOK_AGAIN_MS = 5000;
 const LOOK_AGAIN_LIMIT_MS = 30_000;
@@ -62,9 +63,12 @@ export function askAgainInMs({ silences, everAnswered, busy }) {
 /** A panel that keeps hanging up may be giving the connection to another phone each time. */
 export const dropsTooOften = (drops) => drops > DROPS_IN_A_ROW;
 
-/** A lost link is opened again at once, one time. An answer earns the next reconnect. */
-export const mayReconnect = ({ losses, drops }) =>
-  losses <= 1 && !dropsTooOften(drops);
+/**
+ * A lost link is opened again at once, one time, and an answer earns the next reconnect.
+ * A socket that `replied` but was lost before the reply could be believed earns a few.
+ */
+export const mayReconnect = ({ losses, drops, replied }) =>
+  losses <= (replied ? LOSSES_IN_A_ROW : 1) && !dropsTooOften(drops);
 
 /** The time between looks at a panel whose link has failed. It grows so that two phones never fight. */
 export const lookAgainInMs = ({ failures }) =>

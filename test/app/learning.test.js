@@ -26,13 +26,14 @@ const saved = () => useSavedStore.getState().monitors;
 const found = (index) => findingOf(useFindingStore.getState(), saved()[index]);
 
 beforeEach(async () => {
-  storage = await launchWithMonitors(MONITORS);
+  storage = await launchWithMonitors([]);
+  await saveLearnt();
+  await runtime.savedData.update(() => ({ monitors: MONITORS }));
   runtime.registry = new PanelRegistry(() => null);
   useFindingStore.setState({}, true);
   jest.spyOn(storage, "getItem");
   jest.spyOn(storage, "multiSet");
 });
-afterEach(() => wait(20_000));
 
 test("what a check learns of a building over seconds costs one write", async () => {
   for (const [index, monitor] of MONITORS.entries()) {

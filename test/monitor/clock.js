@@ -1,11 +1,7 @@
 const { setImmediate: realSetImmediate } = jest.requireActual("node:timers");
 const promisesSettled = () => new Promise(realSetImmediate);
 
-beforeEach(() =>
-  jest.useFakeTimers({
-    doNotFake: ["nextTick", "queueMicrotask", "setImmediate"],
-  }),
-);
+beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
 /** Moves the clock. Jest's own asynchronous version spends a real millisecond on each timer. */

@@ -9,6 +9,7 @@ import {
 } from "@/src/monitor/protocol/commands";
 import { FACTS } from "@/src/monitor/protocol/facts";
 import { PARAMS, READABLE_KEYS } from "@/constants/params";
+import { decodeReply } from "@/src/monitor/protocol/replies";
 import ReplyReader from "@/src/monitor/protocol/ReplyReader";
 
 import { seeded } from "./properties";
@@ -139,5 +140,30 @@ test("any bytes at all decode the same, however they are split", () => {
       },
     ),
     seeded(500),
+  );
+});
+
+test("any bytes at all give replies that decode to a table's value or a named problem", () => {
+  // prettier-ignore
+  const PIECES = ["OK", "Ok", "P", "F", "INFO", "1", "35", "\r", "\n", "\0", "> ", "~00", "\xff\xfa", "\xff\xf0", "\xff"];
+  const piece = fc.oneof(oneOf(PIECES), fc.string({ unit: "binary-ascii" }));
+  // The link drops a monitor that sends more than this for one command.
+  const packet = fc
+    .tuple(piece, fc.oneof(fc.constant(1), fc.nat(2000)))
+    .map(([each, count]) => each.repeat(count).slice(0, 8192));
+  fc.assert(
+    fc.property(fc.array(packet), (packets) => {
+      const reader = new ReplyReader();
+      const messages = packets
+        .flatMap((each) => reader.push(Buffer.from(each, "latin1")))
+        .concat(reader.flush());
+      for (const { reply } of messages.filter((message) => message.reply)) {
+        const { value, problem } = decodeReply(queryCommand(0, "mute"), reply);
+        expect([true, false, "refused", "unreadable"]).toContain(
+          problem ?? value,
+        );
+      }
+    }),
+    seeded(300),
   );
 });

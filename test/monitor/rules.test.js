@@ -107,9 +107,10 @@ describe("a parameter that gets no reply", () => {
 
   test("shows what the user sets, until the monitor tells it", async () => {
     const { fake, session, app } = await withoutContrast();
+    await wait(10_000);
+    fake.ignores = [];
     session.set("contrast", 60);
     await wait(2000);
-    fake.ignores = [];
     fake.values.contrast = 61;
     await wait(65_000);
     expect(app.shown("contrast")).toEqual([60, 61]);

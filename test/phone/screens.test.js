@@ -136,7 +136,7 @@ describe.each([
     await tap("Import");
     await type("Cells or a link", "Hall,192.168.1.40\nGym,192.168.1.300");
     await tap("Preview");
-    await see("1 new · 1 wrong");
+    await see("1 wrong · 1 new · 1 with no MAC");
     await tap("Import 1 monitor");
     await see("Hall · 192.168.1.40:23");
   });

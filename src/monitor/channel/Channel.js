@@ -22,7 +22,7 @@ const CONNECT_TIMEOUT_MS = 3000;
 /**
  * The one way to an address: order, pace, and a socket that opens when it is needed and
  * closes when nobody holds it. It sends nothing twice, and knows nothing of power. Emits:
- * - "reply" (command, { value, problem }) for one that is believed, and "unanswered" (command)
+ * - "reply" (command, { value, problem }), "doubtfulReply" (command) or "unanswered" (command)
  * - "notice" (meaning), and "shifted" when earlier replies may have answered other commands
  * - "lost" (error, command) when the socket fails or won't open, and "released"
  * - "paced" once the monitor has proved to need a gap between commands
@@ -93,7 +93,7 @@ export default class Channel extends EventEmitter {
   async send(command, isPoll) {
     const link = this.#link;
     if (!this.#isOpen) throw new MonitorError("cancelled");
-    const exchange = { command, isPoll, sentAt: now() };
+    const exchange = { command, isPoll, sentAt: now(), notices: [] };
     this.#exchange = exchange;
     this.#pacer.noteSend();
     const { value: reply } = await attempt(
@@ -102,9 +102,15 @@ export default class Channel extends EventEmitter {
     );
     if (link !== this.#link) throw new MonitorError("cancelled");
 
-    const result = reply ? this.#judge(reply) : null;
+    this.#exchange = null;
+    const result = reply ? this.#judge(exchange, reply) : null;
+    if (result) this.emit("reply", command, result);
+    else if (reply) this.emit("doubtfulReply", command);
+    else this.#noteUnanswered(command);
+    for (const notice of exchange.notices) this.emit("notice", notice);
     // A link's "close" can overtake its reply, so it is held back until here.
-    const failure = exchange.error && this.#lose(exchange.error);
+    const failure =
+      exchange.error && this.#lose(exchange.error, reply ? null : command);
     if (failure && !result) throw failure;
     return result;
   }
@@ -152,9 +158,7 @@ export default class Channel extends EventEmitter {
     this.#advance();
   }
 
-  #judge(reply) {
-    const { command, isPoll, sentAt, announced } = this.#exchange;
-    this.#exchange = null;
+  #judge({ command, isPoll, sentAt, notices }, reply) {
     this.#hasAnswered = true;
     const { lineEnding } = this.#link;
     const result = decodeReply(command, reply);
@@ -166,22 +170,21 @@ export default class Channel extends EventEmitter {
     const suspect =
       isPoll || (lineEnding === "none" && mayBeCutShort(command, reply));
     // Of a reply and a notice that came together and disagree, either may be the newer.
+    const announced = notices.findLast(({ power }) => power)?.power;
     const disputed =
       command.key === "power" && announced && announced !== result.value;
     const tooSoon =
       command.type === "query" && refused && this.#pacer.wasHurried;
-    if (!this.#check.believes({ ...heard, suspect, disputed }) || tooSoon)
-      return null;
-    this.emit("reply", command, result);
-    return result;
+    const believed = this.#check.believes({ ...heard, suspect, disputed });
+    return believed && !tooSoon ? result : null;
   }
 
   #onNotice(text) {
     this.log.addUnasked(text);
-    const meaning = NOTICES[text];
-    if (meaning?.power && this.#exchange)
-      this.#exchange.announced = meaning.power;
-    if (meaning) this.emit("notice", meaning);
+    if (!NOTICES[text]) return;
+    // A notice can overtake the reply to the command that caused it, so it waits for that.
+    if (this.#exchange) this.#exchange.notices.push(NOTICES[text]);
+    else this.emit("notice", NOTICES[text]);
   }
 
   #onStray(text) {
@@ -190,8 +193,7 @@ export default class Channel extends EventEmitter {
     if (this.#check.isShifted(text)) this.emit("shifted");
   }
 
-  #lose(failure) {
-    const command = this.#exchange?.command;
+  #lose(failure, command) {
     // A monitor that greets in words of its own and then stalls looks like another device.
     const isKnown = failure.code === "notMonitor" && this.#hasAnswered;
     const error = (isKnown && failure.cause) || failure;
@@ -216,8 +218,11 @@ export default class Channel extends EventEmitter {
     this.#isOpen = false;
     this.#exchange = null;
     this.#check.forgetSocket();
-    if (!unanswered) return;
+    if (unanswered) this.#noteUnanswered(unanswered);
+  }
+
+  #noteUnanswered(command) {
     this.#check.noteMissingReply();
-    this.emit("unanswered", unanswered);
+    this.emit("unanswered", command);
   }
 }

@@ -22,7 +22,8 @@ export default class ReplyCheck {
     const previous = this.#previous;
     const sameCommand = previous?.command.line === command.line;
     const sameReply = previous?.reply === reply;
-    const confirmed = sameCommand && sameReply;
+    const confirmed =
+      sameCommand && sameReply && (!disputed || previous.disputed);
     const isNews = this.#believed.get(command.line) !== reply;
 
     // Only a MAC query gets a MAC. And a shifted reply would have repeated the one before it.
@@ -33,7 +34,7 @@ export default class ReplyCheck {
       this.inStep = false;
 
     const differed = Boolean(previous) && !sameCommand && !sameReply;
-    this.#previous = { command, reply, differed };
+    this.#previous = { command, reply, differed, disputed };
 
     if (command.type !== "query") return true;
     const doubtful = disputed || (isNews && (suspect || sameReply));

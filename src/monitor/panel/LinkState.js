@@ -14,6 +14,7 @@ export default class LinkState {
   failures = 0;
   #losses = 0;
   #drops = 0;
+  #gaveDoubtfulReply = false;
   #answeringSince = 0;
 
   get isLive() {
@@ -29,6 +30,10 @@ export default class LinkState {
     this.error = null;
   }
 
+  noteDoubtfulReply() {
+    this.#gaveDoubtfulReply = true;
+  }
+
   /** An `expected` loss is one that the panel's state or habits explain. */
   noteLoss(error, expected) {
     const wasOpen = isLostReply(error);
@@ -36,7 +41,12 @@ export default class LinkState {
       this.#losses += 1;
       if (error.code !== "silent") this.#drops += 1;
     }
-    const counts = { losses: this.#losses, drops: this.#drops };
+    const counts = {
+      losses: this.#losses,
+      drops: this.#drops,
+      replied: this.#gaveDoubtfulReply,
+    };
+    this.#gaveDoubtfulReply = false;
     if (this.name !== "failed" && wasOpen && mayReconnect(counts)) {
       if (this.name === "answering") this.name = "lost";
       return;

@@ -10,7 +10,7 @@ const SIGNS_OF_GOING_DOWN = ["readOff", "inStandby", "unreachable"];
 export default class PowerState {
   /** The date in ms when it was seen or told to go off, until it is seen on again. */
   offAt;
-  /** How many times it has been seen to reach standby. */
+  /** How many times it has been seen to go off. */
   shutdowns = 0;
   #phase = "unknown";
   #enteredAt = 0;
@@ -87,9 +87,6 @@ export default class PowerState {
     } else if (isPowerOff(command) || command.key === "restart") {
       this.note("stopSent");
       this.#restartSent = command.key === "restart";
-      // Its notice of standby can arrive ahead of its reply.
-      if (this.#restartSent && this.phase === "standby")
-        this.note("restartBegun");
     }
   }
 
@@ -111,7 +108,9 @@ export default class PowerState {
     if (!(phase in PHASE_LIMITS_MS)) this.#restartSent = false;
 
     const wentOff =
-      phase === "standby" && (LIT.includes(before) || before === "stopping");
+      before === "stopping"
+        ? phase === "standby" || phase === "absent"
+        : phase === "standby" && LIT.includes(before);
     if (wentOff) this.shutdowns += 1;
     if (wentOff || phase === "stopping") this.offAt ??= Date.now();
     if (LIT.includes(phase)) {

@@ -23,7 +23,7 @@ const TRANSITIONS = {
   inStandby:     ["standby",  "standby",  _,          "standby",  "standby",  "standby",  "standby"],
   // Power Off or Restart may have reached it, and then it has gone down to restart.
   stopSent:      ["stopping", _,          _,          "stopping", "stopping", "stopping", _],
-  restartBegun:  [_,          _,          "starting", _,          _,          _,          "starting"],
+  restartBegun:  [_,          _,          _,          _,          _,          _,          "starting"],
   // A connect timed out; it refuses or ignores connections; the app has stopped looking.
   unreachable:   ["absent",   _,          "absent",   "absent",   "absent",   "absent",   "absent"],
   linkFailed:    [_,          "unknown",  "unknown",  _,          "unknown",  "unknown",  _],

@@ -22,6 +22,7 @@ export default class ReadSchedule {
   #watched = [];
   #round = [];
   #roundLength = 1;
+  #lastKey = null;
   #readAt = -Infinity;
   #touchedAt = now();
   #tappedAt = -Infinity;
@@ -73,7 +74,8 @@ export default class ReadSchedule {
 
     this.#round = this.#round.filter(mayRead);
     if (this.#round.length === 0) this.#planRound(mayRead);
-    return { key: this.#round[0], at: this.#nextPollAt(), poll: true };
+    const key = this.#overdueKey(mayRead) ?? this.#round[0];
+    return { key, at: this.#nextPollAt(), poll: true };
   }
 
   noteReadBegun() {
@@ -81,6 +83,7 @@ export default class ReadSchedule {
   }
 
   noteReadEnded(key) {
+    this.#lastKey = key;
     this.#unread.delete(key);
     this.#round = this.#round.filter((other) => other !== key);
   }
@@ -88,18 +91,19 @@ export default class ReadSchedule {
   #planRound(mayRead) {
     const { queries } = this.#panel;
     const polled = this.#watched.filter((key) => !queries.isLeftOut(key));
-    // An unanswered query holds a tap up for seconds, so a round has one at most.
-    const overdue =
-      now() - this.#tappedAt >= RETRY_AFTER_TAP_MS &&
-      queries.missing.find(
-        (key) =>
-          [...ALL_KEYS, "wifiMac"].includes(key) &&
-          mayRead(key) &&
-          queries.isDue(key),
-      );
-    const keys = new Set(["power", ...(overdue ? [overdue] : []), ...polled]);
-    this.#round = [...keys].filter(mayRead);
+    this.#round = [...new Set(["power", ...polled])].filter(mayRead);
     this.#roundLength = this.#round.length;
+  }
+
+  /** An unanswered query holds everything up for seconds, so none follows a tap or another. */
+  #overdueKey(mayRead) {
+    const { queries } = this.#panel;
+    const isFree =
+      now() - this.#tappedAt >= RETRY_AFTER_TAP_MS &&
+      !queries.isLeftOut(this.#lastKey);
+    return [...ALL_KEYS, "wifiMac"].find(
+      (key) => isFree && mayRead(key) && queries.isDue(key),
+    );
   }
 
   #nextPollAt() {

@@ -2,10 +2,8 @@ import MonitorError, {
   attempt,
   isLinkFailure,
 } from "@/src/monitor/MonitorError";
-import { PHASE_LIMITS_MS } from "@/src/monitor/panel/phases";
 import { leavesInDoubt } from "@/src/monitor/retry";
 import { notCarriedOut } from "@/src/monitor/tasks/setValue";
-import { now } from "@/src/utils/async/clock";
 import { pause } from "@/src/utils/async/waits";
 
 const LOOK_EVERY_MS = 500;
@@ -36,7 +34,7 @@ export async function sendOff(remote) {
     (failure) => leavesInDoubt(failure) || isLinkFailure(failure),
   );
   if (error && remote.changesSent === changesSent) throw error;
-  const change = { shutdowns, doubt: error, seen: { error }, sentAt: now() };
+  const change = { shutdowns, doubt: error, seen: { error } };
   // The first look shares the command's socket, where a monitor announces its standby.
   return showsOff(remote, change)
     ? change
@@ -48,12 +46,12 @@ export async function confirmOff(remote, change, inTurn = (work) => work()) {
   let { seen } = change;
   const isOff = () => showsOff(remote, { ...change, seen });
   while (!isOff()) {
-    if (now() - change.sentAt >= PHASE_LIMITS_MS.stopping) {
-      if (seen.value === null) throw new MonitorError("unreadable");
-      throw seen.error ?? notCarriedOut(change);
-    }
+    const isLast = remote.panel.power.phase !== "stopping";
     await pause(LOOK_EVERY_MS, remote.signal);
     if (!isOff()) seen = await inTurn(() => look(remote));
+    if (isOff() || !isLast) continue;
+    if (seen.value === null) throw new MonitorError("unreadable");
+    throw seen.error ?? notCarriedOut(change);
   }
   return "done";
 }

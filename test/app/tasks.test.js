@@ -1,0 +1,240 @@
+import { commandLogOf } from "@/src/store/commandLog";
+import { checkAll } from "@/src/store/groupStore";
+import { reviseMonitors } from "@/src/store/monitorActions";
+import { setValue } from "@/src/store/sessionStore";
+import {
+  startAnyway,
+  startTask,
+  switchOtherPanelOff,
+} from "@/src/store/taskStore";
+
+import { DEAD } from "../monitor/building";
+import { finish, until, wait } from "../monitor/clock";
+import { changesOf, LESSON, PRESET } from "../monitor/support";
+import RunningApp from "./RunningApp";
+
+const ON = { type: "powerOn" };
+const BOOTING = { power: "eco", bootMs: 20_000 };
+const HOUR_MS = 3_600_000;
+
+describe("Power On", () => {
+  test.each([HOUR_MS, -HOUR_MS])(
+    "lasts 60 s though the phone's clock jumps by %d ms",
+    (ms) =>
+      RunningApp.with([DEAD], async (app) => {
+        await app.open();
+        setTimeout(() => jest.setSystemTime(Date.now() + ms), 10_000);
+        expect((await finish(startTask(ON))).ms).toBeCloseTo(60_000, -3);
+        expect(app.task.error.code).toBe("noWake");
+      }),
+  );
+
+  test("ends with a change of room", () =>
+    RunningApp.with([DEAD, {}], async (app, left) => {
+      await app.open();
+      startTask(ON);
+      await wait(4000);
+      await app.open(1);
+      left.change({ power: "standby" });
+      await wait(60_000);
+      expect([app.task.action, left.lines]).toEqual([null, []]);
+    }));
+
+  test.each([
+    [{}, "noWake", 3],
+    [{ mac: null }, "noMac", 0],
+  ])(
+    "with %j keeps a refused connection as the cause of %s",
+    (saved, code, packets) =>
+      RunningApp.with(
+        [{ saved, faults: { refuseConnections: true } }],
+        async (app) => {
+          await app.open();
+          await finish(startTask(ON));
+          expect(app.task.error).toMatchObject({
+            code,
+            cause: { code: "blocked" },
+          });
+          expect(app.lan.datagrams).toHaveLength(packets);
+        },
+      ),
+  );
+
+  test("shows no error of an earlier try", () =>
+    RunningApp.with(
+      [{ power: "eco", saved: { mac: null } }],
+      async (app, panel) => {
+        await app.open(0, 4000);
+        panel.change({ power: "standby" });
+        const running = startTask(ON);
+        expect(app.task.error).toBeNull();
+        await finish(running);
+        expect([app.task.action, panel.power]).toEqual([null, "on"]);
+      },
+    ));
+});
+
+describe("a preset on a pocketed phone", () => {
+  // While the phone sleeps, only the date moves on.
+  const pocketed = (sleptMs, judge) =>
+    RunningApp.with([BOOTING], async (app, panel) => {
+      await app.open();
+      startTask(PRESET);
+      await wait(2000);
+      app.background();
+      await wait(25_000);
+      jest.setSystemTime(Date.now() + sleptMs);
+      app.foreground();
+      await wait(5000);
+      expect(app.lan.datagrams).toHaveLength(3);
+      judge(app, panel);
+    });
+
+  test("finishes by itself on a return within 90 s of the tap", () =>
+    pocketed(62_000, (app, panel) => {
+      expect(panel.values).toMatchObject(LESSON);
+      expect(app.notices).toEqual(["presets.done"]);
+    }));
+
+  test("only offers to on a later one", () =>
+    pocketed(64_000, (app, panel) => {
+      expect(changesOf(panel)).toEqual([]);
+      expect(app.task.error.code).toBe("interrupted");
+    }));
+});
+
+describe("another panel at the address", () => {
+  const STRANGER = {
+    saved: { mac: "AA:BB:CC:DD:EE:00" },
+    values: { standbyMode: "active" },
+  };
+  const knownAndInStandby = (use) =>
+    RunningApp.with([STRANGER], async (app, panel) => {
+      await finish(checkAll());
+      panel.change({ power: "standby" });
+      await app.restart();
+      await use(app, panel);
+    });
+
+  test.each([ON, PRESET])(
+    "that is now in standby is skipped by a group's %j, but the packets go",
+    (action) =>
+      knownAndInStandby(async (app, panel) => {
+        expect(await app.runOnAll(action)).toEqual(["skipped: maybeStranger"]);
+        expect(changesOf(panel)).toEqual([]);
+        expect(app.lan.datagrams).toHaveLength(3);
+      }),
+  );
+
+  test("that is now in standby is started only on the user's word, and can be switched off again", () =>
+    knownAndInStandby(async (app, panel) => {
+      await app.open();
+      await finish(startTask(PRESET));
+      expect([app.task.error.code, panel.power]).toEqual([
+        "maybeStranger",
+        "standby",
+      ]);
+      await finish(startAnyway());
+      expect([app.task.error.code, panel.power]).toEqual([
+        "strangerStarted",
+        "on",
+      ]);
+      await finish(switchOtherPanelOff());
+      expect(changesOf(panel)).toEqual(["~0000 1", "~0000 0"]);
+      expect(app.task.action).toBeNull();
+    }));
+
+  test("is no longer doubted once the MAC is edited", () =>
+    knownAndInStandby(async (app, panel) => {
+      panel.mac = "AA:BB:CC:DD:EE:02";
+      await reviseMonitors(app.ids, { mac: panel.mac });
+      expect(await app.runOnAll(ON)).toEqual(["done"]);
+    }));
+
+  test("is known by its MAC in another record, to a monitor that has none", () =>
+    RunningApp.with(
+      [{ saved: { mac: null } }, DEAD],
+      async (app, panel, moved) => {
+        panel.mac = moved.mac;
+        const [result] = await app.runOnAll({ type: "powerOff" });
+        expect([result, panel.power]).toEqual(["skipped: stranger", "on"]);
+        expect(app.finding()).toMatchObject({
+          status: "otherPanel",
+          otherMac: moved.mac,
+        });
+        expect(app.monitor().mac).toBeNull();
+      },
+    ));
+});
+
+describe("Freeze and other set-only values", () => {
+  test("outlast a change of room, and a power cycle clears only Freeze", () =>
+    RunningApp.with([{}, {}], async (app, panel) => {
+      await app.open();
+      setValue("freeze", true);
+      setValue("treble", 70);
+      await wait(500);
+      await app.open(1);
+      expect(app.control).toMatchObject({
+        values: { freeze: false, treble: 50 },
+      });
+      await app.open(0);
+      expect(app.control.values).toMatchObject({ freeze: true, treble: 70 });
+      panel.setFaults({ unannounced: true });
+      panel.restart();
+      await wait(10_000);
+      expect(app.control.values).toMatchObject({
+        power: "on",
+        freeze: false,
+        treble: 70,
+      });
+      expect(app.control.chosen).toEqual({ treble: true });
+    }));
+});
+
+test("a panel that was seen to go off stays switched off through a restart, until it answers", () =>
+  RunningApp.with([{}, DEAD], async (app, panel) => {
+    await app.runOnAll({ type: "powerOff" });
+    const { offAt } = app.finding();
+    await app.restart();
+    await finish(checkAll());
+    expect(app.finding(0)).toMatchObject({ status: "switchedOff", offAt });
+    expect(app.finding(1).status).toBe("noAnswer");
+
+    panel.change({ power: "on" });
+    await finish(checkAll());
+    panel.change({ power: "eco" });
+    await finish(checkAll());
+    expect(app.finding(0).status).toBe("noAnswer");
+  }));
+
+test("the log names the panel and its habits, folds polls, and keeps a failure", () =>
+  RunningApp.with(
+    [{ faults: { ending: "crlf", refuse: [353] } }],
+    async (app, panel) => {
+      await app.open();
+      await app.runOnAll({ type: "details" });
+      panel.setFaults({ ignore: [81] });
+      setValue("volume", 35);
+      await until(() => app.notices.length > 0);
+      await wait(300_000);
+      const lines = commandLogOf(app.monitor()).split("\n");
+      expect(lines.slice(0, 8)).toEqual([
+        expect.stringMatching(/^Boardwand \d.* UTC[+-]\d\d:\d\d$/),
+        "Monitor: Room 0, 192.168.1.40:23, device ID 0",
+        "Model: SIM3652",
+        "Firmware: C01.07",
+        "Reply time: 32 ms",
+        "Line ending: CRLF",
+        "Gap between commands: off",
+        "Gives no value for: serial (~00353 1)",
+      ]);
+      expect(lines).toContainEqual(
+        expect.stringContaining("! ~0081 35 > silent (2 times"),
+      );
+      expect(lines).toContainEqual(
+        expect.stringMatching(/~00120 1 > OK20 \(\d{3} times/),
+      );
+      expect(lines.length).toBeLessThan(70);
+    },
+  ));
