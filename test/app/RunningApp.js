@@ -34,17 +34,17 @@ export default class RunningApp {
   #onNetwork;
 
   /**
-   * Runs `use(app)` with a panel and a monitor for each of `rooms`, and expects no socket, timer
+   * Runs `scenario(app)` with a panel and a monitor for each of `rooms`, and expects no socket, timer
    * or bug to be left. A room's `saved` changes its record, and `chained` puts it behind the first.
    */
-  static async with(rooms, use) {
+  static async with(rooms, scenario) {
     jest.clearAllTimers();
     const app = new RunningApp();
     const monitors = rooms.map((room, index) => app.#addRoom(room, index));
     app.#storage = await launchWithMonitors(monitors);
     await app.#launch();
     try {
-      await use(app, ...app.panels);
+      await scenario(app, ...app.panels);
     } finally {
       await app.#quit();
     }

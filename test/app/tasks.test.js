@@ -108,12 +108,12 @@ describe("another panel at the address", () => {
     saved: { mac: "AA:BB:CC:DD:EE:00" },
     values: { standbyMode: "active" },
   };
-  const knownAndInStandby = (use) =>
+  const knownAndInStandby = (scenario) =>
     RunningApp.with([STRANGER], async (app, panel) => {
       await finish(checkAll());
       panel.change({ power: "standby" });
       await app.restart();
-      await use(app, panel);
+      await scenario(app, panel);
     });
 
   test.each([ON, PRESET])(

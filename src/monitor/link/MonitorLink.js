@@ -127,7 +127,8 @@ export default class MonitorLink extends EventEmitter {
 
   /** Some monitors end a line with nothing but silence or a close. */
   #endLine() {
-    if (this.#reader.silenceMs) this.#deliver(this.#reader.flush());
+    if (this.#reader.peek().some(({ noise }) => !noise))
+      this.#deliver(this.#reader.flush());
   }
 
   #deliver(messages) {
