@@ -4,7 +4,7 @@ import Channel from "@/src/monitor/channel/Channel";
 import PanelState from "@/src/monitor/panel/PanelState";
 import { findingFrom } from "@/src/monitor/panel/status";
 import { withChildSignal } from "@/src/utils/async/signals";
-import { haveSame, withSame } from "@/src/utils/monitors/matching";
+import { otherWithSame, withSame } from "@/src/utils/monitors/matching";
 import { endpointOf } from "@/src/utils/network/address";
 
 /**
@@ -44,10 +44,7 @@ export default class PanelRegistry extends EventEmitter {
   /** The MAC last heard at a monitor's address, if that is another panel's, or null. */
   otherMacAt(monitor) {
     const isTaken = (mac) =>
-      withSame("mac", { mac }, this.#savedMonitors()).some(
-        (owner) =>
-          owner.id !== monitor.id && !haveSame("address", owner, monitor),
-      );
+      otherWithSame("mac", { id: monitor.id, mac }, this.#savedMonitors());
     return this.stateOf(monitor).identity.otherMacThan(monitor.mac, isTaken);
   }
 

@@ -6,7 +6,7 @@ import { receiveLink, useLinkStore } from "@/src/store/linkStore";
 import { useListStore } from "@/src/store/listStore";
 import { refreshNetwork } from "@/src/store/phoneStore";
 import { startReactions } from "@/src/store/reactions";
-import { reconsiderRoom } from "@/src/store/roomStore";
+import { enterRoom, reconsiderRoom } from "@/src/store/roomStore";
 import { runtime } from "@/src/store/runtime";
 import { useSavedStore } from "@/src/store/savedStore";
 import { activate } from "@/src/store/sessionStore";
@@ -28,10 +28,9 @@ export async function startApp(services) {
   ]);
   receiveLink(link);
   const stops = startReactions(runtime);
-  activate(
-    useLinkStore.getState().savedId ??
-      useSavedStore.getState().prefs.activeMonitorId,
-  );
+  const { savedId } = useLinkStore.getState();
+  if (savedId) enterRoom(savedId);
+  else activate(useSavedStore.getState().prefs.activeMonitorId);
   reconsiderRoom();
 
   return () => {

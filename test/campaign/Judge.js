@@ -195,6 +195,9 @@ export default class Judge {
     return runAction(registry, monitors, action, {
       ...options,
       onResult,
-    }).finally(() => (this.#running -= 1));
+    }).finally(() => {
+      this.#running -= 1;
+      this.#changedAt = Date.now();
+    });
   }
 }

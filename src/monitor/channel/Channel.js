@@ -204,10 +204,8 @@ export default class Channel extends EventEmitter {
     this.#close();
     this.emit("lost", error, command);
     // Each device ID fails alone: the requests for the others wait for the next socket.
-    this.#queue.reject(
-      error,
-      ({ deviceId }) => !command || deviceId === command.deviceId,
-    );
+    if (command) this.#queue.failDevice(command.deviceId, error);
+    else this.#queue.reject(error, () => true);
     return error;
   }
 

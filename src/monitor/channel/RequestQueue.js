@@ -6,11 +6,14 @@ export default class RequestQueue {
   // A request that is between two turns keeps its place, with null for its wait.
   #waits = new Map();
   #current = null;
+  #failedId = null;
 
   /** The `{ request, spaced }` to serve now, if any. */
   get next() {
     if (this.#current) return null;
-    const requests = [...this.#waits.keys()];
+    const all = [...this.#waits.keys()];
+    const others = all.filter(({ deviceId }) => deviceId !== this.#failedId);
+    const requests = others.length > 0 ? others : all;
     return this.#waits.get(
       requests.find(({ urgent }) => urgent) ?? requests[0],
     );
@@ -44,7 +47,14 @@ export default class RequestQueue {
     }
   }
 
+  /** Fails one device ID's waits, and has it give way to one request of another ID. */
+  failDevice(deviceId, error) {
+    this.#failedId = deviceId;
+    this.reject(error, (request) => request.deviceId === deviceId);
+  }
+
   remove(request) {
+    if (request.deviceId !== this.#failedId) this.#failedId = null;
     if (this.#current === request) this.#current = null;
     this.#waits.delete(request);
   }

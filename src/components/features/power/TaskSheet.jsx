@@ -14,6 +14,7 @@ import Words from "@/src/components/ui/Words";
 import useWording from "@/src/hooks/app/useWording";
 import useAnnouncement from "@/src/hooks/interaction/useAnnouncement";
 import useElapsed from "@/src/hooks/work/useElapsed";
+import { isLinkFailure } from "@/src/monitor/MonitorError";
 import { POWER_ON_LIMIT_MS, WAKE_ATTEMPTS } from "@/src/monitor/tasks/powerOn";
 import { usePhoneStore } from "@/src/store/phoneStore";
 import { useSessionStore } from "@/src/store/sessionStore";
@@ -65,11 +66,13 @@ export default function TaskSheet() {
   // A monitor that refuses or ignores connections is not off, so no wake will help it.
   const { cause } = error ?? progress ?? {};
   const isWake = attempt || ["noMac", "noWake"].includes(error?.code);
+  const isUp = isLinkFailure(cause) && cause.code !== "unreachable";
   const hints = [
-    isWake &&
-      ["blocked", "silent", "dropped", "notMonitor"].includes(cause?.code) &&
-      say.problem(cause),
-    vpn && WAKE_FAILURES.includes(error?.code) && t("power.vpn"),
+    isWake && isUp && say.problem(cause),
+    // Android reports most VPNs as the Wi-Fi beneath them.
+    WAKE_FAILURES.includes(error?.code) &&
+      !isUp &&
+      t(vpn ? "power.vpn" : "power.maybeVpn"),
   ].filter(Boolean);
 
   function addMac() {

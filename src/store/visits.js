@@ -1,1 +1,0 @@
-export { tryAddress } from "@/src/store/longWork";
