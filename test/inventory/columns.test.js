@@ -54,6 +54,16 @@ test.each([
       `${name};${22 + n};${host}/22;172.16.8.1;${mac}`,
   ],
   [
+    "switch ports that a script wrote as decimals",
+    ["Room,Switch,Port,IP,MAC"],
+    ({ name, host, mac }, n) => `${name},sw1,${n + 1}.0,${host},${mac}`,
+  ],
+  [
+    "a terminal's colours and a stray zero",
+    [],
+    ({ name, host, mac }) => `${name}\0,\u001B[35m${host}\u001B[0m,${mac}`,
+  ],
+  [
     "headings in Japanese",
     ["物理アドレス,状態,アドレス,教室"],
     ({ name, host, mac }) => `${mac},稼働,${host},${name}`,
@@ -126,6 +136,7 @@ test.each([
     ["IP,Hostname", "10.0.5.1,art", "10.0.5.2,[n/a]"],
     ["art", "10.0.5.2"],
   ],
+  [["Room,IP", "#REF!,10.0.5.1"], ["10.0.5.1"]],
   [["IP,Ping,Hostname", "10.0.5.1,2 ms,[n/a]"], ["10.0.5.1"]],
   [
     ["art.x.example.,10.0.5.1", "gym.X.example,10.0.5.2", "phone,10.0.5.3"],

@@ -96,7 +96,11 @@ describe("a workbook", () => {
 test.each([
   ["UTF-16 without a mark", "unknownFormat", Buffer.from(TEXT, "utf16le")],
   ["a cut-off workbook", "unknownFormat", workbook({ a: [] }).slice(0, 200)],
-  ["an old .xls", "unknownFormat", [0xd0, 0xcf, 0x11, 0xe0, 0, 0]],
+  [
+    "an old .xls",
+    "unknownFormat",
+    [0xd0, 0xcf, 0x11, 0xe0, ...Buffer.alloc(16)],
+  ],
   ["a large file of unknown size", "tooBig", Buffer.alloc(MAX_BYTES + 1)],
 ])("refuses %s as %s", async (_, code, bytes) => {
   await expect(open(bytes, { size: 0 }).then(preview)).rejects.toMatchObject({

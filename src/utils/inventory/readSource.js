@@ -22,6 +22,8 @@ const ENCODINGS = [
   "utf-8",
 ];
 
+const MANY_ZEROS = 10;
+
 function readSheets(all, answers) {
   const sheets = all
     .map(({ name, rows }) => ({ name, table: readTable(rows) }))
@@ -51,8 +53,9 @@ function readSheets(all, answers) {
 
 function readText(text, answers) {
   checkSize(text.length);
-  // No text has this character, and pictures, PDFs and old workbooks all do.
-  if (text.includes("\0")) throw new InventoryError({ code: "unknownFormat" });
+  // Text has a stray zero at most. Pictures, PDFs and old workbooks are full of them.
+  if (text.split("\0", MANY_ZEROS).length === MANY_ZEROS)
+    throw new InventoryError({ code: "unknownFormat" });
   if (isSetup(text))
     return { origin: "boardwand", ...readSetup(text), choices: {} };
 

@@ -25,7 +25,7 @@ export const looksLikeMac = (cell) =>
 
 /** What tools and people write for a value that they don't have. */
 export const meansNothing = (cell) =>
-  /^[[(<]?([-–—?*]+|#?n\/[as]|na|none|null|unknown|incomplete)[\])>]?$/i.test(
+  /^[[(<]?([-–—?*]+|#?n\/[as]|#[\w/]+[!?]|nan?|none|null|unknown|incomplete)[\])>]?$/i.test(
     cell,
   );
 

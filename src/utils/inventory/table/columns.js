@@ -3,7 +3,7 @@ import {
   looksLikeMac,
 } from "@/src/utils/inventory/table/cells";
 import { looksLikeTime } from "@/src/utils/inventory/table/leases";
-import { DEFAULT_PORT } from "@/src/utils/monitors/fields";
+import { DEFAULT_PORT, FIELDS } from "@/src/utils/monitors/fields";
 import { isHostAddress, squeeze } from "@/src/utils/network/address";
 
 // A column with this share of the best one's distinct values is as good as it.
@@ -67,10 +67,11 @@ function macColumns(columns) {
   return found.every(isWireless) ? [null, ...found] : found;
 }
 
-// 12 or Gi1/0/12. No panel listens below 100, except on the default port.
-const isSwitchPort = (value) =>
-  /^\d\d?$|\d\/\d|^[a-z]+ ?\d+$/i.test(value) && Number(value) !== DEFAULT_PORT;
+const PORT = FIELDS.port(null);
+const isOtherThanDefault = (value) =>
+  PORT.safeParse(value).data !== DEFAULT_PORT;
 
+// Panels listen on the default port or a high one, and a switch's ports are 12 or Gi1/0/12.
 const isHighPort = (value) => /^\d{4}/.test(value);
 
 /** A column that may as well be a switch's ports comes with null, for none, beside it. */
@@ -82,7 +83,7 @@ function portColumns(columns) {
       column.values.every((value) => /^(\d0)?23$/.test(value)),
   );
   return orElse(headed("port", columns), unmistakable).flatMap((column) => {
-    const odd = countDistinct(column, isSwitchPort);
+    const odd = countDistinct(column, isOtherThanDefault);
     if (odd === 0 || column.ranks.port === 0 || column.values.some(isHighPort))
       return [column];
     // A patch sheet names the switch too, or a VLAN or a socket.

@@ -19,6 +19,8 @@ import {
 export const SPACE = " ";
 const SEPARATORS = ["\t", ";", ",", "|"];
 const SEPARATOR_LINE = /^"?sep=([^"\r\n]).*/i;
+// Byte order marks, and the colour codes in a terminal's output.
+const UNSEEN = /\uFEFF|\u001B\[[\d;]*m/g;
 const SAMPLE_LINES = 50;
 
 // Room for all the empty columns that Excel can write after a row's cells.
@@ -95,7 +97,7 @@ function* separatedRecords(lines, separator) {
 }
 
 export function splitLines(text) {
-  const lines = text.replace(/\uFEFF/g, "").split(/\r\r?\n|[\r\n]/);
+  const lines = text.replace(UNSEEN, "").split(/\r\r?\n|[\r\n]/);
   if (lines.some(({ length }) => length > MAX_LINE))
     throw new InventoryError(TOO_WIDE);
   return lines;
