@@ -15,8 +15,11 @@ const SHAPE = z.partialRecord(
 
 const MALFORMED = { error: "setting" };
 
+// The sockets' own labels depend on the language, and a file must read the same in each.
+const noLabel = () => "";
+
 function withoutBadNames(draft) {
-  const { inputs, errors } = readInputsDraft(draft);
+  const { inputs, errors } = readInputsDraft(draft, noLabel);
   if (inputs) return { value: inputs };
   const [input] = Object.keys(errors);
   return {
