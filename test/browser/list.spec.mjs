@@ -73,7 +73,7 @@ test("Check all tells each monitor's state, and stays true as the user acts on i
     "Room 4": "On · HDMI 1",
     "Room 2": "Display asleep",
     "Room 10": "Standby",
-    "Lab 2": "Wrong MAC",
+    "Lab 2": "An unknown monitor has its address",
     Library: "No answer",
   }))
     await expect(app.row(name)).toContainText(state);
@@ -133,7 +133,7 @@ test("details tell the facts, identify and restart the monitor, and share its lo
   );
 
   await app.tap("Identify");
-  await app.expectText("The monitor is showing “Salle d'ete”");
+  await app.expectText("The monitor accepted “Salle d'ete”");
   expect(panel.message).toBe("Salle d'ete");
   await app.tap("Command log", "Share log");
   await expect
@@ -141,7 +141,7 @@ test("details tell the facts, identify and restart the monitor, and share its lo
     .toMatch(/> ~00210 Salle d'ete.*\n.* < P/);
 
   await app.tap("Close", "Restart", "Cancel", "Restart", "Restart");
-  await app.expectText("Salle d’été is restarting.");
+  await app.expectText("Salle d’été is restarting");
   expect(changesTo(panel)).toEqual(["~00210 Salle d'ete", "~0000 3"]);
 });
 

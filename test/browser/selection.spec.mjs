@@ -55,7 +55,7 @@ test("every monitor gets its own result, and Retry failed repeats only the failu
   await app.expectText(
     "1 of 4 done",
     result("Room 4", "Done"),
-    result("Room 10", "In standby, skipped"),
+    result("Room 10", "Skipped · In standby"),
     result("Lab 2", "Wrong MAC: another monitor"),
     result("Library", "No answer"),
   );
@@ -69,7 +69,7 @@ test("every monitor gets its own result, and Retry failed repeats only the failu
   expect(changesTo(school.panel("Lab 2"))).toEqual([]);
 });
 
-test("Cancel, Back, leaving the app and losing Wi-Fi stop a run, and show what was not reached", async ({
+test("Cancel, Back, leaving the app and losing Wi-Fi stop a run, and show what is not confirmed", async ({
   app,
   phone,
   school,
@@ -89,8 +89,8 @@ test("Cancel, Back, leaving the app and losing Wi-Fi stop a run, and show what w
     await app.expectText(/^1 of 2 done$/, result("Library", "Working…"));
     await stop();
     await app.expectText(
-      "1 of 2 done · 1 not reached",
-      result("Library", "Not reached"),
+      "1 not confirmed",
+      result("Library", "Not confirmed"),
       ...messages,
     );
     await app.tap("Retry failed");

@@ -22,7 +22,6 @@ export default function useConcerns(monitor, onLeave) {
   const navigation = useNavigation();
   const open = useOpenMonitor();
   const finding = useFindingStore((findings) => findingOf(findings, monitor));
-  const answeredAt = finding?.answeredAt;
   const { id } = monitor;
 
   function mend(code) {
@@ -32,16 +31,19 @@ export default function useConcerns(monitor, onLeave) {
     else open(id);
   }
 
-  return concernsOf(monitor, finding, useSite()).map(({ code, other }) => ({
-    reason: t(`concern.${code}.reason`, {
-      name: other?.name,
-      ...(answeredAt && { context: "since", age: age(answeredAt) }),
+  return concernsOf(monitor, finding, useSite()).map(
+    ({ code, other, answeredAt }) => ({
+      reason: t(`concern.${code}.reason`, {
+        context: other || answeredAt ? "known" : undefined,
+        name: other?.name,
+        age: answeredAt && age(answeredAt),
+      }),
+      remedy: {
+        icon: "wrench-outline",
+        title: t(`concern.${code}.remedy`),
+        detail: t(`concern.${code}.help`),
+        onPress: () => mend(code),
+      },
     }),
-    remedy: {
-      icon: "wrench-outline",
-      title: t(`concern.${code}.remedy`),
-      detail: t(`concern.${code}.help`),
-      onPress: () => mend(code),
-    },
-  }));
+  );
 }

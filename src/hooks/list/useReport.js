@@ -10,6 +10,7 @@ import {
 } from "@/src/store/findingStore";
 import { shareFile } from "@/src/store/inventoryActions";
 import { writeCsv } from "@/src/utils/inventory/writeCsv";
+import { standbyModeOf } from "@/src/utils/monitors/concerns";
 import { inListOrder } from "@/src/utils/monitors/listing";
 import { formatTimestamp } from "@/src/utils/time/format";
 
@@ -22,7 +23,7 @@ export default function useReport() {
   function cellsOf(monitor) {
     const finding = findingOf(useFindingStore.getState(), monitor);
     const details = useDetailsStore.getState()[monitor.id] ?? {};
-    const standbyMode = finding?.standbyMode ?? details.standby;
+    const standbyMode = standbyModeOf(finding);
     return {
       name: monitor.name,
       group: monitor.group,

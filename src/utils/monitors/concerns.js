@@ -10,10 +10,9 @@ export function otherSubnetTest(network) {
   return (host) => (answers[host] ??= isOnOtherSubnet(host, network));
 }
 
-/** Only Active standby answers while off, and only Eco leaves the network. */
-const standbyModeOf = (finding) =>
-  ({ standby: "active", switchedOff: "eco" })[finding?.status] ??
-  finding?.standbyMode;
+/** A monitor in standby cannot be asked for its mode, but only Active standby answers at all. */
+export const standbyModeOf = (finding) =>
+  finding?.status === "standby" ? "active" : finding?.standbyMode;
 
 /** Why a monitor could not be started once it is off: "noMac", "otherSubnet" or null. */
 export function wakeObstacle(monitor, finding, { onOtherSubnet }) {
@@ -26,15 +25,22 @@ export function wakeObstacle(monitor, finding, { onOtherSubnet }) {
 
 /**
  * What will cause trouble with a monitor later, as `{ code }` with the `other` monitor
- * if one is involved. `site` has all the `monitors`, and `onOtherSubnet(host)`.
+ * or `answeredAt` where it is known. `site` has all the `monitors`, and `onOtherSubnet(host)`.
  */
 export function concernsOf(monitor, finding, site) {
   const concerns = [];
   if (finding?.overheating) concerns.push({ code: "overheating" });
-  if (finding?.otherMac) concerns.push({ code: "otherPanel" });
+  if (finding?.otherMac) {
+    const other = otherWithSame(
+      "mac",
+      { mac: finding.otherMac },
+      site.monitors,
+    );
+    concerns.push({ code: "otherPanel", other });
+  }
   const silentFrom = finding?.answeredAt ?? finding?.silentSince;
   if (silentFrom && finding.at - silentFrom >= WEEK_MS)
-    concerns.push({ code: "silent" });
+    concerns.push({ code: "silent", answeredAt: finding.answeredAt });
 
   const neighbour = otherWithSame("address", monitor, site.monitors);
   if (neighbour) concerns.push({ code: "sameAddress", other: neighbour });

@@ -69,15 +69,16 @@ export default function Totals({
 }
 
 const useStyles = themedStyles((palette) => ({
-  totals: { flexDirection: "row", flexWrap: "wrap", gap: 5 },
+  totals: { flexDirection: "row", flexWrap: "wrap", gap: 4 },
   total: {
     flexGrow: 1,
     minWidth: TARGET,
     maxWidth: "100%",
     minHeight: 58,
-    padding: 6,
+    paddingVertical: 6,
+    paddingHorizontal: 3,
     justifyContent: "center",
-    borderRadius: 18,
+    borderRadius: 17,
     backgroundColor: palette.glass,
   },
   lit: { backgroundColor: palette.accent },

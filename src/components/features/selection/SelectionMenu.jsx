@@ -47,23 +47,24 @@ export default function SelectionMenu(props) {
   // prettier-ignore
   const sections = {
     "selection.onMonitors": [
-      ["action.input.name",    "video-input-hdmi",     next("input")],
-      ["action.preset.name",   "play-outline",         next("preset"), noPresets],
-      ["action.set.name",      "tune-variant",         next("setting")],
-      ["action.message.name",  "message-text-outline", open("Message")],
-      ["action.showName.name", "crosshairs-gps",       () => onAction({ type: "showName" })],
-      ["action.details.name",  "information-outline",  closeAnd(start, { type: "details" })],
+      ["action.input.name",    "video-input-hdmi",      next("input")],
+      ["action.preset.name",   "play-outline",          next("preset"), noPresets],
+      ["action.set.name",      "tune-variant",          next("setting")],
+      ["action.message.name",  "message-text-outline",  open("Message")],
+      ["action.showName.name", "crosshairs-gps",        () => onAction({ type: "showName" })],
+      ["action.details.name",  "information-outline",   closeAnd(start, { type: "details" })],
     ],
     "sharing.title": [
-      ["report.export",        "file-table-outline",   closeAnd(exportReport, monitors)],
-      ["sharing.export",       "tray-arrow-up",        closeAnd(documents.exportList, monitors)],
-      ["sharing.printCards",   "printer-outline",      closeAnd(documents.printCards, monitors)],
+      ["report.export",        "file-table-outline",    closeAnd(exportReport, monitors)],
+      ["sharing.shareSetup",   "share-variant-outline", closeAnd(documents.shareSetup, monitors)],
+      ["sharing.export",       "tray-arrow-up",         closeAnd(documents.exportList, monitors)],
+      ["sharing.printCards",   "printer-outline",       closeAnd(documents.printCards, monitors)],
     ],
     "selection.inList": [
-      ["selection.move",       "folder-outline",       open("Move")],
-      ["copyInputs.title",     "content-copy",         next("copyInputs")],
-      ["wakeAddress.title",    "access-point",         open("WakeAddress")],
-      ["common.delete",        "trash-can-outline",    next("delete"), { danger: true }],
+      ["selection.move",       "folder-outline",        open("Move")],
+      ["copyInputs.title",     "content-copy",          next("copyInputs")],
+      ["wakeAddress.title",    "access-point",          open("WakeAddress")],
+      ["common.delete",        "trash-can-outline",     next("delete"), { danger: true }],
     ],
   };
   return (
