@@ -7,7 +7,7 @@ import { useListStore } from "@/src/store/listStore";
 import { inListOrder, search } from "@/src/utils/monitors/listing";
 import { totalsOf } from "@/src/utils/monitors/totals";
 
-/** In list order, the monitors that the search has `found`, and those of them that the filter leaves `shown`. */
+/** In list order, the `site`'s monitors that the search has `found`, and those that the filter leaves `shown`. */
 export default function useListedMonitors() {
   const site = useSite();
   const query = useListStore((list) => list.query ?? "");
@@ -26,5 +26,5 @@ export default function useListedMonitors() {
         : found,
     ),
   );
-  return { found, shown };
+  return { site, found, shown };
 }

@@ -13,5 +13,8 @@ export default function useSite() {
     () => otherSubnetTest({ address, netmask }),
     [address, netmask],
   );
-  return { monitors, onOtherSubnet };
+  return useMemo(
+    () => ({ monitors, onOtherSubnet }),
+    [monitors, onOtherSubnet],
+  );
 }

@@ -9,8 +9,8 @@ const fold = (text) =>
     .replace(/ß/g, "ss");
 
 // Padded numbers put Room 2 before Room 10. Hermes' Collator calls into Java for every comparison.
-const sortKey = (folded) =>
-  folded.replace(/\d+/g, (digits) => digits.padStart(12, "0"));
+const sortKey = (text) =>
+  fold(text).replace(/\d+/g, (digits) => digits.padStart(12, "0"));
 
 // Punctuation inside a word belongs to it, so that "Room 1" is not found in "Room 1.2".
 const wordsOf = (folded) =>
@@ -20,31 +20,34 @@ const phraseOf = (words) => ` ${words.join(" ")} `;
 
 const compare = (a, b) => Number(a > b) - Number(a < b);
 
-const indexed = new WeakMap();
-
-function indexOf(monitor) {
-  if (!indexed.has(monitor)) {
-    const texts = [monitor.name, monitor.group, monitor.note].map((text) =>
-      text ? fold(text) : "",
-    );
-    const [name, group] = texts;
-    const fields = texts.map(wordsOf);
-    indexed.set(monitor, {
-      name: sortKey(name),
-      // Monitors with no group come last.
-      group: group ? `0${sortKey(group)}` : "1",
-      phrases: fields.map(phraseOf).join("\n"),
-      words: fields.flat(),
-      macDigits: monitor.mac?.replaceAll(":", "").toLowerCase() ?? "",
-    });
-  }
-  return indexed.get(monitor);
+/** Has `read(monitor)` run once for each version of a monitor. */
+function cached(read) {
+  const cache = new WeakMap();
+  return (monitor) => {
+    if (!cache.has(monitor)) cache.set(monitor, read(monitor));
+    return cache.get(monitor);
+  };
 }
+
+const sortKeysOf = cached(({ name, group }) => ({
+  name: sortKey(name),
+  // Monitors with no group come last.
+  group: group ? `0${sortKey(group)}` : "1",
+}));
+
+const indexOf = cached(({ name, group, note, mac }) => {
+  const fields = [name, group, note].filter(Boolean).map(fold).map(wordsOf);
+  return {
+    phrases: fields.map(phraseOf).join("\n"),
+    words: fields.flat(),
+    macDigits: mac?.replaceAll(":", "").toLowerCase() ?? "",
+  };
+});
 
 /** By group, then by name. */
 export const inListOrder = (monitors) =>
   [...monitors].sort((first, second) => {
-    const [a, b] = [indexOf(first), indexOf(second)];
+    const [a, b] = [sortKeysOf(first), sortKeysOf(second)];
     return compare(a.group, b.group) || compare(a.name, b.name);
   });
 
@@ -101,7 +104,7 @@ export function search(monitors, query) {
 export function inGroups(monitors) {
   const groups = [];
   for (const monitor of monitors) {
-    const id = indexOf(monitor).group;
+    const id = sortKeysOf(monitor).group;
     if (id !== groups.at(-1)?.id)
       groups.push({ id, group: monitor.group, monitors: [] });
     groups.at(-1).monitors.push(monitor);

@@ -43,7 +43,7 @@ export default function MonitorList({ beside = false }) {
   const list = useRef(null);
 
   const several = count > 1;
-  const { found, shown } = useListedMonitors();
+  const { site, found, shown } = useListedMonitors();
   const items = useMemo(() => withHeadings(shown), [shown]);
 
   useEffect(() => {
@@ -77,7 +77,7 @@ export default function MonitorList({ beside = false }) {
           <>
             <StorageBanner />
             {!beside && <OfflineBanner />}
-            {several && <StatusCard found={found} />}
+            {several && <StatusCard site={site} found={found} />}
             {!selecting && !query && <MovedBanner />}
           </>
         }

@@ -5,7 +5,6 @@ import { GAP } from "@/constants/metrics";
 import CheckBar from "@/src/components/features/list/CheckBar";
 import Totals from "@/src/components/features/list/Totals";
 import Card from "@/src/components/ui/Card";
-import useSite from "@/src/hooks/list/useSite";
 import { findingOf, useFindingStore } from "@/src/store/findingStore";
 import { useCheckStore } from "@/src/store/groupStore";
 import { setFilter, useListStore } from "@/src/store/listStore";
@@ -26,9 +25,8 @@ const TONES = {
   unchecked: "muted",
 };
 
-/** Check all, and the totals of the monitors that the search has `found`. */
-export default function StatusCard({ found }) {
-  const site = useSite();
+/** Check all, and the totals of the `site`'s monitors that the search has `found`. */
+export default function StatusCard({ site, found }) {
   const filter = useListStore((list) => list.filter);
   const searching = useListStore((list) => Boolean(list.query));
   const checked = useCheckStore((check) => check.action && !check.running);
