@@ -138,8 +138,9 @@ export default class Remote {
   /** Sends the command, behind the queries that this socket must answer first. */
   async #try(request) {
     const { command, poll, failures, doubt } = request;
+    const isRetry = failures > 0 || this.panel.link.name === "failed";
     const spaced =
-      poll || failures > 0 || this.monitor.paced || command.type === "action";
+      poll || isRetry || this.monitor.paced || command.type === "action";
     for (let count = 0; count < EXCHANGES_PER_TRY; count += 1) {
       await this.#channel.turn(request, spaced);
       if (this.signal.aborted) throw new MonitorError("cancelled");

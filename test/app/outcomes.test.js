@@ -61,7 +61,7 @@ test("a set whose reply alone is lost is read back, and not sent again", () =>
   RunningApp.with([{}], async (app, panel) => {
     panel.on("command", ({ line }) =>
       panel.setFaults({
-        lossPercent: line === "~00555 1" && !changesOf(panel)[0] ? 100 : 0,
+        lossPercent: line === "~00363 1" && !changesOf(panel)[0] ? 100 : 0,
       }),
     );
     expect(await app.runOnAll(set("volume", 35))).toEqual(["done"]);

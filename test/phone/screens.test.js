@@ -22,9 +22,9 @@ describe.each([
   test("Control's sheets and the preset editor", async () => {
     store(used("Room 4", 45), used("Lab 1", 90));
     await launch({ window });
-    await tap("Freeze", "switch");
     await heading("Still in Room 4?");
     await tap("Yes, I’m here");
+    await tap("Freeze", "switch");
     await eventually(() => expect(panel("Room 4").values.freeze).toBe(true));
 
     await tap("Menu keys");
@@ -64,7 +64,7 @@ describe.each([
     await tap("Identify");
     await eventually(() => expect(room.message).toBe("Room 4"));
     await tap("Command log");
-    await see(/> ~00/);
+    await see(/~00210 Room 4 > P/);
     await tap("Close");
     await tap("Restart");
     await tap("Cancel");
@@ -106,7 +106,7 @@ describe.each([
     await more("Message on screen");
     await type("Message", "Fire drill");
     await tap("Show on 2 monitors");
-    await see("2 of 2 done");
+    await see("2 of 2 accepted");
     expect(panel("Room 4").message).toBe("Fire drill");
     await tap("Close");
 

@@ -9,7 +9,7 @@ import { daysAgo, formatDate } from "@/src/utils/time/format";
 /** "3 on · 1 asleep", which breaks nowhere between a number and its word. */
 const joined = (parts) => parts.join(" · ").replace(/(\d) (?!·)/g, "$1\u00A0");
 
-const STATUS_TONES = {
+export const STATUS_TONES = {
   on: "good",
   asleep: "busy",
   starting: "busy",
@@ -33,6 +33,13 @@ const OUTCOME_TONES = {
   noAnswer: "bad",
   failed: "bad",
 };
+
+/** What does not answer a Power off is neither done nor failed. */
+const isOffOrUnplugged = (outcome, action) =>
+  outcome === "noAnswer" && action.type === "powerOff";
+
+export const outcomeTone = (outcome, action) =>
+  isOffOrUnplugged(outcome, action) ? "muted" : OUTCOME_TONES[outcome];
 
 function wording(t, locale) {
   /** A parameter's value. Inputs take the names that they have on `monitor`. */
@@ -78,10 +85,9 @@ function wording(t, locale) {
   }
 
   function outcome({ outcome: name, error }, action) {
-    // What does not answer a Power off is neither done nor failed.
-    if (name === "noAnswer" && action.type === "powerOff")
-      return { tone: "muted", text: t("outcome.offOrUnplugged") };
-    const tone = OUTCOME_TONES[name];
+    const tone = outcomeTone(name, action);
+    if (isOffOrUnplugged(name, action))
+      return { tone, text: t("outcome.offOrUnplugged") };
     if (name === "noAnswer") return { tone, text: briefProblem(error) };
     const word = t(`outcome.${name}`);
     const hasCause = error && error.code !== "cancelled";

@@ -2,13 +2,14 @@
  * The one word for a PanelState, which Control, the list and a check all show. `otherMac`
  * is the panel's MAC if it is not the monitor that was meant.
  */
-export function statusOf({ power, link, values }, otherMac) {
+export function statusOf({ power, link, values, standbyMode }, otherMac) {
   const { phase, offAt } = power;
   if (link.error?.code === "offline") return "unknown";
   if (power.isRestarting) return "restarting";
   if (phase === "stopping") return "stopping";
   if (link.name === "untried") return "unknown";
-  if (offAt && (phase === "absent" || power.hasSignedOff)) return "switchedOff";
+  const mayHaveLeft = power.hasSignedOff && standbyMode !== "active";
+  if (offAt && (phase === "absent" || mayHaveLeft)) return "switchedOff";
   if (phase === "absent") return "noAnswer";
   if (link.error || values.read.power === null) return "failed";
   return otherMac && power.isLit ? "otherPanel" : phase;

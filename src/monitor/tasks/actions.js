@@ -19,6 +19,8 @@ const whenOn = (work) => (task, action) =>
     await remote.read("power");
     if (remote.panel.power.isOff) throw new MonitorError("standby");
     await remote.verify();
+    // The finding that this leaves must tell on from asleep.
+    await remote.read("videoMute");
     return work(task, action);
   });
 
@@ -41,7 +43,7 @@ async function readDetails({ remote, onProgress }) {
 }
 
 async function show(remote, text) {
-  if (await remote.read("videoMute")) throw new MonitorError("asleep");
+  if (remote.panel.power.phase === "asleep") throw new MonitorError("asleep");
   await remote.show(text).catch((cause) => {
     const tooLong =
       cause.code === "refused" && text.length > SAFE_MESSAGE_LENGTH;

@@ -62,9 +62,9 @@ async function searchInVain({ app }) {
 /** Every screen and sheet: its name, the way there from the one before, and words that show it is ready. */
 // prettier-ignore
 const STOPS = [
-  ["Control", tap(), /^70$/],
-  ["Still here", tap("Wake display"), "You have been away"],
-  ["Change room", tap("Yes, I’m here", `${LONG}, change room`), "Not used yet"],
+  ["Still here", tap(), "You have been away"],
+  ["Control", tap("Yes, I’m here"), /^70$/],
+  ["Change room", tap(`${LONG}, change room`), "is one of my rooms"],
   ["Menu keys", tap("Close", "Menu keys"), "Source"],
   ["Presets", tap("Close", "Presets"), "New preset"],
   ["Preset editor", tap("Edit Start lesson"), "What to keep"],
