@@ -20,7 +20,8 @@ export default function ControlScreen({ navigation, route: { params } }) {
   useEffect(
     () =>
       navigation.addListener("beforeRemove", ({ data: { action } }) => {
-        if (twoPanes && action.type === "GO_BACK") closeRoom();
+        const goesHome = navigation.getState().index === 1;
+        if (twoPanes && goesHome && action.type === "GO_BACK") closeRoom();
       }),
     [navigation, twoPanes],
   );

@@ -77,7 +77,8 @@ onPhoneAndTablet(() => {
     const places = await placesOf(essentials(app));
 
     school.panel("Room 4").setFaults({ overheating: true, refuse: [80] });
-    await app.expectText("Overheating");
+    const warning = app.button("The monitor is overheating");
+    await expect(warning).toContainText("Overheating");
     await app.switch("Mute").click();
     const toast = await page.getByRole("alert").boundingBox();
     expect(await placesOf(essentials(app))).toEqual(places);
@@ -87,12 +88,12 @@ onPhoneAndTablet(() => {
       expect(await inReach(control), String(control)).toBe(true);
 
     await app.button("More settings").hover();
-    await expect(app.text("Overheating")).toBeInViewport({ ratio: 1 });
+    await expect(warning).toBeInViewport({ ratio: 1 });
     expect(await inReach(app.button("Unfreeze"))).toBe(true);
-    await app.tap("The monitor is overheating");
+    await warning.click();
     await app.expectText("Clear its vents");
     await app.tap("Dismiss");
-    await expect(app.text("Overheating")).toBeHidden();
+    await expect(warning).toBeHidden();
   });
 
   test("no banner moves the presets, On or Off", async ({
