@@ -1,4 +1,5 @@
 import { applyImport } from "@/src/utils/inventory/applyImport";
+import { searchRows } from "@/src/utils/inventory/previewImport";
 import { newMonitor } from "@/src/utils/monitors/record";
 
 import { addressNumber, imported, lines, preview } from "./support";
@@ -77,6 +78,8 @@ test("swapped addresses are listed first, and the monitors keep their names", ()
     "wrong",
     "new",
   ]);
+  for (const query of ["x", "Lab"])
+    expect(searchRows(listed, query)).toMatchObject([{ saved: lab }]);
   expect(listed.flatMap(({ warnings }) => warnings)).toEqual([]);
   expect(applyImport(listed.slice(0, 2), monitors).monitors).toMatchObject([
     { id: lab.id, name: "Lab", host: "10.0.5.2", mac: MAC },

@@ -42,15 +42,15 @@ function inPreviewOrder(rows) {
     .sort((a, b) => placeOf(a) - placeOf(b));
 }
 
-/** The rows that the list's search would find. */
+/** The rows that the list's search would find, by their saved name or the one in the source. */
 export function searchRows(rows, query) {
-  const found = new Set(
-    search(
-      rows.map(({ values }) => values),
-      query,
-    ),
+  const versions = rows.map(({ values, given }) =>
+    given?.name && given.name !== values.name
+      ? [values, { ...values, name: given.name }]
+      : [values],
   );
-  return rows.filter(({ values }) => found.has(values));
+  const found = new Set(search(versions.flat(), query));
+  return rows.filter((_, at) => versions[at].some((each) => found.has(each)));
 }
 
 function tickedAtFirst(rows, origin) {

@@ -54,8 +54,7 @@ export default function ImportRow({ row, ticked, onTick }) {
   const status = [
     t(`importing.kind.${kind}`),
     isRefused && line && t("importing.line", { line }),
-    values.group,
-    values.mac,
+    ...(saved ? [] : [values.group, values.mac]),
   ];
 
   const content = (
