@@ -72,6 +72,11 @@ describe("on a phone with settings of its own", () => {
   });
 });
 
+test("it can be pasted with the words of a message around it", () => {
+  const { rows, settings } = preview(`Here you are:\n${text}\nRegards`);
+  expect([rows.length, settings.length]).toEqual([1, 3]);
+});
+
 test("a bad monitor costs only itself, and a finding is not taken", () => {
   const monitors = [
     { name: "A", host: ["10.0.5.1"] },

@@ -16,32 +16,39 @@ const SHOWN_LENGTH = 80;
 
 /** A row with a monitor's name and IP address is about it, whatever port and device ID it states. */
 function matchRow(given, savedMonitors) {
+  const { name, host, mac } = given;
   const { port, deviceId } = withSame("name", given, savedMonitors)[0] ?? given;
-  return matchMonitor({ ...given, port, deviceId }, savedMonitors);
+  return matchMonitor({ name, host, mac, port, deviceId }, savedMonitors);
 }
+
+const givensOf = (rows) => rows.map(({ given }) => given).filter(Boolean);
+
+const hasNameAndGroup = (monitor) => Boolean(monitor?.name && monitor.group);
 
 /** Puts the group in front of a name that a monitor in another group has too. */
 function withGroupsInNames(rows, savedMonitors) {
-  const givens = rows.flatMap(({ given }) => given ?? []);
   const groupsByName = new Map();
-  const note = ({ name, group }) => {
-    if (!name || !group) return;
-    const groups = groupsByName.get(nameKey(name)) ?? new Set();
-    groupsByName.set(nameKey(name), groups.add(nameKey(group)));
-  };
-  for (const given of givens) {
-    note(given);
-    note(matchRow(given, savedMonitors).namesake ?? {});
+  for (const given of givensOf(rows).filter(hasNameAndGroup)) {
+    const { namesake } = matchRow(given, savedMonitors);
+    const groups = groupsByName.get(nameKey(given.name)) ?? new Set();
+    groups
+      .add(nameKey(given.group))
+      .add(nameKey(namesake?.group ?? given.group));
+    groupsByName.set(nameKey(given.name), groups);
   }
 
   return rows.map((row) => {
-    const { name, group } = row.given ?? {};
-    if (!name || !group || groupsByName.get(nameKey(name)).size === 1)
+    const { entry, given } = row;
+    if (
+      !hasNameAndGroup(given) ||
+      groupsByName.get(nameKey(given.name)).size === 1
+    )
       return row;
-    const draft = { ...row.draft, name: `${group} ${name}` };
-    const { same } = matchRow(row.given, savedMonitors);
-    const ownsName = same && haveSame("name", same, row.given);
-    return ownsName ? row : { ...row, draft, ...readEntry({ draft }) };
+    // The saved monitor that has the bare name keeps it.
+    const { same } = matchRow(given, savedMonitors);
+    if (same && haveSame("name", same, given)) return row;
+    const name = `${given.group} ${given.name}`;
+    return readEntry({ ...entry, draft: { ...entry.draft, name } });
   });
 }
 
@@ -108,7 +115,7 @@ function refuseRepeats(rows) {
     if (first === row.values) return row;
     const code = row.saved ? "monitorTwice" : "nameTwice";
     const problem = { code, name: row.saved?.name, host: first.host };
-    return { ...row, ...refused(row), problems: [problem] };
+    return { ...row, ...refused(row.entry), problems: [problem] };
   });
 }
 
@@ -125,7 +132,9 @@ function withWarnings(rows, savedMonitors) {
       const other = otherWithSame(trait, row.values, monitors);
       return other ? { code: `${trait}Twice`, name: other.name } : [];
     });
-    return { ...row, warnings: [...row.warnings, ...shared] };
+    return shared.length > 0
+      ? { ...row, warnings: [...row.warnings, ...shared] }
+      : row;
   });
 }
 
@@ -135,16 +144,24 @@ function withWarnings(rows, savedMonitors) {
  * the fields in which that differs from the `saved` one.
  */
 export function planImport({ entries, origin }, savedMonitors) {
-  const read = withGroupsInNames(
-    entries.map((entry) => ({ ...entry, ...readEntry(entry) })),
-    savedMonitors,
-  );
-  const givens = read.flatMap(({ given }) => given ?? []);
-  const rows = read.map((row) => ({
-    ...row,
-    ...(row.given
-      ? compare(row.given, findSaved(row.given, savedMonitors, givens), origin)
-      : refused(row)),
-  }));
+  const read = withGroupsInNames(entries.map(readEntry), savedMonitors);
+  const givens = givensOf(read);
+  const rows = read.map(({ entry, given, problems, warnings }) => {
+    const { kind, values, saved, changed } = given
+      ? compare(given, findSaved(given, savedMonitors, givens), origin)
+      : refused(entry);
+    const { line } = entry;
+    return {
+      line,
+      entry,
+      given,
+      kind,
+      values,
+      saved,
+      changed,
+      problems,
+      warnings,
+    };
+  });
   return withWarnings(refuseRepeats(rows), savedMonitors);
 }

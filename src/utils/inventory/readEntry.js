@@ -19,9 +19,10 @@ const hasPortInAddress = ({ host = "" }) => /^[^:]*:\s*\d/.test(host);
  * Holds an entry's draft to the editor's rules. `given` has the clean value of each field that
  * is filled in, and no defaults. It is null if there are `problems`, which `warnings` are not.
  */
-export function readEntry({ draft, problem, skipped }) {
+export function readEntry(entry) {
+  const { draft, problem, skipped } = entry;
   if (skipped || problem)
-    return { given: null, problems: [skipped ?? problem], warnings: [] };
+    return { entry, given: null, problems: [skipped ?? problem], warnings: [] };
 
   // A row needs no name, as it can be called after its address.
   const { values = {}, errors = {} } = readDraft({
@@ -29,7 +30,7 @@ export function readEntry({ draft, problem, skipped }) {
     name: draft.name || "?",
   });
   if (errors.note) {
-    const rest = readEntry({ draft: { ...draft, note: "" } });
+    const rest = readEntry({ ...entry, draft: { ...draft, note: "" } });
     return { ...rest, warnings: [...rest.warnings, { code: "longNote" }] };
   }
 
@@ -50,5 +51,10 @@ export function readEntry({ draft, problem, skipped }) {
     if (warning) warnings.push({ code: warning });
     if (value !== null) given[field] = value;
   }
-  return { given: problems.length > 0 ? null : given, problems, warnings };
+  return {
+    entry,
+    given: problems.length > 0 ? null : given,
+    problems,
+    warnings,
+  };
 }

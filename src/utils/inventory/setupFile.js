@@ -55,7 +55,7 @@ export function writeSetup(monitors, { presets, wolPort, wolBroadcast }) {
 
 /** True for a damaged one too, so that it gets its own message. */
 export const isSetup = (text) =>
-  text.trimStart().startsWith("{") && text.includes(`"${FORMAT}"`);
+  new RegExp(`"format"\\s*:\\s*"${FORMAT}"`).test(text);
 
 function entryOf(monitor) {
   const textOf = (value) =>
@@ -72,7 +72,8 @@ function entryOf(monitor) {
 
 function parse(text) {
   try {
-    return JSON.parse(text.trim());
+    // Pasted from a message, it has words around it.
+    return JSON.parse(text.slice(text.indexOf("{"), text.lastIndexOf("}") + 1));
   } catch (cause) {
     throw new InventoryError({ code: "brokenSetup" }, { cause });
   }

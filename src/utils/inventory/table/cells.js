@@ -30,19 +30,21 @@ export const meansNothing = (cell) =>
   );
 
 /** A cell's text. Some tools write `="007"` where others write `'007`. */
-export function readCell(cell) {
+function readCell(cell) {
   const text = cell && tidy(cell.trim().slice(0, MAX_CELL));
   return /^="([^"]*)"$/.exec(text)?.[1] ?? dropApostrophes(text);
 }
 
-/** Reads each `{ line, cells }`, keeps those with a letter or digit, and stops at the limits. */
+export const readCells = (cells) => cells.slice(0, MAX_COLUMNS).map(readCell);
+
+/** Reads each `{ line, cells, broken }`, keeps those with a letter or digit, and stops at the limits. */
 export function collectRows(records) {
   const rows = [];
-  for (const record of records) {
-    if (record.cells.slice(MAX_COLUMNS).some(hasWords))
+  for (const { line, cells: raw, broken } of records) {
+    if (raw.slice(MAX_COLUMNS).some(hasWords))
       throw new InventoryError(TOO_WIDE);
-    const cells = record.cells.slice(0, MAX_COLUMNS).map(readCell);
-    if (cells.some(hasWords)) rows.push({ ...record, cells });
+    const cells = readCells(raw);
+    if (cells.some(hasWords)) rows.push({ line, cells, broken });
     checkRowCount(rows.length - SPARE_ROWS);
   }
   return rows;

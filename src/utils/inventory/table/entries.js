@@ -55,14 +55,12 @@ export function entriesOf(table, choices) {
     ([, { chosen }]) => chosen !== null,
   );
   const entries = table.rows.map((row) => {
-    const entry = {
-      line: row.line,
-      text: row.cells.filter(Boolean).join(", "),
-    };
-    const draft = draftFrom(row.cells, fields, table.isOurs);
+    const { line, cells } = row;
+    const text = cells.filter(Boolean).join(", ");
+    const draft = draftFrom(cells, fields, table.isOurs);
     return isNoMonitor(row, draft, table)
-      ? { ...entry, draft: {}, skipped: { code: "noMonitor" } }
-      : { ...entry, draft, problem: problemOf(row, table) };
+      ? { line, text, draft: {}, skipped: { code: "noMonitor" } }
+      : { line, text, draft, problem: problemOf(row, table) };
   });
   return table.isOurs
     ? entries

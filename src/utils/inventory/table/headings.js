@@ -75,3 +75,5 @@ export function readHeading(cell) {
   ]);
   return Object.fromEntries(ranks.filter(([, rank]) => rank >= 0));
 }
+
+export const namesAddress = (cell) => "host" in readHeading(cell);

@@ -5,15 +5,16 @@ import {
   looksLikeMac,
   meansNothing,
 } from "@/src/utils/inventory/table/cells";
-import { readHeading } from "@/src/utils/inventory/table/headings";
+import {
+  namesAddress,
+  readHeading,
+} from "@/src/utils/inventory/table/headings";
 
 // This many of a column's values tell what it holds.
 const SAMPLE_SIZE = 300;
 const HEADER_CANDIDATES = 100;
 
 const countFilled = ({ cells }) => cells.filter(Boolean).length;
-
-const namesAddress = (cell) => "host" in readHeading(cell);
 
 /**
  * The header has words where the `first` monitor has its address, in whatever language.

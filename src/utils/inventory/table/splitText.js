@@ -1,16 +1,16 @@
 import Papa from "papaparse";
 
 import InventoryError from "@/src/utils/inventory/InventoryError";
-import { MAX_COLUMNS } from "@/src/utils/inventory/limits";
+
 import {
   collectRows,
   hasWords,
   looksLikeAddress,
   looksLikeMac,
-  readCell,
+  readCells,
   TOO_WIDE,
 } from "@/src/utils/inventory/table/cells";
-import { readHeading } from "@/src/utils/inventory/table/headings";
+import { namesAddress } from "@/src/utils/inventory/table/headings";
 import {
   spacedCells,
   spacedRows,
@@ -27,6 +27,8 @@ const SAMPLE_LINES = 50;
 const MAX_LINE = 32_000;
 
 function parse(text, delimiter) {
+  if (!text.includes('"'))
+    return { cells: text.split(delimiter), broken: false };
   const { data, errors } = Papa.parse(
     // Papa takes a quote for an opening one only straight after the separator.
     text.replace(/(^|[^ ]) +"(?!")/g, (match, before) =>
@@ -37,8 +39,11 @@ function parse(text, delimiter) {
   return { cells: data[0], broken: errors.length > 0 || data.length > 1 };
 }
 
-const worthOf = (cells) =>
-  Number(cells.some(looksLikeAddress)) + Number(cells.some(looksLikeMac));
+const worthOf = (rows) =>
+  rows.filter((cells) => cells.some(looksLikeAddress)).length +
+  rows.filter((cells) => cells.some(looksLikeMac)).length;
+
+const isHeader = (cells) => cells.some(namesAddress) && worthOf([cells]) === 0;
 
 /**
  * What divides the cells of these lines. Papa's own guess counts cells, which titles and commas
@@ -49,20 +54,15 @@ export function findSeparator(lines) {
   if (declared) return declared;
 
   const sample = lines.filter(hasWords).slice(0, SAMPLE_LINES);
-  const total = (rows) => rows.reduce((sum, row) => sum + worthOf(row), 0);
   const scores = SEPARATORS.map((separator) => {
     const rows = sample
       .filter((line) => line.includes(separator))
-      .map((line) =>
-        parse(line, separator).cells.slice(0, MAX_COLUMNS).map(readCell),
-      );
-    const hasHeader = rows.some(
-      (row) => !worthOf(row) && row.some((cell) => "host" in readHeading(cell)),
-    );
-    return total(rows) + Number(hasHeader);
+      .map((line) => readCells(parse(line, separator).cells));
+    return worthOf(rows) + Number(rows.some(isHeader));
   });
   const best = Math.max(...scores);
-  return best > 0 && best >= total(sample.map(spacedCells))
+  const spaced = sample.map((line) => readCells(spacedCells(line)));
+  return best > 0 && best >= worthOf(spaced)
     ? SEPARATORS[scores.indexOf(best)]
     : SPACE;
 }
