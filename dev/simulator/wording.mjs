@@ -26,6 +26,7 @@ function spell(reading, { numbers }) {
 /** The text of a reply, from what the firmware made of the command. */
 export function replyText({ reply, reading }, command, faults) {
   const ok = faults.lowerCaseOk ? "Ok" : "OK";
+  if (reply === "F") return reply;
   if (lists(faults.wrongKind, command)) return reply ? `${ok}1` : "P";
   if (reply) return reply;
   return (

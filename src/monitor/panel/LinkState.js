@@ -37,13 +37,14 @@ export default class LinkState {
   /** An `expected` loss is one that the panel's state or habits explain. */
   noteLoss(error, expected) {
     const wasOpen = isLostReply(error);
+    const wasDropped = wasOpen && error.code !== "silent";
     if (wasOpen && !expected) {
       this.#losses += 1;
-      if (error.code !== "silent") this.#drops += 1;
+      if (wasDropped) this.#drops += 1;
     }
     const counts = {
       losses: this.#losses,
-      drops: this.#drops,
+      drops: wasDropped ? this.#drops : 0,
       replied: this.#gaveDoubtfulReply,
     };
     this.#gaveDoubtfulReply = false;

@@ -4,7 +4,7 @@ import { BUSY_MS } from "@/src/monitor/retry";
 import { now } from "@/src/utils/async/clock";
 
 const LIT = ["starting", "on", "asleep"];
-const SIGNS_OF_GOING_DOWN = ["readOff", "inStandby", "unreachable"];
+const SIGNS_OF_GOING_DOWN = ["inStandby", "unreachable"];
 
 /** The power part of a PanelState: its phase, moved by the table in phases.js. */
 export default class PowerState {

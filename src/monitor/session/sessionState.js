@@ -32,19 +32,19 @@ export function sessionStateOf(panel, otherMac, wanted) {
   const { link, power, values } = panel;
   const panelStatus = statusOf(panel, otherMac);
   const wentOff = ["stopping", "switchedOff"].includes(panelStatus);
-  const isExpected = wentOff || panelStatus === "restarting";
+  const isDown = wentOff || panelStatus === "restarting";
   const connection = {
     ...NO_SESSION,
     status:
       wentOff && link.name === "lost" ? "disconnected" : CONNECTION[link.name],
     panelStatus,
-    lastError: (!isExpected && link.error?.code) || null,
+    lastError: (!isDown && link.error?.code) || null,
   };
   if (panelStatus === "otherPanel")
     return { ...connection, strangerMac: otherMac };
 
   function shownPower() {
-    if (wentOff) return "off";
+    if (isDown) return "off";
     if (!link.isLive || values.read.power === null) return null;
     return power.isOff ? "off" : "on";
   }

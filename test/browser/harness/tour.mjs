@@ -83,7 +83,7 @@ const STOPS = [
   ["Stranger", openRoom("Lab 2"), "Accept this monitor"],
   ["Power On", openRoom("Attic", "Power on"), "Waking…"],
   ["Failed Power On", tap("Cancel", "Attic, change room", "Lab 1", "Power on"), "Add the MAC address"],
-  ["List", fromList(), "4 monitors"],
+  ["List", fromList(), "Check all"],
   ["Monitor menu", tap("Options for Attic"), "Monitor details"],
   ["Delete", tap("Delete"), "It is removed from this app"],
   ["New monitor", tap("Cancel", "Add monitor"), "Optional fields"],
