@@ -9,11 +9,16 @@ const NO_LINK = { savedId: null, offer: null, problem: null };
 
 /**
  * What the latest link led to: a saved monitor to open, an offer to ask about, or a problem.
- * `opened` is `{ id, card }` from when a card opens a saved monitor until its panel has answered.
+ * `opened` is `{ id, card, answered }` for the saved monitor that a card last opened.
  */
 export const useLinkStore = create(() => ({ ...NO_LINK, opened: null }));
 
 export const dismissLink = () => useLinkStore.setState(NO_LINK);
+
+export const noteAnswer = () =>
+  useLinkStore.setState(({ opened }) => ({
+    opened: { ...opened, answered: true },
+  }));
 
 export const forgetCard = () => useLinkStore.setState({ opened: null });
 

@@ -92,6 +92,6 @@ test("a monitor is shared as a QR code, a link and a printed card", async ({
   const paper = await context.newPage();
   await paper.setViewportSize({ width: 794, height: 1123 });
   await paper.setContent(card);
-  await expect(paper.getByText("Scan with your camera")).toBeVisible();
+  await expect(paper.getByText("Boardwand")).toBeVisible();
   expect(await scan(paper)).toBe(LAB_1);
 });

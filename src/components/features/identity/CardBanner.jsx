@@ -2,7 +2,7 @@ import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 
 import Banner from "@/src/components/ui/Banner";
-import { forgetCard, useLinkStore } from "@/src/store/linkStore";
+import { forgetCard, noteAnswer, useLinkStore } from "@/src/store/linkStore";
 import { reviseMonitors } from "@/src/store/monitorActions";
 import { useSavedStore } from "@/src/store/savedStore";
 import { useSessionStore } from "@/src/store/sessionStore";
@@ -10,31 +10,26 @@ import { panelOnCard } from "@/src/utils/monitors/cards";
 import { otherWithSame } from "@/src/utils/monitors/matching";
 import { editsTo } from "@/src/utils/monitors/record";
 
-const hasFailed = ({ lastError, strangerMac }) =>
-  Boolean(strangerMac || (lastError && lastError !== "offline"));
-
-// A panel's values are read only once its MAC has been asked for.
-const hasAnswered = (session) =>
-  session.status === "connected" &&
-  session.values.input !== null &&
-  !hasFailed(session);
-
 /** Offers the details on the card that opened this monitor, when they differ and the saved ones have failed. */
 export default function CardBanner({ monitor }) {
   const { t } = useTranslation();
   const card = useLinkStore(
     ({ opened }) => opened?.id === monitor.id && opened.card,
   );
-  const failed = useSessionStore(hasFailed);
-  const answered = useSessionStore(hasAnswered);
+  const answered = useLinkStore(({ opened }) => opened?.answered);
+  const connected = useSessionStore(({ status }) => status === "connected");
+  // A monitor that is switched off after it has answered says nothing against its address.
+  const failed = useSessionStore(({ lastError, strangerMac }) =>
+    Boolean(strangerMac || (lastError && lastError !== "offline" && !answered)),
+  );
   const neighbour = useSavedStore(
     ({ monitors }) =>
       card && otherWithSame("address", { ...card, id: monitor.id }, monitors),
   );
 
   useEffect(() => {
-    if (card && answered) forgetCard();
-  }, [card, answered]);
+    if (card && connected) noteAnswer();
+  }, [card, connected]);
 
   const changes = card ? editsTo(monitor, panelOnCard(card, monitor)) : {};
   const lines = Object.entries(changes).map(([field, value]) =>
