@@ -14,9 +14,12 @@ const NAME_LIMIT = 40;
 const NOTE_LIMIT = 200;
 export const DEFAULT_PORT = 23;
 
-/** One line of text, without stray spaces or control characters. */
+const SURROGATES = /([\uD800-\uDBFF][\uDC00-\uDFFF])|[\uD800-\uDFFF]/g;
+
+/** One line of text, without stray spaces, control characters or half an emoji, which no file can hold. */
 export const tidy = (text) =>
   text
+    .replace(SURROGATES, "$1")
     .normalize("NFC")
     .replace(/[\s\u0000-\u001F\u007F\u200B]+/g, " ")
     .trim();
