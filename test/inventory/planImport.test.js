@@ -92,6 +92,10 @@ test("another building's room of the same name does not replace the saved one", 
   const list = imported(text, saved);
   expect(list).toMatchObject([lab, gym, { name: "South Lab" }]);
   expect(plan(text, list).rows).toMatchObject([{ kind: "unchanged" }]);
+  expect(plan(`${text}\nNorth,Lab,10.0.5.9`).rows).toMatchObject([
+    { values: { name: "South Lab" } },
+    { kind: "conflict", saved: lab },
+  ]);
 });
 
 test("a panel that was carried to a new room does not take its old room along", () => {

@@ -13,7 +13,8 @@ const nextFrame = () =>
 
 /** A fresh preview. A row that does what it did in the `earlier` one keeps the tick that it had. */
 function previewOf(source, answers = {}, earlier = null) {
-  const saved = useSavedStore.getState();
+  // Against the same data as before, or an edit made since would become a change to undo.
+  const saved = earlier?.preview.saved ?? useSavedStore.getState();
   const { ticked, ...preview } = previewImport(source, answers, saved);
   const before = new Map(earlier?.preview.rows.map((row) => [row.line, row]));
   for (const row of preview.rows) {
@@ -21,7 +22,7 @@ function previewOf(source, answers = {}, earlier = null) {
     if (old?.kind === row.kind && old.saved?.id === row.saved?.id)
       ticked[earlier.ticked.has(old) ? "add" : "delete"](row);
   }
-  return { preview: { ...preview, source, answers }, ticked };
+  return { preview: { ...preview, source, answers, saved }, ticked };
 }
 
 /**
@@ -54,14 +55,14 @@ export default function useImport() {
   const readFile = (file) =>
     file && advance(async () => previewOf(await openFile(file)));
 
-  const answer = (key, value) =>
+  const answer = (subject, value) =>
     advance(() =>
       // Another sheet has other rows and columns.
-      key === "sheet"
+      subject === "sheet"
         ? previewOf(preview.source, { sheet: value })
         : previewOf(
             preview.source,
-            { ...preview.answers, [key]: value },
+            { ...preview.answers, [subject]: value },
             state,
           ),
     );

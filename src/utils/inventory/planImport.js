@@ -1,67 +1,22 @@
 import { agreeOn, PORTABLE_FIELDS } from "@/src/utils/inventory/exportCsv";
+import {
+  findSaved,
+  givensOf,
+  withGroupsInNames,
+} from "@/src/utils/inventory/matchRows";
 import { readEntry } from "@/src/utils/inventory/readEntry";
-import { nameKey } from "@/src/utils/monitors/fields";
 import {
   haveSame,
-  matchMonitor,
   otherWithSame,
   withSame,
 } from "@/src/utils/monitors/matching";
 import { MONITOR_DEFAULTS } from "@/src/utils/monitors/record";
 
-/** What people named stays as it is, where the source has only a machine's names or a few. */
+// The saved fields that each origin leaves alone. Another tool knows only host names, and a
+// link may be old and has room for only some input names.
 const KEPT = { boardwand: [], otherTool: ["name"], links: ["name", "inputs"] };
 
 const SHOWN_LENGTH = 80;
-
-/** A row with a monitor's name and IP address is about it, whatever port and device ID it states. */
-function matchRow(given, savedMonitors) {
-  const { name, host, mac } = given;
-  const { port, deviceId } = withSame("name", given, savedMonitors)[0] ?? given;
-  return matchMonitor({ name, host, mac, port, deviceId }, savedMonitors);
-}
-
-const givensOf = (rows) => rows.map(({ given }) => given).filter(Boolean);
-
-const hasNameAndGroup = (monitor) => Boolean(monitor?.name && monitor.group);
-
-/** Puts the group in front of a name that a monitor in another group has too. */
-function withGroupsInNames(rows, savedMonitors) {
-  const groupsByName = new Map();
-  for (const given of givensOf(rows).filter(hasNameAndGroup)) {
-    const { namesake } = matchRow(given, savedMonitors);
-    const groups = groupsByName.get(nameKey(given.name)) ?? new Set();
-    groups
-      .add(nameKey(given.group))
-      .add(nameKey(namesake?.group ?? given.group));
-    groupsByName.set(nameKey(given.name), groups);
-  }
-
-  return rows.map((row) => {
-    const { entry, given } = row;
-    if (
-      !hasNameAndGroup(given) ||
-      groupsByName.get(nameKey(given.name)).size === 1
-    )
-      return row;
-    // The saved monitor that has the bare name keeps it.
-    const { same } = matchRow(given, savedMonitors);
-    if (same && haveSame("name", same, given)) return row;
-    const name = `${given.group} ${given.name}`;
-    return readEntry({ ...entry, draft: { ...entry.draft, name } });
-  });
-}
-
-/** The saved monitor that a row is about, and whether that is `certain`. */
-function findSaved(given, savedMonitors, givens) {
-  const { same, namesake, neighbour } = matchRow(given, savedMonitors);
-  if (namesake) return { saved: namesake, certain: false };
-  // When a panel is carried to another room, its old room has a row of its own.
-  const [claim = given] = same ? withSame("name", same, givens) : [];
-  if (same && (claim === given || haveSame("name", same, given)))
-    return { saved: same, certain: true };
-  return { saved: given.name ? null : neighbour, certain: false };
-}
 
 function kindOf(changed, { saved, certain }, values) {
   if (changed.length === 0) return "unchanged";

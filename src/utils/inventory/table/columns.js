@@ -72,7 +72,7 @@ const isOtherThanDefault = (value) =>
   PORT.safeParse(value).data !== DEFAULT_PORT;
 
 // Panels listen on the default port or a high one, and a switch's ports are 12 or Gi1/0/12.
-const isHighPort = (value) => /^\d{4}/.test(value);
+const isHighPort = (value) => /^\d{4,}([.,]0+)?$/.test(value);
 
 /** A column that may as well be a switch's ports comes with null, for none, beside it. */
 function portColumns(columns) {
