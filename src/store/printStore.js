@@ -5,21 +5,26 @@ import { runtime } from "@/src/store/runtime";
 import { roomCardsHtml } from "@/src/utils/inventory/roomCards";
 import { inListOrder } from "@/src/utils/monitors/listing";
 
-/** `progress` is `{ done, total, cancel }` while many room cards are being made. */
+/** `progress` is `{ done, total, cancel }` from the first batch of many room cards until the printer has them. */
 export const usePrintStore = create(() => ({ progress: null }));
 
-export async function printCards(monitors, wording) {
-  const job = new AbortController();
-  const onProgress = (done) =>
-    usePrintStore.setState({
-      progress: { done, total: monitors.length, cancel: () => job.abort() },
-    });
-  const html = await roomCardsHtml(inListOrder(monitors), wording, {
-    onProgress,
-    signal: job.signal,
-  }).finally(() => usePrintStore.setState({ progress: null }));
-  if (html === null) return;
-  await runtime.services.printer
+const show = (progress) => usePrintStore.setState({ progress });
+
+const print = (html) =>
+  runtime.services.printer
     .print(html)
     .catch(() => tellFailure("sharing.notPrinted"));
+
+export function printCards(monitors, wording) {
+  const job = new AbortController();
+  function cancel() {
+    job.abort();
+    show(null);
+  }
+  return roomCardsHtml(inListOrder(monitors), wording, {
+    onProgress: (done) => show({ done, total: monitors.length, cancel }),
+    signal: job.signal,
+  })
+    .then((html) => html && print(html))
+    .finally(() => show(null));
 }

@@ -23,7 +23,7 @@ svg { flex: 1 1 0; min-height: 0; width: 100%; }`;
 
 const LONG_NAME = 20;
 // A slow phone draws this many codes in about a tenth of a second.
-const CARDS_AT_ONCE = 30;
+const CARDS_AT_ONCE = 15;
 
 const escapeHtml = (text) =>
   text.replace(/[&<>"']/g, (mark) => `&#${mark.charCodeAt(0)};`);
