@@ -192,3 +192,13 @@ test("with details open, another row shows its own, and they do not stack up", a
   await app.tap("Back");
   await app.expectRoom("Lab 1");
 });
+
+test("a result opens its monitor, with a way back to the results", async ({
+  app,
+}) => {
+  await app.select("Lab 1");
+  await app.tap("Power on", "Power on", "Lab 1 Already on");
+  await app.expectRoom("Lab 1");
+  await app.tap("Back");
+  await app.expectText("1 of 1 done");
+});

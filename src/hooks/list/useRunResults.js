@@ -4,17 +4,17 @@ import { isDone } from "@/src/monitor/tasks/outcomes";
 import { useGroupRunStore } from "@/src/store/groupStore";
 import { countsOf } from "@/src/utils/monitors/totals";
 
-/** A run's totals with their colours, those that need the user first. */
-export const RUN_TONES = {
-  failed: "bad",
-  notConfirmed: "busy",
-  skipped: "busy",
-  notReached: "muted",
-  noAnswer: "muted",
-  accepted: "accent",
-  done: "good",
-  working: "muted",
-};
+/** A run's totals, those that need the user first. */
+export const RUN_TOTALS = [
+  "failed",
+  "notConfirmed",
+  "skipped",
+  "notReached",
+  "noAnswer",
+  "accepted",
+  "done",
+  "working",
+];
 
 function totalOf(result) {
   if (!result) return "working";
@@ -36,6 +36,6 @@ export const useRunMonitors = (filter) =>
       const inTotal = (total) =>
         monitors.filter(({ id }) => totalOf(results[id]) === total);
       if (filter) return inTotal(filter);
-      return running ? monitors : Object.keys(RUN_TONES).flatMap(inTotal);
+      return running ? monitors : RUN_TOTALS.flatMap(inTotal);
     }),
   );

@@ -5,25 +5,18 @@ import { GAP } from "@/constants/metrics";
 import CheckBar from "@/src/components/features/list/CheckBar";
 import Totals from "@/src/components/features/list/Totals";
 import Card from "@/src/components/ui/Card";
+import { STATUS_TONES } from "@/src/hooks/app/useWording";
 import { findingOf, useFindingStore } from "@/src/store/findingStore";
 import { useCheckStore } from "@/src/store/groupStore";
 import { setFilter, useListStore } from "@/src/store/listStore";
 import { countsOf, totalsOf } from "@/src/utils/monitors/totals";
 
-const TONES = {
-  concern: "busy",
-  on: "good",
-  asleep: "busy",
-  starting: "busy",
-  restarting: "busy",
-  stopping: "busy",
-  standby: "muted",
-  switchedOff: "muted",
-  noAnswer: "bad",
-  failed: "bad",
-  otherPanel: "bad",
-  unchecked: "muted",
-};
+// prettier-ignore
+const TOTALS = [
+  "concern", "on", "asleep", "starting", "restarting", "stopping",
+  "standby", "switchedOff", "noAnswer", "failed", "otherPanel", "unchecked",
+];
+const TONES = { ...STATUS_TONES, concern: "busy", unchecked: "muted" };
 
 /** Check all, and the totals of the `site`'s monitors that the search has `found`. */
 export default function StatusCard({ site, found }) {
@@ -50,7 +43,8 @@ export default function StatusCard({ site, found }) {
     <Card style={styles.card}>
       {!searching && <CheckBar />}
       <Totals
-        tones={TONES}
+        keys={TOTALS}
+        toneOf={(key) => TONES[key]}
         counts={telling}
         section="totals"
         chosen={filter}

@@ -8,12 +8,13 @@ import useAnnouncement from "@/src/hooks/interaction/useAnnouncement";
 import themedStyles from "@/src/hooks/theme/themedStyles";
 
 /**
- * Switches that read "3 in standby" and filter a list: one for each key of `tones` that has a
+ * Switches that read "3 in standby" and filter a list: one for each of the `keys` that has a
  * count, worded by that key in the locales' `section`. One at most is `chosen`, and stays at 0
  * so that it can be switched off. TalkBack reads them out once they are `settled`.
  */
 export default function Totals({
-  tones,
+  keys,
+  toneOf,
   counts,
   section,
   chosen,
@@ -22,7 +23,7 @@ export default function Totals({
 }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const totals = Object.keys(tones)
+  const totals = keys
     .filter((key) => counts[key] || key === chosen)
     .map((key) => {
       const count = counts[key] ?? 0;
@@ -55,7 +56,7 @@ export default function Totals({
               <Words
                 size="heading"
                 weight="bold"
-                tone={checked ? "onAccent" : tones[key]}
+                tone={checked ? "onAccent" : toneOf(key)}
               >
                 {count}
               </Words>

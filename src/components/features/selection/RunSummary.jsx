@@ -8,16 +8,21 @@ import Banner from "@/src/components/ui/Banner";
 import Card from "@/src/components/ui/Card";
 import ProgressBar from "@/src/components/ui/ProgressBar";
 import Words from "@/src/components/ui/Words";
-import useWording from "@/src/hooks/app/useWording";
-import { RUN_TONES, useRunCounts } from "@/src/hooks/list/useRunResults";
+import useWording, { outcomeTone } from "@/src/hooks/app/useWording";
+import { RUN_TOTALS, useRunCounts } from "@/src/hooks/list/useRunResults";
 import { useGroupRunStore } from "@/src/store/groupStore";
 
 /** How far the run has come, and its totals, one of which may be the `filter`. */
 export default function RunSummary({ filter, onFilter }) {
   const { t } = useTranslation();
   const say = useWording();
-  const [total, running, stoppedBy] = useGroupRunStore(
-    useShallow((run) => [run.monitors.length, run.running, run.stoppedBy]),
+  const [action, total, running, stoppedBy] = useGroupRunStore(
+    useShallow((run) => [
+      run.action,
+      run.monitors.length,
+      run.running,
+      run.stoppedBy,
+    ]),
   );
   const counts = useRunCounts();
   const { done = 0, accepted = 0, working = 0 } = counts;
@@ -41,7 +46,8 @@ export default function RunSummary({ filter, onFilter }) {
           />
         </View>
         <Totals
-          tones={RUN_TONES}
+          keys={RUN_TOTALS}
+          toneOf={(key) => outcomeTone(key, action) ?? "muted"}
           counts={counts}
           section="results.totals"
           chosen={filter}
