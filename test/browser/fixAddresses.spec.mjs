@@ -63,7 +63,9 @@ test("an unticked move is not made, and the rooms that it leaves on one address 
   await app.expectText("2 monitors answered");
   await app.tap("Fix addresses");
   await app.checkbox("Room 4").click();
-  await app.expectText(`Room 4 would share ${host} with Lab 1.`);
+  await expect(app.checkbox("Room 4")).toContainText(
+    `Would share ${host} with Lab 1`,
+  );
 
   await app.tap("Change 1 address");
   await expect.poll(() => hostsOf(phone)).toEqual([host, host]);
@@ -118,4 +120,24 @@ test("a monitor that was carried to this room takes its MAC along", async ({
     { mac: school.panel("Lab 1").mac },
     { mac: null },
   ]);
+});
+
+test("a room whose own monitor was not found is named, and stays held though it has no MAC", async ({
+  app,
+  phone,
+  school,
+}) => {
+  const { host } = school.panel("Lab 1");
+  await phone.open({
+    active: "Room 4",
+    monitors: [
+      { panel: "Room 4", host, mac: null },
+      { panel: "Lab 1", host: FREE_HOST },
+    ],
+  });
+  await app.tap("Fix addresses");
+  await app.expectText(`Room 4 would share ${host} with Lab 1.`);
+  await app.tap("Change 1 address");
+  await app.expectText("Room 4 is saved with Lab 1’s address");
+  await expect(app.switch("Mute")).toBeDisabled();
 });

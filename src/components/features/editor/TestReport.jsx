@@ -25,6 +25,7 @@ export default function TestReport({ report, entered, owner, onAdopt }) {
   if (!entered) return null;
 
   const { host } = entered;
+  const isOtherMac = stranger && mac !== entered.mac;
   const otherPort = port !== entered.port;
   const otherId = deviceId !== entered.deviceId;
   const found = [
@@ -38,7 +39,7 @@ export default function TestReport({ report, entered, owner, onAdopt }) {
 
   return (
     <>
-      {found ? (
+      {found && (
         <Banner
           tone="busy"
           message={t("test.elsewhere", { found })}
@@ -50,7 +51,8 @@ export default function TestReport({ report, entered, owner, onAdopt }) {
             },
           ]}
         />
-      ) : (
+      )}
+      {!found && !owner && !isOtherMac && (
         <Banner
           tone="good"
           title={t("test.answered")}
@@ -63,7 +65,7 @@ export default function TestReport({ report, entered, owner, onAdopt }) {
           message={t("test.otherRoom")}
         />
       )}
-      {!owner && stranger && mac !== entered.mac && (
+      {!owner && isOtherMac && (
         <Banner
           title={t("identity.stranger")}
           message={t("test.otherMac", { mac })}

@@ -24,7 +24,23 @@ export default function MoveList({ onClose }) {
   const [unticked, setUnticked] = useState({});
   const [rows, setRows] = useState(ROWS_AT_A_TIME);
   const ticked = moves.filter(({ monitor }) => !unticked[monitor.id]);
-  const clashes = findClashes(ticked, monitors);
+  // The banner names only rooms that have no row, so that a tick never changes the sheet's height.
+  const [clashes] = useState(() => findClashes(moves, monitors));
+  const arrivals = new Map(
+    findClashes(ticked, monitors).map(({ monitor, staying }) => [
+      staying.id,
+      monitor,
+    ]),
+  );
+
+  function detailOf({ monitor: { id, host }, foundAt }) {
+    const found = t("identity.foundAt", { other: foundAt.name });
+    if (!unticked[id]) return `${found}\n${host} → ${foundAt.host}`;
+    const other = arrivals.get(id)?.name;
+    return `${found}\n${t(other ? "identity.staysWith" : "identity.stays", { host, other })}`;
+  }
+
+  const toggle = ({ id }) => setUnticked({ ...unticked, [id]: !unticked[id] });
 
   async function confirm() {
     const { errors } = await fixAddresses(ticked);
@@ -36,22 +52,17 @@ export default function MoveList({ onClose }) {
     <>
       <Paragraph>{t("identity.fixHelp")}</Paragraph>
       <Card ruled>
-        {moves
-          .slice(0, rows)
-          .map(({ monitor: { id, name, host }, foundAt }) => (
-            <CardRow
-              key={id}
-              role="checkbox"
-              title={name}
-              detail={t("identity.move", {
-                other: foundAt.name,
-                from: host,
-                to: foundAt.host,
-              })}
-              checked={!unticked[id]}
-              onPress={() => setUnticked({ ...unticked, [id]: !unticked[id] })}
-            />
-          ))}
+        {moves.slice(0, rows).map((move) => (
+          <CardRow
+            key={move.monitor.id}
+            role="checkbox"
+            title={move.monitor.name}
+            detail={detailOf(move)}
+            danger={arrivals.has(move.monitor.id)}
+            checked={!unticked[move.monitor.id]}
+            onPress={() => toggle(move.monitor)}
+          />
+        ))}
         {moves.length > rows && (
           <CardRow
             title={t("identity.more", { number: moves.length - rows })}
