@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useDeferredValue, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { ADVANCED_KEYS, keysWhere } from "@/constants/params";
@@ -23,6 +23,8 @@ export default function AdvancedScreen() {
   const links = useMonitorLinks(monitor?.id, {
     onShare: () => setSharing(true),
   });
+  // The first section fills a phone, so the others can follow a moment later.
+  const sections = useDeferredValue(SECTIONS, SECTIONS.slice(0, 1));
   useWatchedKeys(ADVANCED_KEYS);
 
   if (!monitor) return null;
@@ -33,18 +35,20 @@ export default function AdvancedScreen() {
       }
     >
       <SessionBanners monitor={monitor} />
-      {SECTIONS.map((section) => (
+      {sections.map((section) => (
         <Card key={section} ruled caption={t(`advanced.${section}`)}>
           {keysWhere((spec) => spec.section === section).map((key) => (
             <LiveParam key={key} name={key} />
           ))}
         </Card>
       ))}
-      <Card ruled caption={t("advanced.monitor")}>
-        {links.map((link) => (
-          <CardRow key={link.title} {...link} />
-        ))}
-      </Card>
+      {sections === SECTIONS && (
+        <Card ruled caption={t("advanced.monitor")}>
+          {links.map((link) => (
+            <CardRow key={link.title} {...link} />
+          ))}
+        </Card>
+      )}
       {sharing && (
         <ShareSheet monitor={monitor} onClose={() => setSharing(false)} />
       )}

@@ -1,8 +1,9 @@
 import MaterialCommunityIcons from "@expo/vector-icons/MaterialCommunityIcons";
+import { memo } from "react";
 
 import usePalette from "@/src/hooks/theme/usePalette";
 
-export default function Glyph({ name, size = 22, tone = "ink" }) {
+export default memo(function Glyph({ name, size = 22, tone = "ink" }) {
   return (
     <MaterialCommunityIcons
       aria-hidden
@@ -11,4 +12,4 @@ export default function Glyph({ name, size = 22, tone = "ink" }) {
       color={usePalette()[tone]}
     />
   );
-}
+});

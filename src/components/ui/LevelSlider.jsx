@@ -39,10 +39,15 @@ export default function LevelSlider({
   onChange,
 }) {
   const { t } = useTranslation();
-  const [swipes, setSwipes] = useState(0);
   // While a finger holds the thumb, nothing else moves it.
   const [held, setHeld] = useState(null);
-  if (disabled && held !== null) setHeld(null);
+  // A drag that a swipe or disabling cuts short never ends, so a new track takes over.
+  const [track, setTrack] = useState(0);
+  const cutDragShort = () => {
+    setHeld(null);
+    setTrack(track + 1);
+  };
+  if (disabled && held !== null) cutDragShort();
   const shown = held ?? value;
 
   const step = (by) => {
@@ -98,16 +103,12 @@ export default function LevelSlider({
           {...minus}
         />
         <SliderTrack
-          // A drag that a swipe or disabling cuts short never ends, so a new track takes over.
-          key={`${swipes} ${disabled}`}
+          key={track}
           accessibilityLabel={label}
           accessibilityHint={tag}
           {...{ min, max, valueText, disabled }}
           value={shown ?? min}
-          onSwipe={() => {
-            setHeld(null);
-            setSwipes(swipes + 1);
-          }}
+          onSwipe={cutDragShort}
           onSlidingStart={setHeld}
           onValueChange={(next) => {
             // TalkBack changes the value with no start and no end.

@@ -1,10 +1,11 @@
+import { memo } from "react";
 import { Text } from "react-native";
 
 import { FONTS, TEXT_SIZES } from "@/constants/metrics";
 import usePalette from "@/src/hooks/theme/usePalette";
 
 /** All text. `tone` is a key of the palette. */
-export default function Words({
+export default memo(function Words({
   size = "body",
   weight = "medium",
   tone = "ink",
@@ -21,4 +22,4 @@ export default function Words({
     minWidth: 0,
   };
   return <Text style={[look, style]} {...rest} />;
-}
+});

@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -10,28 +10,23 @@ import ControlLinks from "@/src/components/features/control/ControlLinks";
 import FreezeRow from "@/src/components/features/control/FreezeRow";
 import InputCard from "@/src/components/features/control/InputCard";
 import LevelCard from "@/src/components/features/control/LevelCard";
-import MenuKeysSheet from "@/src/components/features/control/MenuKeysSheet";
 import SessionBanners from "@/src/components/features/control/SessionBanners";
 import StorageBanner from "@/src/components/features/notices/StorageBanner";
 import PowerCard from "@/src/components/features/power/PowerCard";
 import PresetButtons from "@/src/components/features/presets/PresetButtons";
-import PresetsSheet from "@/src/components/features/presets/PresetsSheet";
 import RoomCheck from "@/src/components/features/rooms/RoomCheck";
 import Page from "@/src/components/layout/Page";
 import useControlLayout from "@/src/hooks/control/useControlLayout";
 import useWatchedKeys from "@/src/hooks/control/useWatchedKeys";
 import usePanes from "@/src/hooks/navigation/usePanes";
 
-export default function ControlPage({ monitor }) {
+export default memo(function ControlPage({ monitor }) {
   const { t } = useTranslation();
   const { twoPanes } = usePanes();
   const { twoColumns } = useControlLayout();
-  const [sheet, setSheet] = useState(null);
   useWatchedKeys(CONTROL_KEYS);
 
   const column = [styles.column, twoColumns && styles.half];
-  const openPresets = () => setSheet("presets");
-  const closeSheet = () => setSheet(null);
 
   return (
     <Page
@@ -41,7 +36,7 @@ export default function ControlPage({ monitor }) {
     >
       <View style={[styles.column, twoColumns && styles.sideBySide]}>
         <View style={column}>
-          <PresetButtons onManage={openPresets} />
+          <PresetButtons />
           <PowerCard monitor={monitor} />
           {/* Banners go under the buttons that still work while they show, so those never move. */}
           <SessionBanners monitor={monitor} />
@@ -55,18 +50,13 @@ export default function ControlPage({ monitor }) {
             name="brightness"
             under={twoColumns && <FreezeRow />}
           />
-          <ControlLinks
-            onMenuKeys={() => setSheet("keys")}
-            onPresets={openPresets}
-          />
+          <ControlLinks />
         </View>
       </View>
-      {sheet === "keys" && <MenuKeysSheet onClose={closeSheet} />}
-      {sheet === "presets" && <PresetsSheet onClose={closeSheet} />}
       <RoomCheck monitor={monitor} />
     </Page>
   );
-}
+});
 
 const styles = StyleSheet.create({
   column: { flexGrow: 1, gap: GAP },

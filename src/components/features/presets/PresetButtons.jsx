@@ -1,7 +1,9 @@
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet } from "react-native";
 
 import { GAP, GUTTER, TARGET } from "@/constants/metrics";
+import PresetsSheet from "@/src/components/features/presets/PresetsSheet";
 import ButtonRow from "@/src/components/ui/ButtonRow";
 import Card from "@/src/components/ui/Card";
 import PillButton from "@/src/components/ui/PillButton";
@@ -12,9 +14,10 @@ import useTaskButton from "@/src/hooks/control/useTaskButton";
 import { useSavedStore } from "@/src/store/savedStore";
 
 /** A button for each preset: a row of chips, or in two columns a card of their own. */
-export default function PresetButtons({ onManage }) {
+export default function PresetButtons() {
   const { t } = useTranslation();
   const { twoColumns, large } = useControlLayout();
+  const [managing, setManaging] = useState(false);
   const taskButton = useTaskButton();
   const buttons = useSavedStore((saved) => saved.prefs.presets).map(
     (preset) => (
@@ -44,8 +47,9 @@ export default function PresetButtons({ onManage }) {
           icon={buttons.length > 0 ? "pencil-outline" : "plus"}
           size={large ? 56 : TARGET}
           label={t("presets.title")}
-          onPress={onManage}
+          onPress={() => setManaging(true)}
         />
+        {managing && <PresetsSheet onClose={() => setManaging(false)} />}
       </Card>
     );
   }
