@@ -10,10 +10,12 @@ import usePanes from "@/src/hooks/navigation/usePanes";
 import themedStyles from "@/src/hooks/theme/themedStyles";
 
 const HEADER_BUTTON = GUTTER + TARGET + 5;
+// A longer message takes the whole header, or it would grow down over the page.
+const SHORT_MESSAGE = 60;
 
 /**
- * A passing message over the header's title, clear of the buttons at the header's ends
- * and of everything under it. Only its `{ text, onPress }` action takes a tap.
+ * A passing message over the header's title, clear of the page under it.
+ * Only its `{ text, onPress }` action takes a tap.
  */
 export default function Toast({ message, failed, action }) {
   const styles = useStyles();
@@ -26,6 +28,7 @@ export default function Toast({ message, failed, action }) {
         styles.place,
         { top, right, width: detailWidth },
         action && styles.placeWithAction,
+        message.length > SHORT_MESSAGE && styles.wholeHeader,
       ]}
     >
       <View role={failed ? "alert" : "status"} style={styles.toast}>
@@ -54,6 +57,7 @@ const useStyles = themedStyles((palette) => ({
     pointerEvents: "box-none",
   },
   placeWithAction: { paddingLeft: GUTTER },
+  wholeHeader: { paddingLeft: GUTTER, paddingRight: GUTTER },
   toast: {
     width: "100%",
     maxWidth: 400,
