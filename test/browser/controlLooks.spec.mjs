@@ -1,3 +1,5 @@
+import { createRequire } from "node:module";
+
 import { onPhoneAndTablet, SMALL_PHONE } from "./harness/devices.mjs";
 import { expect, test } from "./harness/index.mjs";
 import {
@@ -95,3 +97,28 @@ for (const language of ["en", "de", "fr", "es"])
         expect.soft(await topOf(blank), place).toBe(await topOf(freeze));
       }
     });
+
+for (const language of ["en", "de", "fr", "es"])
+  test(`in ${language} at 320 wide, no word breaks on the screens behind Control`, async ({
+    app,
+    page,
+    phone,
+  }) => {
+    const { common, control, inputs, keys, presets, settings } = createRequire(
+      import.meta.url,
+    )(`../../src/locales/${language}/control.json`);
+    await page.setViewportSize(SIZES.small);
+    await phone.open({ active: "Room 4", prefs: { language } });
+    await app.expectText(/^70$/);
+    for (const [taps, sign] of [
+      [[keys.title], keys.exit],
+      [[common.close, presets.title, presets.add], presets.keep],
+      [[common.back, control.more], inputs.title],
+      [[inputs.title], inputs.help],
+      [[common.back, common.back, common.back, settings.title], settings.wake],
+    ]) {
+      await app.tap(...taps);
+      await app.expectText(sign);
+      await expectWholeWords(app, sign);
+    }
+  });

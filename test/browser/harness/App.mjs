@@ -102,8 +102,6 @@ export class App {
       await expect(this.text(text).first()).toBeVisible();
   }
 
-  dismissToast = this.expectText;
-
   expectLevel(name, value) {
     return expect(this.slider(name)).toHaveAttribute(
       "aria-valuenow",
