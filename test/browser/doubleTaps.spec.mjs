@@ -53,14 +53,14 @@ test("a slow and inexact double tap presses nothing in the sheet that it opened"
   await phone.open({ active: "Room 4", clock: true });
   await app.tap("More settings");
   await expect(app.button("Sound mode")).toContainText("Classroom");
-  await app.button("Sound mode").evaluate((row) => row.scrollIntoView(false));
   await app.button("Sound mode").hover();
   const [x, y] = await centreOf(app.button("Sound mode"));
   await phone.withTimeStopped(async () => {
     await page.mouse.click(x, y);
     for (let frame = 0; frame < 25; frame += 1) await page.clock.runFor(16);
-    const [, movieY] = await centreOf(app.radio("Movie"));
-    await page.mouse.click(x + 40, movieY);
+    const choices = await app.surface.getByRole("radiogroup").boundingBox();
+    expect(choices.y, "a choice is under the finger").toBeLessThan(y);
+    await page.mouse.click(x + 40, y + 10);
   });
   await expect(app.radio("Classroom")).toBeChecked();
 });

@@ -18,7 +18,6 @@ export default function ControlLinks() {
   const close = () => setSheet(null);
   return (
     <>
-      {" "}
       <ButtonRow>
         <PillButton
           {...size}
