@@ -50,7 +50,7 @@ test("a button says that it is enabled again, or Android leaves it disabled", as
   for (const name of ["More settings", "Monitor details", "Identify"]) {
     await tap(name);
   }
-  await see(/^The monitor is showing/);
+  await see("The monitor accepted “Room 4”");
   const { props } = await control("button", "Identify");
   expect(props.accessibilityState.disabled).toBe(false);
 });
