@@ -84,6 +84,8 @@ export default function MonitorList({ beside = false }) {
         footer={selecting && <SelectionBar />}
         clearance={92}
         data={items}
+        // A filter or a search key redraws every row that is kept beyond the screen's edge.
+        drawDistance={200}
         // Starting at row 0 would scroll past the banners above it.
         initialScrollIndex={
           firstRow > 0 && firstRow < items.length ? firstRow : undefined
