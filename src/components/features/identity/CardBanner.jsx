@@ -17,7 +17,11 @@ export default function CardBanner({ monitor }) {
     ({ opened }) => opened?.id === monitor.id && opened.card,
   );
   const answered = useLinkStore(({ opened }) => opened?.answered);
-  const connected = useSessionStore(({ status }) => status === "connected");
+  // Control is first drawn while the session is still the previous room's.
+  const connected = useSessionStore(
+    (session) =>
+      session.monitor?.id === monitor.id && session.status === "connected",
+  );
   // A monitor that is switched off after it has answered says nothing against its address.
   const failed = useSessionStore(({ lastError, strangerMac }) =>
     Boolean(strangerMac || (lastError && lastError !== "offline" && !answered)),
