@@ -101,7 +101,11 @@ describe("read", () => {
 
   test("blocks nothing when Android does not answer, and recovers", async () => {
     phone.radios.broken = true;
-    expect(await network.read()).toEqual({ local: true, ...NO_ADDRESS });
+    expect(await network.read()).toEqual({
+      local: true,
+      ...NO_ADDRESS,
+      vpn: false,
+    });
     phone.radios.broken = false;
     expect(await network.read()).toMatchObject(ON_WIFI);
   });

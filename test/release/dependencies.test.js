@@ -40,16 +40,18 @@ test.each(Object.entries(PINNED))("%s is pinned at %s", (name, version) => {
   expect([declared[name], installed(name)]).toEqual([version, version]);
 });
 
-test.each(["react-native", "react-native-worklets"])(
-  "Reanimated's build accepts this %s",
-  (name) => {
-    const line = (library) => installed(library).replace(/\d+$/, "x");
-    const { fabric } = readJson(
-      "node_modules/react-native-reanimated/compatibility.json",
-    );
-    expect(fabric[line("react-native-reanimated")][name]).toContain(line(name));
-  },
-);
+test("Reanimated's build accepts these versions of React Native and worklets", () => {
+  const line = (name) => installed(name).split(".", 2).join(".");
+  const { fabric } = readJson(
+    "node_modules/react-native-reanimated/compatibility.json",
+  );
+  expect(fabric[`${line("react-native-reanimated")}.x`]).toEqual({
+    "react-native": expect.arrayContaining([line("react-native")]),
+    "react-native-worklets": expect.arrayContaining([
+      `${line("react-native-worklets")}.x`,
+    ]),
+  });
+});
 
 describe("the TCP library's Java is patched", () => {
   const JAVA =
