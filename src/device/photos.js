@@ -62,7 +62,9 @@ export function createPhotos() {
 
   return {
     // Below Android 10 the picker's camera demands the storage permission too.
-    canTake: Platform.Version >= ANDROID_10,
+    get canTake() {
+      return Platform.Version >= ANDROID_10;
+    },
 
     async take() {
       const { granted } = await requestCameraPermissionsAsync();

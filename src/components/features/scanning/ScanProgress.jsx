@@ -23,5 +23,5 @@ export default function ScanProgress({ text }) {
 
 const styles = StyleSheet.create({
   // As high as the two rows that it replaces, so that the sheet stands still.
-  frame: { minHeight: 99, justifyContent: "center", gap: 10 },
+  frame: { minHeight: 95, justifyContent: "center", gap: 10 },
 });

@@ -6,24 +6,28 @@ import Banner from "@/src/components/ui/Banner";
 import Card from "@/src/components/ui/Card";
 import CardRow from "@/src/components/ui/CardRow";
 import Paragraph from "@/src/components/ui/Paragraph";
-import useCardScan from "@/src/hooks/scanning/useCardScan";
-import { receiveLink } from "@/src/store/linkStore";
-import { canTakePhotos, openCameraSettings } from "@/src/store/scanActions";
+import {
+  canTakePhotos,
+  closeScan,
+  openCameraSettings,
+  scanCard,
+  useScanStore,
+} from "@/src/store/scanStore";
 
-export default function ScanSheet({ onClose }) {
+export default function ScanSheet() {
   const { t } = useTranslation();
-  const { step, problem, scan } = useCardScan((link) => {
-    onClose();
-    receiveLink(link);
-  });
+  const { scan } = useScanStore();
+  if (!scan) return null;
+
+  const { step, problem } = scan;
   const canTake = canTakePhotos();
   const settings = { text: t("scan.settings"), onPress: openCameraSettings };
 
   return (
-    <Sheet title={t("scan.title")} onClose={onClose}>
+    <Sheet title={t("scan.title")} onClose={closeScan}>
       {problem ? (
         <Banner
-          message={t([`scan.problem.${problem}`, "problem.unexpected"])}
+          message={t(`scan.problem.${problem}`)}
           actions={problem === "denied" ? [settings] : []}
         />
       ) : (
@@ -37,13 +41,13 @@ export default function ScanSheet({ onClose }) {
             <CardRow
               icon="camera-outline"
               title={t("scan.take")}
-              onPress={() => scan("take")}
+              onPress={() => scanCard("take")}
             />
           )}
           <CardRow
             icon="image-outline"
             title={t("scan.choose")}
-            onPress={() => scan("choose")}
+            onPress={() => scanCard("choose")}
           />
         </Card>
       )}
