@@ -5,7 +5,7 @@ export const files = {
   /** The file that the user chose, still unread, or null if they chose none. */
   async pick() {
     const { canceled, assets } = await getDocumentAsync({
-      // Android labels CSV in many ways, and a workbook has to reach our message.
+      // Android labels tables in many ways, and greys out a file of any type not named.
       type: "*/*",
       // The picker would copy a file of any size, on the main thread.
       copyToCacheDirectory: false,

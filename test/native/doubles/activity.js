@@ -18,8 +18,12 @@ function enter(next) {
 export const activity = {
   /** Called when Back is left to Android, which then leaves the app. */
   leave: jest.fn(),
+  openSettings: jest.fn(async () => {}),
+  /** Null from the end of one activity to the start of the next. */
+  window: null,
 
   create(link = null) {
+    activity.window = { keptOn: false };
     firstLink = link;
     latestLink = link ?? latestLink;
     enter("active");
@@ -29,6 +33,7 @@ export const activity = {
     DeviceEventEmitter.emit("url", { url });
   },
   pause: () => enter("background"),
+  destroy: () => void (activity.window = null),
   resume: () => enter("active"),
   back: () => DeviceEventEmitter.emit("hardwareBackPress"),
 };
@@ -39,7 +44,10 @@ provideModules({
     getCurrentAppState: (report) => report({ app_state: state }),
   },
   DeviceEventManager: { invokeDefaultBackPressHandler: activity.leave },
-  IntentAndroid: { getInitialURL: async () => firstLink },
+  IntentAndroid: {
+    getInitialURL: async () => firstLink,
+    openSettings: activity.openSettings,
+  },
 });
 provideExpoModules({
   ExpoLinking: {
@@ -51,4 +59,5 @@ provideExpoModules({
 afterEach(() => {
   latestLink = null;
   activity.leave.mockClear();
+  activity.openSettings.mockClear();
 });

@@ -3,6 +3,7 @@ import "react-native-gesture-handler/jestSetup";
 
 import { DeviceEventEmitter, Dimensions } from "react-native";
 
+import { activity } from "../../native/doubles/activity";
 import { provideExpoModules } from "../../native/doubles/modules";
 
 // The real View and Text decide which of the web's props reach Android.
@@ -29,12 +30,9 @@ jest.mock(
 export const PHONE = { width: 390, height: 844, scale: 3, fontScale: 1 };
 export const TABLET = { width: 1180, height: 820, scale: 2, fontScale: 2 };
 
-const wakeLocks = new Set();
-
 export const display = {
   get keptOn() {
-    // A development build holds Expo's own throughout.
-    return [...wakeLocks].some((tag) => tag !== "ExpoKeepAwakeDefaultTag");
+    return activity.window.keptOn;
   },
   resize(window) {
     // Dimensions listens only once it has been loaded.
@@ -52,11 +50,30 @@ const LOCALES = [
   },
 ];
 
-provideExpoModules({
-  ExpoKeepAwake: {
-    activate: async (tag) => void wakeLocks.add(tag),
-    deactivate: async (tag) => void wakeLocks.delete(tag),
+function currentWindow() {
+  if (!activity.window)
+    throw new Error("The current activity is no longer available");
+  return activity.window;
+}
+
+// As in ExpoKeepAwakeManager.kt, only the first and the last tag touch the window.
+const tags = new Set();
+const keepAwake = {
+  async activate(tag) {
+    // Only a development build holds this one.
+    if (tag === "ExpoKeepAwakeDefaultTag") return;
+    currentWindow().keptOn ||= tags.size === 0;
+    tags.add(tag);
   },
+  async deactivate(tag) {
+    const window = currentWindow();
+    if (tags.delete(tag) && tags.size === 0) window.keptOn = false;
+  },
+};
+beforeEach(() => tags.clear());
+
+provideExpoModules({
+  ExpoKeepAwake: keepAwake,
   ExpoLocalization: {
     getLocales: () => LOCALES,
     addListener: () => ({ remove() {} }),

@@ -6,6 +6,7 @@ import { createElement } from "react";
 import { AppRegistry } from "react-native";
 
 import { activity } from "../../native/doubles/activity";
+import { camera } from "../../native/doubles/camera";
 import { phone } from "../../native/doubles/phone";
 import { system } from "../../native/doubles/system";
 import { takeComplaints } from "./audit";
@@ -19,7 +20,7 @@ import { School } from "@/dev/simulator/School.mjs";
 export { eventually } from "./clock";
 export { PHONE, TABLET } from "./display";
 export * from "./user";
-export { activity, display, phone, system };
+export { activity, camera, display, phone, system };
 
 let Root;
 let school;
@@ -82,6 +83,7 @@ export async function launch({ link, window = PHONE } = {}) {
 
 export async function destroyActivity() {
   await happen(activity.pause);
+  activity.destroy();
   await cleanupAsync();
   await tick();
 }
