@@ -60,24 +60,35 @@ export const addressOf = (monitor) =>
 export const panelOf = (monitor) =>
   monitor && `${monitor.id} ${addressOf(monitor)}`;
 
-/** The phone's subnet as "address/prefix", or null if it is not known. */
-function subnetOf({ address, netmask }) {
+function parseSubnet({ address, netmask }) {
   if (![address, netmask].every((part) => part && IPv4.isValid(part)))
     return null;
   const prefix = IPv4.parse(netmask).prefixLengthFromSubnetMask();
-  return prefix === null ? null : `${address}/${prefix}`;
+  return prefix === null ? null : IPv4.parseCIDR(`${address}/${prefix}`);
+}
+
+// The list asks about every monitor, and parsing costs far more than comparing.
+const subnets = new WeakMap();
+
+/** The phone's subnet, or null if it is not known. */
+function subnetOf(phone) {
+  if (!subnets.has(phone)) subnets.set(phone, parseSubnet(phone));
+  return subnets.get(phone);
 }
 
 /** True only when the phone's own subnet is known and does not hold `host`. */
 export function isOnOtherSubnet(host, phone) {
   const subnet = subnetOf(phone);
-  return subnet !== null && !IPv4.parse(host).match(IPv4.parseCIDR(subnet));
+  return (
+    subnet !== null && !new IPv4(host.split(".").map(Number)).match(subnet)
+  );
 }
 
 /** Only the subnet tells whether an address that ends in 255 is a broadcast or a device's. */
 export function isSubnetBroadcast(host, phone) {
   const subnet = subnetOf(phone);
   return (
-    subnet !== null && IPv4.broadcastAddressFromCIDR(subnet).toString() === host
+    subnet !== null &&
+    IPv4.broadcastAddressFromCIDR(subnet.join("/")).toString() === host
   );
 }
