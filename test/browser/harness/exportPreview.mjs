@@ -8,8 +8,14 @@ import { spawnExpo } from "../../../dev/launcher/expo.mjs";
 // Expo exports only into a folder of the project.
 const EXPORTS = fileURLToPath(new URL("../../../dev/dist", import.meta.url));
 
-/** Builds the preview into a new folder, so that runs side by side do not collide. */
+/**
+ * Builds the preview into a new folder, so that runs side by side do not collide,
+ * unless BOARDWAND_EXPORT names a build to reuse.
+ */
 export async function exportPreview() {
+  const reused = process.env.BOARDWAND_EXPORT;
+  if (reused) return { folder: reused, remove() {} };
+
   await mkdir(EXPORTS, { recursive: true });
   const folder = await mkdtemp(path.join(EXPORTS, "run-"));
   const remove = () => rm(folder, { recursive: true, force: true });
