@@ -23,7 +23,10 @@ export const isMonitorError = (error) => error instanceof MonitorError;
 
 export const isCancelled = hasCode("cancelled");
 
-export const isNoConnection = hasCode("unreachable", "blocked");
+/** These say nothing about the monitor. */
+export const isPhoneFailure = hasCode("offline", "noSocket");
+
+export const isNoConnection = hasCode("unreachable", "blocked", "noSocket");
 
 /** The socket was open, so the command may have arrived. */
 export const isLostReply = hasCode("silent", "dropped", "notMonitor");

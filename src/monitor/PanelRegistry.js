@@ -1,6 +1,7 @@
 import EventEmitter from "eventemitter3";
 
 import Channel from "@/src/monitor/channel/Channel";
+import { isCancelled, isMonitorError } from "@/src/monitor/MonitorError";
 import PanelState from "@/src/monitor/panel/PanelState";
 import { findingFrom } from "@/src/monitor/panel/status";
 import { withChildSignal } from "@/src/utils/async/signals";
@@ -35,17 +36,25 @@ export default class PanelRegistry extends EventEmitter {
   stateOf(monitor) {
     const { panels } = this.#endpointOf(monitor);
     if (!panels.has(monitor.deviceId)) {
-      const [saved] = withSame("address", monitor, this.#savedMonitors());
-      panels.set(monitor.deviceId, new PanelState(saved?.finding));
+      // Two records may have this address, and only one of them may know of another panel.
+      const findings = withSame(
+        "address",
+        monitor,
+        this.#savedMonitors(),
+      ).flatMap(({ finding }) => finding ?? []);
+      const finding = findings.find(({ otherMac }) => otherMac) ?? findings[0];
+      panels.set(monitor.deviceId, new PanelState(finding));
     }
     return panels.get(monitor.deviceId);
   }
 
   /** The MAC last heard at a monitor's address, if that is another panel's, or null. */
   otherMacAt(monitor) {
+    const panel = this.stateOf(monitor);
+    if (monitor.mac && panel.isBeingIdentified) return null;
     const isTaken = (mac) =>
       otherWithSame("mac", { id: monitor.id, mac }, this.#savedMonitors());
-    return this.stateOf(monitor).identity.otherMacThan(monitor.mac, isTaken);
+    return panel.identity.otherMacThan(monitor.mac, isTaken);
   }
 
   reportFinding(monitor) {
@@ -54,6 +63,13 @@ export default class PanelRegistry extends EventEmitter {
       this.otherMacAt(monitor),
     );
     if (finding) this.emit("finding", monitor, finding);
+  }
+
+  /** Logs why something that the user asked for came to nothing. */
+  reportFailure(monitor, what, error) {
+    if (!isMonitorError(error)) this.emit("bug", error);
+    else if (!isCancelled(error))
+      this.channelTo(monitor).log.addFailure(what, error);
   }
 
   /** Runs `work` with the monitor's socket held, and leaves none behind however it ends. */
@@ -87,14 +103,20 @@ export default class PanelRegistry extends EventEmitter {
       .on("reply", (command, result) =>
         panels.get(command.deviceId).noteReply(command, result),
       )
-      .on("doubtfulReply", ({ deviceId }) =>
-        panels.get(deviceId).link.noteDoubtfulReply(),
+      .on("unconfirmedReply", ({ deviceId }) =>
+        panels.get(deviceId).link.noteUnconfirmedReply(),
       )
       .on("unanswered", (command) =>
         panels.get(command.deviceId).noteUnanswered(command),
       )
       .on("lost", (error, command) =>
         panels.forEach((panel, deviceId) => {
+          if (
+            error.code === "unreachable" &&
+            panel.power.isOff &&
+            this.#isShared(endpoint, panels)
+          )
+            panel.power.forgetShutdown();
           if (command && command.deviceId !== deviceId)
             panel.queries.forgetSocket();
           else panel.noteLoss(error, command);

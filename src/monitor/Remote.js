@@ -74,9 +74,10 @@ export default class Remote {
     const { identity, queries } = this.panel;
     for (const key of ["wiredMac", "wifiMac"]) {
       const isNeeded = identity.questionsFor(this.monitor.mac).includes(key);
-      if (isNeeded && queries.isOpen(key)) await this.read(key, options);
+      if (isNeeded && queries.needsAsking(key)) await this.read(key, options);
     }
-    const mac = !queries.isOpen("wiredMac") && this.panel.values.read.wiredMac;
+    const mac =
+      !queries.needsAsking("wiredMac") && this.panel.values.read.wiredMac;
     if (mac && !this.monitor.mac && !this.otherMac)
       this.#registry.emit("mac", this.monitor, mac);
     return mac || null;
@@ -84,7 +85,7 @@ export default class Remote {
 
   async verify() {
     await this.identify();
-    if (this.otherMac) throw new MonitorError("stranger");
+    this.#refuseOtherPanel();
   }
 
   /** Tells whether a connection opens within `connectMs`. A no says nothing of the monitor. */
@@ -95,16 +96,31 @@ export default class Remote {
     return !error;
   }
 
+  #refuseOtherPanel() {
+    // In standby a panel cannot tell its MAC, so the last one heard here has to decide.
+    const inStandby = this.panel.power.phase === "standby";
+    if (this.otherMac)
+      throw new MonitorError(inStandby ? "maybeStranger" : "stranger");
+  }
+
   #newRequest(traits) {
     return { deviceId: this.monitor.deviceId, signal: this.signal, ...traits };
   }
 
   async #request(command, { poll = false, urgent = !poll } = {}) {
-    const { power } = this.panel;
+    const { power, queries, values } = this.panel;
+    // Asking for a MAC that was refused costs no socket, so the guard does it before each change.
+    if (command.type !== "query" && this.monitor.mac && !values.read.wiredMac)
+      queries.reopen("wiredMac");
     const [startedAt, shutdowns] = [now(), power.shutdowns];
     const request = this.#newRequest({
-      ...{ command, urgent, poll },
-      ...{ sends: 0, failures: 0, wasBusy: power.isBusy, doubt: null },
+      command,
+      urgent,
+      poll,
+      sends: 0,
+      failures: 0,
+      wasBusy: power.isBusy,
+      doubt: null,
     });
     try {
       for (;;) {
@@ -173,10 +189,10 @@ export default class Remote {
   /** The key to read before the request's command, if any. Throws if the command must not go. */
   #queryAheadOf({ command: { type, key, readBack }, doubt }) {
     const { queries, power, identity } = this.panel;
-    const firstOpen = (...keys) =>
-      keys.find((each) => each && queries.isOpen(each));
+    const firstToAsk = (...keys) =>
+      keys.find((each) => each && queries.needsAsking(each));
     if (type === "query" && key === "power") return null;
-    if (firstOpen("power")) return "power";
+    if (firstToAsk("power")) return "power";
     const inStandby = power.phase === "standby";
 
     if (type === "query") {
@@ -184,12 +200,12 @@ export default class Remote {
       if (!queries.mayAsk(key)) throw new MonitorError("leftOut");
       // A MAC has a shape of its own, so it shows that replies are in step again.
       const needsMarker = !this.#channel.inStep && key !== "wiredMac";
-      return needsMarker && firstOpen("wiredMac");
+      return needsMarker && firstToAsk("wiredMac");
     }
     const question =
-      !inStandby && firstOpen(...identity.questionsFor(this.monitor.mac));
+      !inStandby && firstToAsk(...identity.questionsFor(this.monitor.mac));
     if (question) return question;
-    if (this.otherMac) throw new MonitorError("stranger");
-    return doubt && !inStandby && firstOpen(readBack);
+    this.#refuseOtherPanel();
+    return doubt && !inStandby && firstToAsk(readBack);
   }
 }

@@ -51,7 +51,7 @@ export function retryInMs(request, error, { link, power }) {
   return ignored && stillBusy ? BUSY_RETRY_MS : null;
 }
 
-export const isWorthAsking = (silences) => silences < SILENCES_PER_QUERY;
+export const isIgnoredTooOften = (silences) => silences >= SILENCES_PER_QUERY;
 
 /** The wait before a query that gave no value is asked again. */
 export function askAgainInMs({ silences, everAnswered, busy }) {

@@ -27,15 +27,16 @@ export async function startApp(services) {
     refreshNetwork(),
   ]);
   receiveLink(link);
-  const stops = startReactions(runtime);
   const { savedId } = useLinkStore.getState();
   if (savedId) enterRoom(savedId);
   else activate(useSavedStore.getState().prefs.activeMonitorId);
   reconsiderRoom();
 
+  // Nothing reacts to opening and closing the session here, so a task outlives a recreated activity.
+  const stops = startReactions(runtime);
   return () => {
-    activate(null);
     stops.forEach((stop) => stop());
+    activate(null);
     saveLearnt();
   };
 }

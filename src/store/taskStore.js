@@ -1,8 +1,9 @@
 import { create } from "zustand";
 
+import { hasCode } from "@/src/monitor/MonitorError";
 import { runOnOne } from "@/src/store/longWork";
 import { tell } from "@/src/store/noticeStore";
-import { obstacle } from "@/src/store/phoneStore";
+import { obstacle, refreshNetwork } from "@/src/store/phoneStore";
 import { runtime } from "@/src/store/runtime";
 import { useSessionStore } from "@/src/store/sessionStore";
 import { now } from "@/src/utils/async/clock";
@@ -10,11 +11,14 @@ import { now } from "@/src/utils/async/clock";
 // Any later, the lesson may have begun.
 const RESUME_WITHIN_MS = 90_000;
 
+const wasStoppedByPhone = hasCode("interrupted", "networkLost", "offline");
+
 const NO_TASK = {
   action: null,
   startedAt: null,
   progress: null,
-  packetsSent: false,
+  // What has gone out so far, which the runner notes and a resumed run goes on from.
+  sent: null,
   error: null,
 };
 
@@ -36,19 +40,15 @@ async function run() {
   controller?.abort();
   controller = new AbortController();
   const { signal } = controller;
-  const { action, packetsSent } = useTaskStore.getState();
+  const { action, sent } = useTaskStore.getState();
   useTaskStore.setState({ progress: null, error: null });
-
-  function onProgress(_monitor, progress) {
-    if (signal.aborted) return;
-    const waking = progress.stage === "waking";
-    useTaskStore.setState({ progress, ...(waking && { packetsSent: true }) });
-  }
   const { error } = await runOnOne(action.monitor ?? activeMonitor(), action, {
     signal,
-    packetsSent,
-    onProgress,
+    sent,
+    onProgress: (_monitor, progress) =>
+      signal.aborted || useTaskStore.setState({ progress }),
   });
+  if (error?.code === "offline") await refreshNetwork();
   if (signal.aborted) return;
   useTaskStore.setState(error ? { error } : NO_TASK);
   if (action.preset && !error)
@@ -58,15 +58,15 @@ async function run() {
 }
 
 export function startTask(action) {
-  useTaskStore.setState({ ...NO_TASK, action, startedAt: now() });
+  useTaskStore.setState({ ...NO_TASK, action, startedAt: now(), sent: {} });
   return run();
 }
 
-/** Goes on with a task that leaving the app interrupted, if its tap was a short while ago. */
+/** Goes on with a task that leaving the app or the Wi-Fi stopped, if its tap was a short while ago. */
 export function resumeTask() {
   const { error, startedAt } = useTaskStore.getState();
   const isRecent = now() - startedAt <= RESUME_WITHIN_MS;
-  if (error?.code === "interrupted" && isRecent && !obstacle()) run();
+  if (wasStoppedByPhone(error) && isRecent && !obstacle()) run();
 }
 
 /** The user says that the panel in standby is the right one, though another was last heard there. */

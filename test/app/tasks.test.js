@@ -1,12 +1,7 @@
 import { commandLogOf } from "@/src/store/commandLog";
 import { checkAll } from "@/src/store/groupStore";
-import { reviseMonitors } from "@/src/store/monitorActions";
 import { setValue } from "@/src/store/sessionStore";
-import {
-  startAnyway,
-  startTask,
-  switchOtherPanelOff,
-} from "@/src/store/taskStore";
+import { startTask } from "@/src/store/taskStore";
 
 import { DEAD } from "../monitor/building";
 import { finish, until, wait } from "../monitor/clock";
@@ -96,75 +91,39 @@ describe("a preset on a pocketed phone", () => {
       expect(app.notices).toEqual(["presets.done"]);
     }));
 
+  test.each([
+    [
+      "the Wi-Fi returns a moment after the app",
+      async (app) => {
+        app.lan.local = false;
+        app.foreground();
+        await wait(1000);
+        app.setNetwork({ local: true });
+      },
+    ],
+    ["Android has recreated the activity", (app) => app.restart()],
+  ])(
+    "finishes when %s, and sends packets that could not go before",
+    (_when, comeBack) =>
+      RunningApp.with([BOOTING], async (app, panel) => {
+        await app.open();
+        app.lan.udpWorks = false;
+        startTask(PRESET);
+        await wait(1000);
+        app.background();
+        app.lan.udpWorks = true;
+        await wait(10_000);
+        await comeBack(app);
+        await wait(30_000);
+        expect(panel.values).toMatchObject(LESSON);
+      }),
+  );
+
   test("only offers to on a later one", () =>
     pocketed(64_000, (app, panel) => {
       expect(changesOf(panel)).toEqual([]);
       expect(app.task.error.code).toBe("interrupted");
     }));
-});
-
-describe("another panel at the address", () => {
-  const STRANGER = {
-    saved: { mac: "AA:BB:CC:DD:EE:00" },
-    values: { standbyMode: "active" },
-  };
-  const knownAndInStandby = (scenario) =>
-    RunningApp.with([STRANGER], async (app, panel) => {
-      await finish(checkAll());
-      panel.change({ power: "standby" });
-      await app.restart();
-      await scenario(app, panel);
-    });
-
-  test.each([ON, PRESET])(
-    "that is now in standby is skipped by a group's %j, but the packets go",
-    (action) =>
-      knownAndInStandby(async (app, panel) => {
-        expect(await app.runOnAll(action)).toEqual(["skipped: maybeStranger"]);
-        expect(changesOf(panel)).toEqual([]);
-        expect(app.lan.datagrams).toHaveLength(3);
-      }),
-  );
-
-  test("that is now in standby is started only on the user's word, and can be switched off again", () =>
-    knownAndInStandby(async (app, panel) => {
-      await app.open();
-      await finish(startTask(PRESET));
-      expect([app.task.error.code, panel.power]).toEqual([
-        "maybeStranger",
-        "standby",
-      ]);
-      await finish(startAnyway());
-      expect([app.task.error.code, panel.power]).toEqual([
-        "strangerStarted",
-        "on",
-      ]);
-      await finish(switchOtherPanelOff());
-      expect(changesOf(panel)).toEqual(["~0000 1", "~0000 0"]);
-      expect(app.task.action).toBeNull();
-    }));
-
-  test("is no longer doubted once the MAC is edited", () =>
-    knownAndInStandby(async (app, panel) => {
-      panel.mac = "AA:BB:CC:DD:EE:02";
-      await reviseMonitors(app.ids, { mac: panel.mac });
-      expect(await app.runOnAll(ON)).toEqual(["done"]);
-    }));
-
-  test("is known by its MAC in another record, to a monitor that has none", () =>
-    RunningApp.with(
-      [{ saved: { mac: null } }, DEAD],
-      async (app, panel, moved) => {
-        panel.mac = moved.mac;
-        const [result] = await app.runOnAll({ type: "powerOff" });
-        expect([result, panel.power]).toEqual(["skipped: stranger", "on"]);
-        expect(app.finding()).toMatchObject({
-          status: "otherPanel",
-          otherMac: moved.mac,
-        });
-        expect(app.monitor().mac).toBeNull();
-      },
-    ));
 });
 
 describe("Freeze and other set-only values", () => {

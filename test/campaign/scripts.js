@@ -93,7 +93,11 @@ export const steps = fc.array(
     step("tap", fc.constant(["power", "off"])),
     step("drag", fc.array(fc.nat(100), { minLength: 1 })),
     step("startTask", fc.oneof(ON, preset), 2),
-    step("runOnGroup", groupAction, 4),
+    step("runOnGroup", groupAction, 3),
+    step(
+      "runOnGroup",
+      groupAction.map((action) => ({ ...action, crowded: true })),
+    ),
     step("changeAtPanel", atPanel(setting)),
     step(
       "changeAtPanel",

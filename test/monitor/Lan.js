@@ -15,7 +15,11 @@ class Socket extends EventEmitter {
 
   constructor(connectTimeout) {
     super();
-    const giveUp = () => this.emit("error", new Error("failed to connect"));
+    const giveUp = () =>
+      this.emit(
+        "error",
+        new Error(`failed to connect after ${connectTimeout}ms`),
+      );
     this.#timeout = setTimeout(giveUp, connectTimeout);
   }
 
@@ -70,6 +74,8 @@ export default class Lan {
   address = "192.168.1.117";
   /** How long a connect takes to reach a panel. */
   connectMs = HOP_MS;
+  /** The message with which the phone fails every connect, if it does. */
+  connectError = null;
 
   add(options) {
     const panel = new Panel({ replyMs: 30, ...options });
@@ -100,6 +106,8 @@ export default class Lan {
       socket.on("error", () => (socket.failed = true));
       socket.on("close", () => this.sockets.delete(socket));
       setTimeout(() => {
+        if (this.connectError)
+          return socket.emit("error", new Error(this.connectError));
         const live = this.panels.filter(
           (each) => each.host === host && each.reachability !== "unreachable",
         );

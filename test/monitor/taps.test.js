@@ -50,6 +50,7 @@ describe("the user goes first", () => {
       session.slide("volume", volume);
       await wait(50);
     }
+    expect(changesOf(panel).length).toBeGreaterThanOrEqual(6);
     session.set("volume", 90);
     expect(await until(() => panel.values.volume === 90)).toBeLessThan(405);
     await wait(5000);

@@ -9,6 +9,7 @@ import * as SplashScreen from "expo-splash-screen";
 import { useEffect, useLayoutEffect, useState } from "react";
 
 import i18n, { localeFor } from "@/src/i18n";
+import { reportBug } from "@/src/store/bugStore";
 import { useSavedStore } from "@/src/store/savedStore";
 import { startApp } from "@/src/store/startApp";
 
@@ -33,10 +34,10 @@ export default function useStartup(services) {
   const ready = started && (fontsLoaded || Boolean(fontError));
 
   useEffect(() => {
-    const starting = startApp(services);
+    const starting = startApp(services).catch(reportBug);
     starting.then(() => setStarted(true));
     return () => {
-      starting.then((stop) => stop());
+      starting.then((stop) => stop?.());
     };
   }, [services]);
 

@@ -22,7 +22,7 @@ const CONNECT_TIMEOUT_MS = 3000;
 /**
  * The one way to an address: order, pace, and a socket that opens when it is needed and
  * closes when nobody holds it. It sends nothing twice, and knows nothing of power. Emits:
- * - "reply" (command, { value, problem }), "doubtfulReply" (command) or "unanswered" (command)
+ * - "reply" (command, { value, problem }), "unconfirmedReply" (command) or "unanswered" (command)
  * - "notice" (meaning), and "shifted" when earlier replies may have answered other commands
  * - "lost" (error, command) when the socket fails or won't open, and "released"
  * - "paced" once the monitor has proved to need a gap between commands
@@ -105,7 +105,7 @@ export default class Channel extends EventEmitter {
     this.#exchange = null;
     const result = reply ? this.#judge(exchange, reply) : null;
     if (result) this.emit("reply", command, result);
-    else if (reply) this.emit("doubtfulReply", command);
+    else if (reply) this.emit("unconfirmedReply", command);
     else this.#noteUnanswered(command);
     for (const notice of exchange.notices) this.emit("notice", notice);
     // A link's "close" can overtake its reply, so it is held back until here.
@@ -136,6 +136,7 @@ export default class Channel extends EventEmitter {
     const link = this.#newLink();
     this.#link = link;
     link.on("notice", (text) => this.#onNotice(text));
+    link.on("noise", (text) => this.log.addUnasked(text));
     link.on("stray", (text) => this.#onStray(text));
     link.on("close", (error) => {
       if (this.#exchange) this.#exchange.error = error;
@@ -163,18 +164,24 @@ export default class Channel extends EventEmitter {
     const { lineEnding } = this.#link;
     const result = decodeReply(command, reply);
     const heard = { command, reply, replyMs: now() - sentAt, ...result };
-    const refused = result.problem === "refused";
     this.log.addReply({ ...heard, lineEnding });
-    this.#pacer.noteResult(command.line, !refused, this.#connections);
+    // A query that the monitor is known to refuse says nothing about its pace.
+    const refused = result.problem === "refused";
+    const isKnown = refused && !this.#check.isNews(heard);
+    if (isKnown) this.#pacer.noteReply();
+    else this.#pacer.noteResult(command.line, !refused, this.#connections);
 
+    // No other query follows a reading of standby, so none would show that it was shifted.
     const suspect =
-      isPoll || (lineEnding === "none" && mayBeCutShort(command, reply));
+      isPoll ||
+      result.value === "off" ||
+      (lineEnding === "none" && mayBeCutShort(command, reply));
     // Of a reply and a notice that came together and disagree, either may be the newer.
     const announced = notices.findLast(({ power }) => power)?.power;
     const disputed =
       command.key === "power" && announced && announced !== result.value;
     const tooSoon =
-      command.type === "query" && refused && this.#pacer.wasHurried;
+      command.type === "query" && refused && !isKnown && this.#pacer.wasHurried;
     const believed = this.#check.believes({ ...heard, suspect, disputed });
     return believed && !tooSoon ? result : null;
   }

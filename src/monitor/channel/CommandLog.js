@@ -1,4 +1,5 @@
 const LIMIT = 200;
+const LINE_LIMIT = 120;
 const FAILURES_KEPT = 100;
 
 /**
@@ -29,7 +30,10 @@ export default class CommandLog {
   }
 
   addUnasked(text) {
-    this.#add("unasked", text, { failed: false, routine: true });
+    this.#add("unasked", text.slice(0, LINE_LIMIT), {
+      failed: false,
+      routine: true,
+    });
   }
 
   addFailure(sent, error) {

@@ -50,9 +50,13 @@ export default class Pacer {
     this.#straysUntil = now() + SLOW_SPELL_MS;
   }
 
+  noteReply() {
+    this.#repliedAt = now();
+  }
+
   /** `taken` is false for a command that was ignored or refused. `connection` numbers the socket. */
   noteResult(line, taken, connection) {
-    this.#repliedAt = now();
+    this.noteReply();
     this.#lastFailed = !taken && this.wasHurried;
     if (!this.wasHurried) {
       if (line === this.#failedWhenHurried) this.#judgeRetry(taken, connection);

@@ -16,42 +16,45 @@ export default class ReplyCheck {
   #previous = null;
   #believed = new Map();
   #usualMs = 0;
+  #hadStray = false;
 
-  /** A `disputed` reply is always read again, and a `suspect` one if it differs from the last. */
-  believes({ command, reply, problem, replyMs, suspect, disputed }) {
+  /** Whether a query's reply differs from the last one believed on this socket. */
+  isNews({ command, reply }) {
+    return this.#believed.get(command.line) !== reply;
+  }
+
+  /** A `disputed` reply is always read again, and a `suspect` one if it is news. */
+  believes(heard) {
+    const { command, reply, replyMs, suspect, disputed } = heard;
     const previous = this.#previous;
-    const sameCommand = previous?.command.line === command.line;
+    const askedAgain = previous?.command.line === command.line;
     const sameReply = previous?.reply === reply;
     const confirmed =
-      sameCommand && sameReply && (!disputed || previous.disputed);
-    const isNews = this.#believed.get(command.line) !== reply;
-
-    // Only a MAC query gets a MAC. And a shifted reply would have repeated the one before it.
-    const isMarker = asksForMac(command) && !asksForMac(previous?.command);
-    if ((isMarker && !problem) || (confirmed && previous.differed))
-      this.inStep = true;
-    else if (problem === "unreadable" && isNews && !confirmed)
-      this.inStep = false;
-
-    const differed = Boolean(previous) && !sameCommand && !sameReply;
+      askedAgain && sameReply && (!disputed || previous.disputed);
+    this.#judgeStep(heard, previous, confirmed);
+    const differed = Boolean(previous) && !askedAgain && !sameReply;
     this.#previous = { command, reply, differed, disputed };
-
     if (command.type !== "query") return true;
-    const doubtful = disputed || (isNews && (suspect || sameReply));
-    if (confirmed || (this.inStep && !doubtful)) {
-      this.#believed.set(command.line, reply);
-      this.#usualMs = replyMs;
-      return true;
+
+    const needsConfirming =
+      !this.inStep ||
+      disputed ||
+      (this.isNews(heard) && (suspect || sameReply));
+    if (needsConfirming && !confirmed) {
+      const quietMs = askedAgain
+        ? Infinity
+        : 2 * Math.max(this.#usualMs, replyMs);
+      this.quietUntil = now() + Math.min(quietMs, REPLY_TIMEOUT_MS - replyMs);
+      return false;
     }
-    const quietMs = sameCommand
-      ? Infinity
-      : 2 * Math.max(this.#usualMs, replyMs);
-    this.quietUntil = now() + Math.min(quietMs, REPLY_TIMEOUT_MS - replyMs);
-    return false;
+    this.#believed.set(command.line, reply);
+    this.#usualMs = replyMs;
+    return true;
   }
 
   /** Tells whether an unasked reply may have shifted others. A copy of the last one has not. */
   isShifted(stray) {
+    this.#hadStray = true;
     if (stray === this.#previous?.reply) return false;
     this.inStep = false;
     this.#previous = null;
@@ -64,8 +67,21 @@ export default class ReplyCheck {
   }
 
   forgetSocket() {
+    if (this.#hadStray) this.inStep = false;
+    this.#hadStray = false;
     this.quietUntil = 0;
     this.#previous = null;
     this.#believed.clear();
+  }
+
+  #judgeStep(heard, previous, confirmed) {
+    const { command, problem } = heard;
+    // No other query gets a MAC for its reply.
+    const isMac =
+      asksForMac(command) && !problem && !asksForMac(previous?.command);
+    // Had the first of two like replies been shifted, it would have repeated the one before it.
+    if (isMac || (confirmed && previous.differed)) this.inStep = true;
+    else if (problem === "unreadable" && this.isNews(heard) && !confirmed)
+      this.inStep = false;
   }
 }

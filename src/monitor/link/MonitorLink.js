@@ -7,10 +7,12 @@ import ReplyReader from "@/src/monitor/protocol/ReplyReader";
 
 export const REPLY_TIMEOUT_MS = 1500;
 const BYTES_PER_COMMAND_LIMIT = 8192;
+// A timeout or a missing host, as Android and Node word them. Any other failure is the phone's.
+const NO_HOST = /after \d+ms$|timed ?out|EHOST|No route|Host unreachable/i;
 
 /**
- * One connection to a monitor, over any sockets shaped like Node's. Emits "notice" and
- * "stray" for unasked lines, and "close" with the cause when an open link fails.
+ * One connection to a monitor, over any sockets shaped like Node's. Emits "notice", "stray"
+ * and "noise" for unasked lines, and "close" with the cause when an open link fails.
  */
 export default class MonitorLink extends EventEmitter {
   #services;
@@ -81,7 +83,11 @@ export default class MonitorLink extends EventEmitter {
         if (this.#waiter) this.#fail(code);
       }, timeoutMs);
       this.#waiter = { resolve, reject, timer };
-      start();
+      try {
+        start();
+      } catch (error) {
+        this.#fail(this.#open ? "dropped" : "noSocket", error);
+      }
     });
   }
 
@@ -107,7 +113,11 @@ export default class MonitorLink extends EventEmitter {
         else if (/refused/i.test(error.message)) this.#fail("blocked", error);
         else if (pinWifi && /EPERM|unreachable/.test(error.message))
           this.#dial(options, false);
-        else this.#fail("unreachable", error);
+        else
+          this.#fail(
+            NO_HOST.test(error.message) ? "unreachable" : "noSocket",
+            error,
+          );
       },
     });
   }
@@ -136,6 +146,7 @@ export default class MonitorLink extends EventEmitter {
       if (!noise) this.#heardMonitor = true;
       else if (!this.#heardMonitor) this.#greeting += noise;
 
+      if (noise) this.emit("noise", noise);
       if (notice) this.emit("notice", notice);
       if (remainder) this.emit("stray", remainder);
       if (!reply) continue;

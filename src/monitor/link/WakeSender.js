@@ -3,6 +3,7 @@ import { pause, within } from "@/src/utils/async/waits";
 
 const PACKETS = 3;
 const PACKET_GAP_MS = 100;
+const BURST_LIMIT_MS = 90_000;
 const NATIVE_CALL_LIMIT_MS = 3000;
 const NO_CALLBACK = new Error("The UDP socket did not call back");
 
@@ -74,8 +75,11 @@ export default class WakeSender {
   /** Gives the error if no packet could be sent. */
   async #burst(socket, packet, address, port) {
     const sends = [];
+    const startedOn = Date.now();
     while (sends.length < PACKETS) {
       if (sends.length > 0) await pause(PACKET_GAP_MS);
+      // Timers stop in the background, and the rest must not wake the monitor the next morning.
+      if (Date.now() - startedOn > BURST_LIMIT_MS) break;
       sends.push(
         // react-native-udp silently sends nothing for the shorter forms of this call.
         callNative((done) =>

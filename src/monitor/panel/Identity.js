@@ -33,7 +33,6 @@ export default class Identity {
     const macs = [this.wiredMac, this.wifiMac].filter(Boolean);
     if (macs.includes(savedMac)) return null;
     if (!savedMac) return macs.find(isTaken) ?? null;
-    if (this.wifiMac === undefined) return null;
     return macs.find(isTaken) ?? this.wiredMac;
   }
 }

@@ -14,7 +14,7 @@ export default class LinkState {
   failures = 0;
   #losses = 0;
   #drops = 0;
-  #gaveDoubtfulReply = false;
+  #gaveUnconfirmedReply = false;
   #answeringSince = 0;
 
   get isLive() {
@@ -30,8 +30,8 @@ export default class LinkState {
     this.error = null;
   }
 
-  noteDoubtfulReply() {
-    this.#gaveDoubtfulReply = true;
+  noteUnconfirmedReply() {
+    this.#gaveUnconfirmedReply = true;
   }
 
   /** An `expected` loss is one that the panel's state or habits explain. */
@@ -45,9 +45,9 @@ export default class LinkState {
     const counts = {
       losses: this.#losses,
       drops: wasDropped ? this.#drops : 0,
-      replied: this.#gaveDoubtfulReply,
+      replied: this.#gaveUnconfirmedReply,
     };
-    this.#gaveDoubtfulReply = false;
+    this.#gaveUnconfirmedReply = false;
     if (this.name !== "failed" && wasOpen && mayReconnect(counts)) {
       if (this.name === "answering") this.name = "lost";
       return;

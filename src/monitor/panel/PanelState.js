@@ -1,5 +1,6 @@
 import EventEmitter from "eventemitter3";
 
+import { isPhoneFailure } from "@/src/monitor/MonitorError";
 import Identity from "@/src/monitor/panel/Identity";
 import LinkState from "@/src/monitor/panel/LinkState";
 import PanelValues from "@/src/monitor/panel/PanelValues";
@@ -32,6 +33,16 @@ export default class PanelState extends EventEmitter {
     this.answeredAt = finding?.answeredAt ?? null;
     this.silentSince = finding?.silentSince ?? null;
     this.standbyMode = finding?.standbyMode ?? null;
+  }
+
+  /** Whether it has told one MAC, and is about to be asked for the other. */
+  get isBeingIdentified() {
+    return (
+      this.identity.wifiMac === undefined &&
+      this.queries.needsAsking("wifiMac") &&
+      this.link.isLive &&
+      this.power.isLit
+    );
   }
 
   noteReply(command, { value, problem }) {
@@ -92,7 +103,7 @@ export default class PanelState extends EventEmitter {
       this.link.noteLoss(error, expected);
       const hasFailed = this.link.name === "failed";
       if (hasFailed) this.values.forgetReadable();
-      if (error.code === "offline") return;
+      if (isPhoneFailure(error)) return;
       if (hasFailed) this.silentSince ??= Date.now();
       this.power.noteLoss(error, hasFailed);
     });
@@ -120,6 +131,7 @@ export default class PanelState extends EventEmitter {
     this.identity = new Identity();
     this.queries.reopen("wiredMac");
     this.queries.reopen("wifiMac");
+    this.queries.retryAll();
     this.emit("outdated");
     this.emit("change");
   }
@@ -140,6 +152,7 @@ export default class PanelState extends EventEmitter {
   }
 
   #noteChange(command) {
+    this.values.sent[command.key] = command.value;
     this.queries.reopen(command.readBack);
     if (command.slow) this.power.noteSlowCommand(command);
   }

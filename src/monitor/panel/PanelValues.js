@@ -4,6 +4,8 @@ import { PARAMS, READABLE_KEYS } from "@/constants/params";
 export default class PanelValues {
   /** Each query's last value, or null if the panel would not say. */
   read = {};
+  /** The value last sent for each parameter, by anyone in the app. */
+  sent = {};
   #set = {};
 
   /** What to show for a parameter. */

@@ -50,9 +50,9 @@ export default class PowerState {
     return this.phase in PHASE_LIMITS_MS || now() < this.#busyUntil;
   }
 
-  /** Whether a panel that reads off will not stay so, because of a Power On or a restart. */
+  /** Whether reading off may be only the state from before a Power On. */
   get isAboutToStart() {
-    return this.isRestarting || now() - this.#onSentAt < BUSY_MS;
+    return now() - this.#onSentAt < BUSY_MS;
   }
 
   /** Whether its last word was that it has gone into standby. In Eco it then leaves the network. */
@@ -85,9 +85,19 @@ export default class PowerState {
     if (command.key === "power" && command.value === "on") {
       this.#onSentAt = now();
     } else if (isPowerOff(command) || command.key === "restart") {
+      // A restart that is under way goes on, whatever is sent meanwhile.
+      const restarts = this.isRestarting || command.key === "restart";
       this.note("stopSent");
-      this.#restartSent = command.key === "restart";
+      if (this.phase !== "stopping") return;
+      this.#enteredAt = now();
+      this.#restartSent = restarts;
+      if (restarts) this.offAt = null;
     }
+  }
+
+  /** The panel that holds a shared address may have left, with this one still lit behind it. */
+  forgetShutdown() {
+    if (this.phase === "stopping") this.offAt = null;
   }
 
   noteLoss(error, hasFailed) {
@@ -108,9 +118,9 @@ export default class PowerState {
     if (!(phase in PHASE_LIMITS_MS)) this.#restartSent = false;
 
     const wentOff =
-      before === "stopping"
-        ? phase === "standby" || phase === "absent"
-        : phase === "standby" && LIT.includes(before);
+      phase === "standby"
+        ? before === "stopping" || LIT.includes(before)
+        : phase === "absent" && before !== "standby" && this.offAt !== null;
     if (wentOff) this.shutdowns += 1;
     if (wentOff || phase === "stopping") this.offAt ??= Date.now();
     if (LIT.includes(phase)) {

@@ -1,4 +1,4 @@
-import { askAgainInMs, isWorthAsking } from "@/src/monitor/retry";
+import { askAgainInMs, isIgnoredTooOften } from "@/src/monitor/retry";
 import { now } from "@/src/utils/async/clock";
 
 /** Which queries a panel has answered, and when to try again those that gave no value. */
@@ -15,7 +15,7 @@ export default class QueryHistory {
 
   /** Each unanswered query costs a socket, so one that keeps failing is left out of polls. */
   isLeftOut(key) {
-    return !isWorthAsking(this.#missing.get(key)?.silences ?? 0);
+    return isIgnoredTooOften(this.#missing.get(key)?.silences ?? 0);
   }
 
   wasEverAnswered(key) {
@@ -31,7 +31,7 @@ export default class QueryHistory {
   }
 
   /** Whether asking could tell more than the present socket has told. */
-  isOpen(key) {
+  needsAsking(key) {
     return this.isDue(key) || !(this.#asked.has(key) || this.isLeftOut(key));
   }
 

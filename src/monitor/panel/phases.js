@@ -5,7 +5,7 @@ export const PHASE_LIMITS_MS = { stopping: 30_000, starting: 60_000 };
 const _ = null;
 
 // prettier-ignore
-export const PHASES =
+const PHASES =
                  ["unknown",  "absent",   "standby",  "starting", "on",       "asleep",   "stopping"];
 
 // prettier-ignore

@@ -1,10 +1,12 @@
+import { isPhoneFailure } from "@/src/monitor/MonitorError";
+
 /**
  * The one word for a PanelState, which Control, the list and a check all show. `otherMac`
  * is the panel's MAC if it is not the monitor that was meant.
  */
 export function statusOf({ power, link, values, standbyMode }, otherMac) {
   const { phase, offAt } = power;
-  if (link.error?.code === "offline") return "unknown";
+  if (isPhoneFailure(link.error)) return "unknown";
   if (power.isRestarting) return "restarting";
   if (phase === "stopping") return "stopping";
   if (link.name === "untried") return "unknown";

@@ -1,6 +1,6 @@
 import EventEmitter from "eventemitter3";
 
-import { isCancelled, isMonitorError } from "@/src/monitor/MonitorError";
+import { hasCode, isMonitorError } from "@/src/monitor/MonitorError";
 import { clamp } from "@/src/monitor/protocol/commands";
 import Remote from "@/src/monitor/Remote";
 import ReadSchedule from "@/src/monitor/session/ReadSchedule";
@@ -17,6 +17,8 @@ const SLIDE_INTERVAL_MS = 200;
 const SAME_FAILURE_MS = 1000;
 const REST_AFTER_BUG_MS = 5000;
 
+const isWithdrawn = hasCode("cancelled", "replaced");
+
 /**
  * Keeps the active monitor's PanelState current, and sends the user's taps. Emits "change"
  * with what Control shows, and "failure" with the code of a tap that came to nothing.
@@ -28,8 +30,9 @@ export default class Session extends EventEmitter {
   #schedule;
   #opened = null;
   #rest = null;
-  /** The latest tap on each parameter, until it is confirmed: `{ value, controller }`. */
+  /** The latest tap on each parameter, until it is confirmed, and the controller of the latest that was sent. */
   #wanted = new Map();
+  #sending = new Map();
   #throttles = {};
   #keysSent = Promise.resolve();
   #failures = new Streak(SAME_FAILURE_MS);
@@ -75,11 +78,11 @@ export default class Session extends EventEmitter {
   close() {
     if (!this.#opened) return;
     for (const throttle of Object.values(this.#throttles)) throttle.cancel();
-    for (const { controller } of this.#wanted.values()) controller.abort();
+    for (const controller of this.#sending.values()) controller.abort();
     this.#wanted.clear();
     this.#opened.abort();
     this.#opened = null;
-    this.#wake();
+    this.#reschedule();
     this.#publish();
   }
 
@@ -92,12 +95,12 @@ export default class Session extends EventEmitter {
   /** Sets the keys that the visible screen shows, which are polled. */
   watch(keys) {
     this.#schedule.watch(keys);
-    this.#wake();
+    this.#reschedule();
   }
 
   touch() {
     this.#schedule.noteTouch();
-    this.#wake();
+    this.#reschedule();
   }
 
   dismissOverheating() {
@@ -128,24 +131,25 @@ export default class Session extends EventEmitter {
     sent.catch((error) => {
       if (this.#keysSent !== sent) return;
       this.#keysSent = Promise.resolve();
-      this.#report(error);
+      this.#report("menuKey", error);
     });
   }
 
   #want(key, value, schedule) {
     if (!this.#opened) return;
-    const tap = { value: clamp(key, value), controller: new AbortController() };
-    this.#wanted.get(key)?.controller.abort();
+    const tap = { value: clamp(key, value) };
     this.#wanted.set(key, tap);
     this.#schedule.noteTap();
     this.#publish();
     schedule(async () => {
-      const remote = this.#remote(tap.controller.signal);
+      this.#sending.get(key)?.abort();
+      this.#sending.set(key, new AbortController());
+      const remote = this.#remote(this.#sending.get(key).signal);
       const applying =
         key === "power"
           ? sendOff(remote).then((change) => confirmOff(remote, change))
           : setValue(remote, key, tap.value, { poll: true });
-      await applying.catch((error) => this.#report(error));
+      await applying.catch((error) => this.#report(key, error));
       if (this.#wanted.get(key) !== tap) return;
       this.#wanted.delete(key);
       this.#publish();
@@ -153,9 +157,10 @@ export default class Session extends EventEmitter {
   }
 
   /** A refused drag, or several taps lost with one link, is one piece of news. */
-  #report(error) {
-    if (!isMonitorError(error)) this.#registry.emit("bug", error);
-    else if (!isCancelled(error) && this.#failures.begins(error.code))
+  #report(what, error) {
+    this.#registry.reportFailure(this.#monitor, what, error);
+    const failed = isMonitorError(error) && !isWithdrawn(error);
+    if (failed && this.#failures.begins(error.code))
       this.emit("failure", error.code);
   }
 
@@ -176,7 +181,7 @@ export default class Session extends EventEmitter {
       } catch (error) {
         // The PanelState has already taken in any failure of the monitor's.
         if (!isMonitorError(error)) {
-          this.#report(error);
+          this.#report(key, error);
           await pause(REST_AFTER_BUG_MS, signal);
         }
       }
@@ -189,12 +194,12 @@ export default class Session extends EventEmitter {
   }
 
   /** Has the schedule asked again what to read next. */
-  #wake() {
+  #reschedule() {
     this.#rest?.abort();
   }
 
   #onChange() {
-    this.#wake();
+    this.#reschedule();
     this.#publish();
     this.#registry.reportFinding(this.#monitor);
   }

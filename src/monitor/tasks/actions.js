@@ -17,8 +17,8 @@ const whenOn = (work) => (task, action) =>
   task.inTurn(async () => {
     const { remote } = task;
     await remote.read("power");
-    if (remote.panel.power.isOff) throw new MonitorError("standby");
     await remote.verify();
+    if (remote.panel.power.isOff) throw new MonitorError("standby");
     // The finding that this leaves must tell on from asleep.
     await remote.read("videoMute");
     return work(task, action);
@@ -60,7 +60,8 @@ async function restart({ remote }) {
 /**
  * What can be done to one monitor or many, by `action.type`. Each gets a task and the action,
  * and gives its outcome or throws a MonitorError. A task has the monitor's `remote`,
- * `inTurn(work)` for all that needs a socket, `wake()` if there is a MAC, and `onProgress`.
+ * `inTurn(work)` for all that needs a socket, `wake()` if there is a MAC, `onProgress`,
+ * and `sent`, the record of the packets and the Power On that have gone out.
  */
 export const ACTIONS = {
   powerOn,

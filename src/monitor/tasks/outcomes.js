@@ -5,7 +5,13 @@ import { hasCode, isLinkFailure } from "@/src/monitor/MonitorError";
 export const isDone = ({ outcome }) =>
   ["done", "alreadyOn", "alreadyOff"].includes(outcome);
 
-const stoppedOnOurSide = hasCode("cancelled", "offline", "unexpected");
+const stoppedOnOurSide = hasCode(
+  "cancelled",
+  "replaced",
+  "offline",
+  "noSocket",
+  "unexpected",
+);
 const isSkip = hasCode("standby", "asleep", "stranger", "maybeStranger");
 const isUnreachable = hasCode("unreachable");
 

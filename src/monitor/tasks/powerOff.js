@@ -11,6 +11,19 @@ const LOOK_EVERY_MS = 500;
 /** Gives the power that is read as `{ value }`, or why the link failed as `{ error }`. */
 const look = (remote) => attempt(remote.read("power"), isLinkFailure);
 
+/** Keeps reading power for as long as `isChanging()`, which a phase's time limit ends at the latest. */
+export async function lookWhile(isChanging, { remote, inTurn }) {
+  while (isChanging()) {
+    await inTurn(async () => {
+      const { value } = await look(remote);
+      // Only an answer to something else shows that it has finished starting.
+      if (value && remote.panel.power.phase === "starting")
+        await attempt(remote.read("videoMute"), isLinkFailure);
+    });
+    if (isChanging()) await pause(LOOK_EVERY_MS, remote.signal);
+  }
+}
+
 async function isAlreadyOff(remote) {
   while ((await remote.read("power")) === "off") {
     if (!remote.panel.power.isAboutToStart) return true;
@@ -21,9 +34,7 @@ async function isAlreadyOff(remote) {
 
 /** Neither a "P" nor a closed socket shows that a monitor is off. */
 const showsOff = (remote, { shutdowns, seen }) =>
-  seen.value === "off" ||
-  seen.error?.code === "unreachable" ||
-  remote.panel.power.shutdowns > shutdowns;
+  seen.value === "off" || remote.panel.power.shutdowns > shutdowns;
 
 /** Sends Power Off, and gives the change for `confirmOff`. Its `doubt` is what came in place of a "P". */
 export async function sendOff(remote) {
@@ -56,21 +67,15 @@ export async function confirmOff(remote, change, inTurn = (work) => work()) {
   return "done";
 }
 
-export async function powerOff({ remote, inTurn }) {
+export async function powerOff(task) {
+  const { remote, inTurn } = task;
+  await lookWhile(() => remote.panel.power.isRestarting, task);
   const change = await inTurn(async () => {
-    if (await isAlreadyOff(remote)) return null;
+    const isOff = await isAlreadyOff(remote);
     // This is also the last chance to learn the MAC that will wake it.
     await remote.verify();
+    if (isOff) return null;
     return sendOff(remote);
   });
   return change ? confirmOff(remote, change, inTurn) : "alreadyOff";
-}
-
-/** Waits until a monitor that is shutting down has finished, or has had its time. */
-export async function waitForShutdown({ remote, inTurn }) {
-  const isStopping = () => remote.panel.power.phase === "stopping";
-  while (isStopping()) {
-    await inTurn(() => look(remote));
-    if (isStopping()) await pause(LOOK_EVERY_MS, remote.signal);
-  }
 }

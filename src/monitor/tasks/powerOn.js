@@ -5,7 +5,7 @@ import MonitorError, {
   isLinkFailure,
   isNoConnection,
 } from "@/src/monitor/MonitorError";
-import { waitForShutdown } from "@/src/monitor/tasks/powerOff";
+import { lookWhile } from "@/src/monitor/tasks/powerOff";
 import { now } from "@/src/utils/async/clock";
 import { pause } from "@/src/utils/async/waits";
 
@@ -24,20 +24,20 @@ const takes = async (remote, key, value) =>
 const wakeDisplay = (remote) => takes(remote, "videoMute", false);
 
 async function switchOn(remote) {
-  // In standby a panel cannot tell its MAC, so the last one heard here has to decide.
-  if (remote.otherMac) throw new MonitorError("maybeStranger");
   const taken = await takes(remote, "power", "on");
   // A sleeping display may read as off, and refuses the power command.
   if (!taken) await wakeDisplay(remote);
   return taken;
 }
 
+const COMMANDS = { switchOn, wakeDisplay };
+
 /** One Power On, from its start to its end. */
 class PowerOn {
   #task;
   #remote;
   /** By command: whether it was `taken`, and when it is `dueAt` again. */
-  #sent = new Map();
+  #commands = {};
   #wasOn = true;
   #displayConfirmed = false;
 
@@ -52,7 +52,7 @@ class PowerOn {
     if (power.phase === "stopping") {
       this.#wasOn = false;
       this.#task.onProgress({ stage: "stopping" });
-      await waitForShutdown(this.#task);
+      await lookWhile(() => power.phase === "stopping", this.#task);
     }
     if (this.#task.wake) await this.#startOrWake(wasBusy);
     else await this.#startWithoutMac();
@@ -66,7 +66,7 @@ class PowerOn {
     const { error } = await this.#lookUntilReady(
       ({ answered }) =>
         answered ||
-        this.#sent.get(switchOn)?.taken ||
+        this.#task.sent.switchOn ||
         this.#remote.panel.power.isRestarting,
     );
     if (isNoConnection(error))
@@ -81,8 +81,12 @@ class PowerOn {
       !otherMac &&
       panel.power.phase !== "absent" &&
       (panel.link.isLive || wasBusy);
-    const staysUp = () => panel.link.name !== "failed";
-    if (mayBeUp && (await this.#lookUntilReady(staysUp)).ready) return;
+    const staysUp = ({ answered, error }) =>
+      !isNoConnection(error) && (answered || panel.power.hasSignedOff);
+    if (mayBeUp) {
+      if ((await this.#lookUntilReady(staysUp)).ready) return;
+      this.#wasOn = false;
+    }
     if (!(await this.#wake()).ready) await this.#lookUntilReady(() => true);
   }
 
@@ -122,7 +126,7 @@ class PowerOn {
   }
 
   #whyNotReady() {
-    const refused = [...this.#sent.values()].some(({ taken }) => !taken);
+    const refused = Object.values(this.#commands).some(({ taken }) => !taken);
     return new MonitorError(refused ? "refused" : "notReady");
   }
 
@@ -144,8 +148,7 @@ class PowerOn {
 
   /** Tells a panel that has been switched on and proves to be another from one that was left alone. */
   #explain(cause) {
-    if (cause.code !== "stranger" || !this.#sent.get(switchOn)?.taken)
-      return cause;
+    if (cause.code !== "stranger" || !this.#task.sent.switchOn) return cause;
     const { otherMac } = this.#remote;
     return new MonitorError("strangerStarted", { cause, otherMac });
   }
@@ -154,7 +157,7 @@ class PowerOn {
   async #step(power) {
     const remote = this.#remote;
     if (remote.panel.power.phase === "stopping") return false;
-    if (power !== "on") return this.#sendWhenDue(switchOn);
+    if (power !== "on") return this.#sendWhenDue("switchOn");
 
     let asleep = await remote.read("videoMute");
     if (asleep === null) {
@@ -163,20 +166,33 @@ class PowerOn {
       if (!woken && (await remote.read("input")) === null) return false;
       asleep = await remote.read("videoMute");
     }
-    if (asleep) return this.#sendWhenDue(wakeDisplay);
-    await remote.verify();
+    if (asleep) return this.#sendWhenDue("wakeDisplay");
+    if (!(await this.#isIdentified())) return false;
     this.#displayConfirmed = asleep === false;
     return true;
   }
 
-  async #sendWhenDue(command) {
-    if (now() < this.#sent.get(command)?.dueAt) return false;
-    // Until its reply says otherwise, a command counts as taken.
-    this.#sent.set(command, { taken: true, dueAt: now() + AFTER_SENDING_MS });
-    if (await command(this.#remote))
-      return this.#step(await this.#remote.read("power"));
-    this.#sent.set(command, { taken: false, dueAt: now() + AFTER_REFUSAL_MS });
-    return false;
+  /** A panel that was started by its address alone is given time to tell its MAC. */
+  async #isIdentified() {
+    const { monitor, panel } = this.#remote;
+    await this.#remote.verify();
+    const isAwaited =
+      monitor.mac && this.#task.sent.switchOn && panel.power.isBusy;
+    return !isAwaited || Boolean(panel.values.read.wiredMac);
+  }
+
+  async #sendWhenDue(name) {
+    if (now() < this.#commands[name]?.dueAt) return false;
+    const remote = this.#remote;
+    const { changesSent } = remote;
+    const taken = await COMMANDS[name](remote).finally(() => {
+      // A command whose reply was lost may have arrived.
+      const arrived = remote.changesSent > changesSent;
+      const waitMs = arrived ? AFTER_SENDING_MS : AFTER_REFUSAL_MS;
+      this.#commands[name] = { taken: arrived, dueAt: now() + waitMs };
+      this.#task.sent[name] ||= arrived;
+    });
+    return taken && this.#step(await remote.read("power"));
   }
 }
 

@@ -42,16 +42,17 @@ async function wake(registry, { mac, host, wakeAddress }, { prefs, phone }) {
 
 async function runOn(registry, remote, action, limit, options) {
   const { monitor, signal } = remote;
-  let woken = false;
+  const { sent = {} } = options;
   const task = {
     remote,
+    sent,
     inTurn: limit ? takingTurns(registry, remote, limit) : (work) => work(),
     onProgress: (progress) => options.onProgress?.(monitor, progress),
     wake:
       monitor.mac &&
       (async () => {
-        if (!options.packetsSent) await wake(registry, monitor, options);
-        woken = true;
+        if (!sent.packets) await wake(registry, monitor, options);
+        sent.packets = true;
       }),
   };
   const act = () => ACTIONS[action.type](task, action);
@@ -60,19 +61,19 @@ async function runOn(registry, remote, action, limit, options) {
     const acting = limit ? act() : registry.withSocket(monitor, signal, act);
     return { outcome: await acting };
   } catch (thrown) {
-    if (!isMonitorError(thrown)) registry.emit("bug", thrown);
+    registry.reportFailure(monitor, action.type, thrown);
     const error = isMonitorError(thrown)
       ? thrown
       : new MonitorError("unexpected", { cause: thrown });
-    const sent = woken || remote.changesSent > 0;
-    return { outcome: outcomeOf(error, sent), error };
+    const mayHaveActed = sent.packets || remote.changesSent > 0;
+    return { outcome: outcomeOf(error, mayHaveActed), error };
   }
 }
 
 /**
  * Runs an action on one monitor or many, and gives each one's result. The options are the
  * `signal`; `onProgress` and `onResult`, which get the monitor first; and for waking, the `prefs`,
- * the `phone`'s address, and `packetsSent` by a run that this one resumes. Where there are more
+ * the `phone`'s address, and what was `sent` by a run that this one resumes. Where there are more
  * monitors than sockets, each holds one only while it is spoken to, never while it starts or stops.
  */
 export async function runAction(registry, monitors, action, options) {

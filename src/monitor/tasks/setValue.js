@@ -1,5 +1,5 @@
 import MonitorError, { attempt } from "@/src/monitor/MonitorError";
-import { readBackKey } from "@/src/monitor/protocol/commands";
+import { clamp, readBackKey } from "@/src/monitor/protocol/commands";
 import { BUSY_MS, leavesInDoubt } from "@/src/monitor/retry";
 import { now } from "@/src/utils/async/clock";
 import { pause } from "@/src/utils/async/waits";
@@ -7,7 +7,8 @@ import { pause } from "@/src/utils/async/waits";
 const READ_BACK_EVERY_MS = 500;
 
 /** Sends a value, and gives the change for `confirm`. Its `doubt` is what came in place of a "P". */
-export async function send(remote, key, value) {
+export async function send(remote, key, wanted) {
+  const value = clamp(key, wanted);
   const { changesSent } = remote;
   const { error } = await attempt(remote.write(key, value), leavesInDoubt);
   const isOver =
@@ -28,6 +29,8 @@ export async function confirm(remote, change, readOptions) {
     const isLast = now() - sentAt >= BUSY_MS;
     const seen = query && (await remote.read(query, readOptions));
     if (seen === value) return "done";
+    if (remote.panel.values.sent[key] !== value)
+      throw new MonitorError("replaced");
 
     const { isBusy, isOff } = remote.panel.power;
     const mayTellLater = query && !isLast && (isBusy || isOff);
