@@ -1,4 +1,5 @@
 import TaskSheet from "@/src/components/features/power/TaskSheet";
+import ScanSheet from "@/src/components/features/scanning/ScanSheet";
 import IncomingLink from "@/src/components/features/sharing/IncomingLink";
 import PrintingSheet from "@/src/components/features/sharing/PrintingSheet";
 import { useRoomStore } from "@/src/store/roomStore";
@@ -12,6 +13,7 @@ export default function Interruptions() {
   return (
     <>
       {hasTask && !inDoubt && <TaskSheet />}
+      <ScanSheet />
       <IncomingLink />
       <PrintingSheet />
     </>
