@@ -7,10 +7,10 @@ import { ALL_ROOMS, SIZES } from "./harness/samples.mjs";
 
 // With these, Lab 1's link is just under the limit of 250 characters.
 const INPUTS = {
-  hdmi1: { name: "Document camera on the desk", shown: true },
-  hdmi2: { name: "Laptop at the front bench", shown: true },
-  usbC: { name: "Visitors and their own devices", shown: true },
-  ops: { name: "Lab computer", shown: true },
+  hdmi1: { name: "Document camera on the desk" },
+  hdmi2: { name: "Laptop at the front bench" },
+  usbC: { name: "Visitors and their own devices" },
+  ops: { name: "Lab computer" },
 };
 
 /** The page of cards that the app prints. The phone is then as new. */
