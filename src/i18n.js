@@ -3,10 +3,10 @@ import "intl-pluralrules";
 import { createInstance } from "i18next";
 import { initReactI18next } from "react-i18next";
 
-import de from "@/src/locales/de";
-import en from "@/src/locales/en";
-import es from "@/src/locales/es";
-import fr from "@/src/locales/fr";
+import de from "@/src/locales/de.json";
+import en from "@/src/locales/en.json";
+import es from "@/src/locales/es.json";
+import fr from "@/src/locales/fr.json";
 
 const TRANSLATIONS = { en, de, fr, es };
 

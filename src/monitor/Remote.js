@@ -100,7 +100,7 @@ export default class Remote {
     // In standby a panel cannot tell its MAC, so the last one heard here has to decide.
     const inStandby = this.panel.power.phase === "standby";
     if (this.otherMac)
-      throw new MonitorError(inStandby ? "maybeStranger" : "stranger");
+      throw new MonitorError(inStandby ? "maybeOtherPanel" : "otherPanel");
   }
 
   #newRequest(traits) {

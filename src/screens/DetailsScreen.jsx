@@ -5,7 +5,7 @@ import ServiceCard from "@/src/components/features/details/ServiceCard";
 import HeaderBar from "@/src/components/layout/HeaderBar";
 import Page from "@/src/components/layout/Page";
 import useScreenMonitor from "@/src/hooks/navigation/useScreenMonitor";
-import { panelOf } from "@/src/utils/network/address";
+import { idAndAddressOf } from "@/src/utils/network/address";
 
 export default function DetailsScreen() {
   const { t } = useTranslation();
@@ -15,7 +15,7 @@ export default function DetailsScreen() {
     <Page
       header={<HeaderBar title={t("details.title")} subtitle={monitor.name} />}
     >
-      <FactsCard key={panelOf(monitor)} monitor={monitor} />
+      <FactsCard key={idAndAddressOf(monitor)} monitor={monitor} />
       <ServiceCard monitor={monitor} />
     </Page>
   );

@@ -13,8 +13,8 @@ export const knownMoves = (monitors) => findMoves(monitors, findingFor);
  * Looks at the saved address of the panel with this MAC, which has answered elsewhere, then at
  * that of the panel found there, and so on. That finds the whole of a swap or a cycle.
  */
-export async function followMoves(strangerMac, signal) {
-  const macs = new Set([strangerMac]);
+export async function followMoves(otherMac, signal) {
+  const macs = new Set([otherMac]);
   for (const mac of macs) {
     const [owner] = withSame("mac", { mac }, useSavedStore.getState().monitors);
     if (!owner || signal.aborted) return;

@@ -9,7 +9,7 @@ import { tell } from "@/src/store/noticeStore";
 import { runtime } from "@/src/store/runtime";
 import { findMonitor, remember } from "@/src/store/savedStore";
 import { useSessionStore } from "@/src/store/sessionStore";
-import { endpointOf, panelOf } from "@/src/utils/network/address";
+import { endpointOf, idAndAddressOf } from "@/src/utils/network/address";
 
 // A check learns of hundreds of monitors at once, so one write takes all that has gathered.
 const GATHER_MS = 10_000;
@@ -22,7 +22,7 @@ function withLearnt({ monitors }) {
   const findings = useFindingStore.getState();
   const savedMacs = new Set(monitors.map(({ mac }) => mac));
   function macFor(monitor) {
-    const told = macs.get(panelOf(monitor));
+    const told = macs.get(idAndAddressOf(monitor));
     // The user may have typed a MAC since the monitor was asked, and none is learnt for two.
     if (monitor.mac || !told || savedMacs.has(told)) return monitor.mac;
     savedMacs.add(told);
@@ -68,7 +68,7 @@ export function learnPacing(endpoint) {
 }
 
 export async function learnMac(monitor, mac) {
-  macs.set(panelOf(monitor), mac);
+  macs.set(idAndAddressOf(monitor), mac);
   if (monitor.id !== useSessionStore.getState().monitor?.id) return saveSoon();
   await saveLearnt();
   if (findMonitor(monitor.id)?.mac === mac)
@@ -84,7 +84,8 @@ export function unlearnEdited(monitors, before) {
     if (!old || old === monitor) continue;
     const hasNewMac = old.mac && old.mac !== monitor.mac;
     if (hasNewMac) runtime.registry.stateOf(monitor).forgetIdentity();
-    if (hasNewMac || panelOf(old) !== panelOf(monitor)) edited.push(monitor.id);
+    if (hasNewMac || idAndAddressOf(old) !== idAndAddressOf(monitor))
+      edited.push(monitor.id);
   }
   if (edited.length > 0) forgetFindings(edited);
 }

@@ -22,7 +22,7 @@ import {
   useSessionStore,
 } from "@/src/store/sessionStore";
 import { cancelTask, resumeTask } from "@/src/store/taskStore";
-import { panelOf } from "@/src/utils/network/address";
+import { idAndAddressOf } from "@/src/utils/network/address";
 
 /** Calls each reaction with the new and the old value, when what `pick` gives of a store changes. */
 const onChange = (store, pick, ...reactions) =>
@@ -51,7 +51,7 @@ export function startReactions({ services, registry }) {
   return [
     onChange(useSavedStore, ({ monitors }) => monitors, refreshSession, unlearnEdited, fitListModes),
 
-    onChange(useSessionStore, ({ monitor }) => panelOf(monitor), cancelTask),
+    onChange(useSessionStore, ({ monitor }) => idAndAddressOf(monitor), cancelTask),
     // Leaving a Wi-Fi that has no internet fires no event.
     onTrue(useSessionStore, ({ lastError }) => lastError === "offline", refreshNetwork),
 

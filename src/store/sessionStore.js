@@ -7,7 +7,7 @@ import { tellProblem } from "@/src/store/noticeStore";
 import { obstacle, refreshNetwork } from "@/src/store/phoneStore";
 import { runtime } from "@/src/store/runtime";
 import { findMonitor } from "@/src/store/savedStore";
-import { panelOf } from "@/src/utils/network/address";
+import { idAndAddressOf } from "@/src/utils/network/address";
 
 /** The active monitor, its connection and its values. */
 export const useSessionStore = create(() => ({ monitor: null, ...NO_SESSION }));
@@ -35,7 +35,7 @@ function replaceSession(monitor) {
 export function activate(id) {
   const monitor = findMonitor(id);
   const previous = useSessionStore.getState().monitor;
-  if (panelOf(monitor) !== panelOf(previous)) {
+  if (idAndAddressOf(monitor) !== idAndAddressOf(previous)) {
     replaceSession(monitor);
   } else if (monitor !== previous) {
     useSessionStore.setState({ monitor });

@@ -15,12 +15,12 @@ import RunningApp from "./RunningApp";
 const ON = { type: "powerOn" };
 
 describe("another panel at the address", () => {
-  const STRANGER = {
+  const OTHER_PANEL = {
     saved: { mac: "AA:BB:CC:DD:EE:00" },
     values: { standbyMode: "active" },
   };
   const knownAndInStandby = (scenario) =>
-    RunningApp.with([STRANGER], async (app, panel) => {
+    RunningApp.with([OTHER_PANEL], async (app, panel) => {
       await finish(checkAll());
       panel.change({ power: "standby" });
       await app.restart();
@@ -31,7 +31,9 @@ describe("another panel at the address", () => {
     "that is now in standby is skipped by a group's %j, but the packets go",
     (action) =>
       knownAndInStandby(async (app, panel) => {
-        expect(await app.runOnAll(action)).toEqual(["skipped: maybeStranger"]);
+        expect(await app.runOnAll(action)).toEqual([
+          "skipped: maybeOtherPanel",
+        ]);
         expect(changesOf(panel)).toEqual([]);
         expect(app.lan.datagrams).toHaveLength(3);
       }),
@@ -42,12 +44,12 @@ describe("another panel at the address", () => {
       await app.open();
       await finish(startTask(PRESET));
       expect([app.task.error.code, panel.power]).toEqual([
-        "maybeStranger",
+        "maybeOtherPanel",
         "standby",
       ]);
       await finish(startAnyway());
       expect([app.task.error.code, panel.power]).toEqual([
-        "strangerStarted",
+        "otherPanelStarted",
         "on",
       ]);
       await finish(switchOtherPanelOff());
@@ -68,7 +70,7 @@ describe("another panel at the address", () => {
       async (app, panel, moved) => {
         panel.mac = moved.mac;
         const [result] = await app.runOnAll({ type: "powerOff" });
-        expect([result, panel.power]).toEqual(["skipped: stranger", "on"]);
+        expect([result, panel.power]).toEqual(["skipped: otherPanel", "on"]);
         expect(app.finding()).toMatchObject({
           status: "otherPanel",
           otherMac: moved.mac,
@@ -80,7 +82,7 @@ describe("another panel at the address", () => {
   test("that is now in standby does not make the room's own already off", () =>
     knownAndInStandby(async (app) => {
       expect(await app.runOnAll({ type: "powerOff" })).toEqual([
-        "skipped: maybeStranger",
+        "skipped: maybeOtherPanel",
       ]);
     }));
 
@@ -94,7 +96,7 @@ describe("another panel at the address", () => {
         await app.open(1);
         await finish(startTask(ON));
         expect([app.task.error.code, panel.power]).toEqual([
-          "maybeStranger",
+          "maybeOtherPanel",
           "standby",
         ]);
       },
@@ -102,7 +104,7 @@ describe("another panel at the address", () => {
 
   test("that ignores the second MAC query stays held when the saved MAC is edited to another wrong one", () =>
     RunningApp.with(
-      [{ ...STRANGER, faults: { ignore: ["555 2"] } }],
+      [{ ...OTHER_PANEL, faults: { ignore: ["555 2"] } }],
       async (app, panel) => {
         await app.open(0, 10_000);
         await reviseMonitors(app.ids, { mac: "AA:BB:CC:DD:EE:02" });
@@ -114,7 +116,7 @@ describe("another panel at the address", () => {
     ));
 
   test("that refused its MAC a moment ago is asked again before a tap", () =>
-    RunningApp.with([STRANGER], async (app, panel) => {
+    RunningApp.with([OTHER_PANEL], async (app, panel) => {
       forAWhile(panel, 2000, { refuse: [555] });
       await app.open(0, 3000);
       setValue("power", "off");
@@ -138,14 +140,14 @@ describe("another panel at the address", () => {
     "that %s gets none of a preset, and the user is told that it was started",
     (_how, happen) =>
       RunningApp.with(
-        [{ ...STRANGER, power: "standby" }],
+        [{ ...OTHER_PANEL, power: "standby" }],
         async (app, panel) => {
           await app.open();
           whenSent(panel, "~0000 1", () => happen(app, panel));
           startTask(PRESET);
           await wait(40_000);
           expect([app.task.error.code, changesOf(panel)]).toEqual([
-            "strangerStarted",
+            "otherPanelStarted",
             ["~0000 1"],
           ]);
         },

@@ -182,7 +182,7 @@ describe("a query that is missed twice", () => {
       RunningApp.with([{ saved: { mac: OTHER_MAC } }], async (app, panel) => {
         forAWhile(panel, 5000, { [fault]: [555] });
         await app.open(0, 40_000);
-        expect(app.control.strangerMac).toBe(panel.mac);
+        expect(app.control.otherMac).toBe(panel.mac);
       }),
   );
 
@@ -193,7 +193,7 @@ describe("a query that is missed twice", () => {
         await finish(checkAll());
         panel.clearFaults();
         expect(await app.runOnAll({ type: "powerOff" })).toEqual([
-          "skipped: stranger",
+          "skipped: otherPanel",
         ]);
         expect(changesOf(panel)).toEqual([]);
       },

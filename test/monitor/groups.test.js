@@ -43,7 +43,7 @@ test.each([
       { faults: { notMonitor: true } },
     ]);
     expect(codesOf(await run(action))).toEqual([
-      "stranger",
+      "otherPanel",
       inStandby,
       "unreachable",
       "silent",

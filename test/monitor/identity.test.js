@@ -59,7 +59,7 @@ test.each([
   session.set("volume", 35);
   await wait(10_000);
   expect(changesOf(panel)).toEqual(["~0081 35"]);
-  expect(app.state).toMatchObject({ status: "connected", strangerMac: null });
+  expect(app.state).toMatchObject({ status: "connected", otherMac: null });
   expect([...app.failures, ...app.macs]).toEqual([]);
 });
 
@@ -85,10 +85,10 @@ describe("another panel at the address", () => {
       await wait(5000);
       expect(changesOf(panel)).toEqual([]);
       expect(app.state).toMatchObject({
-        strangerMac: WIRED,
+        otherMac: WIRED,
         values: { power: null, volume: null },
       });
-      expect(app.failures).toEqual(["stranger"]);
+      expect(app.failures).toEqual(["otherPanel"]);
     },
   );
 
@@ -107,16 +107,16 @@ describe("another panel at the address", () => {
     session.set("volume", 35);
     await wait(15_000);
     expect(changesOf(panel)).toEqual([]);
-    expect(app.state.strangerMac).toBe(WIRED);
+    expect(app.state.otherMac).toBe(WIRED);
   });
 
   test("is used once it is accepted", async () => {
     const { panel, session, monitor, app } = await openRoom({ saved });
-    session.update({ ...monitor, mac: app.state.strangerMac });
+    session.update({ ...monitor, mac: app.state.otherMac });
     session.set("volume", 35);
     await wait(1000);
     expect(app.state).toMatchObject({
-      strangerMac: null,
+      otherMac: null,
       values: { ...truthOf(panel), volume: 35 },
     });
   });
@@ -128,14 +128,14 @@ describe("another panel at the address", () => {
     const newcomer = lan.add({ mac: OTHER });
     await until(() => app.failures.length > 0);
     expect(changesOf(newcomer)).toEqual([]);
-    expect(app.failures).toEqual(["stranger"]);
+    expect(app.failures).toEqual(["otherPanel"]);
   });
 
   test("is switched on from standby, where it cannot tell, and gets no more of a preset", async () => {
     const { panel, run } = await openRoom({ saved, power: "standby" });
     const preset = { values: { volume: 35 } };
     expect((await finish(run({ type: "preset", preset }))).code).toBe(
-      "strangerStarted",
+      "otherPanelStarted",
     );
     expect(changesOf(panel)).toEqual(["~0000 1"]);
   });
@@ -147,10 +147,10 @@ describe("another panel at the address", () => {
       forAWhile(panel, 20_000, { [fault]: ALL_BUT_POWER });
       const preset = { values: { volume: 35 } };
       expect((await finish(run({ type: "preset", preset }))).code).toBe(
-        "strangerStarted",
+        "otherPanelStarted",
       );
       await wait(5000);
-      expect(app.state.strangerMac).toBe(WIRED);
+      expect(app.state.otherMac).toBe(WIRED);
     },
   );
 
@@ -162,6 +162,6 @@ describe("another panel at the address", () => {
     });
     forAWhile(panel, 10_000, { refuse: ALL_BUT_POWER });
     await wait(15_000);
-    expect(app.state.strangerMac).toBe(WIRED);
+    expect(app.state.otherMac).toBe(WIRED);
   });
 });

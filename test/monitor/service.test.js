@@ -24,7 +24,7 @@ describe("Test connection", () => {
   test("tells the MAC, model and standby mode, and changes nothing", async () => {
     const tried = room();
     expect((await tryOut(tried)).value).toEqual({
-      ...{ port: 23, deviceId: 0, power: "on", stranger: false },
+      ...{ port: 23, deviceId: 0, power: "on", otherPanel: false },
       ...{ mac: "02:00:5E:10:00:28", model: "SIM3652", standby: "eco" },
     });
     expect(changesOf(tried.panel)).toEqual([]);
@@ -114,7 +114,7 @@ describe("details", () => {
   test("are not read in standby, or from another panel", async () => {
     expect(await detailsOf({ power: "standby" })).toBe("standby");
     expect(await detailsOf({ saved: { mac: "AA:BB:CC:DD:EE:FF" } })).toBe(
-      "stranger",
+      "otherPanel",
     );
   });
 });

@@ -1,8 +1,8 @@
 import { useSessionStore } from "@/src/store/sessionStore";
 
 /** Whether the session takes commands. A quick reconnect keeps its values, and queues taps. */
-export const takesCommands = ({ status, values, strangerMac }) =>
-  !strangerMac &&
+export const takesCommands = ({ status, values, otherMac }) =>
+  !otherMac &&
   (status === "connected" ||
     (status === "connecting" && values.power !== null));
 

@@ -5,9 +5,9 @@ import { startTask } from "@/src/store/taskStore";
 /** Gives props for a button that starts Power On or a preset. Neither needs a connection. */
 export default function useTaskButton() {
   const local = usePhoneStore((phone) => phone.local);
-  const stranger = useSessionStore((session) => session.strangerMac !== null);
+  const otherPanel = useSessionStore((session) => session.otherMac !== null);
   return (action) => ({
-    disabled: !local || stranger,
+    disabled: !local || otherPanel,
     onPress: () => startTask(action),
   });
 }

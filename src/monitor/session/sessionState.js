@@ -19,7 +19,7 @@ export const NO_SESSION = {
   panelStatus: "unknown",
   lastError: null,
   // The MAC of another panel that answers at this monitor's address.
-  strangerMac: null,
+  otherMac: null,
   overheating: false,
   values: byKey(KEYS, (key) => PARAMS[key].defaultValue),
   // The set-only parameters that the user has set, and what the monitor reports of any.
@@ -41,7 +41,7 @@ export function sessionStateOf(panel, otherMac, wanted) {
     lastError: (!isDown && link.error?.code) || null,
   };
   if (panelStatus === "otherPanel")
-    return { ...connection, strangerMac: otherMac };
+    return { ...connection, otherMac: otherMac };
 
   function shownPower() {
     if (isDown) return "off";

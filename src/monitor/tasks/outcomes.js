@@ -12,7 +12,7 @@ const stoppedOnOurSide = hasCode(
   "noSocket",
   "unexpected",
 );
-const isSkip = hasCode("standby", "asleep", "stranger", "maybeStranger");
+const isSkip = hasCode("standby", "asleep", "otherPanel", "maybeOtherPanel");
 const isUnreachable = hasCode("unreachable");
 
 /** The outcome of an action that ended in `error`. `sent` says that the monitor may have acted on it. */

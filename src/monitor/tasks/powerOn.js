@@ -148,9 +148,9 @@ class PowerOn {
 
   /** Tells a panel that has been switched on and proves to be another from one that was left alone. */
   #explain(cause) {
-    if (cause.code !== "stranger" || !this.#task.sent.switchOn) return cause;
+    if (cause.code !== "otherPanel" || !this.#task.sent.switchOn) return cause;
     const { otherMac } = this.#remote;
-    return new MonitorError("strangerStarted", { cause, otherMac });
+    return new MonitorError("otherPanelStarted", { cause, otherMac });
   }
 
   /** Acts on a fresh read of `power`, and tells whether the monitor is ready. */

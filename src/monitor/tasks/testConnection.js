@@ -9,7 +9,7 @@ async function describe(remote) {
   const report = { port, deviceId, power: await remote.read("power") };
   const addFacts = async () => {
     report.mac = await remote.identify();
-    report.stranger = Boolean(
+    report.otherPanel = Boolean(
       report.mac && remote.monitor.mac && remote.otherMac,
     );
     report.model = await remote.read("model");

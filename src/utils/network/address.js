@@ -57,7 +57,7 @@ export const addressOf = (monitor) =>
   `${endpointOf(monitor)} ${monitor.deviceId}`;
 
 /** Two versions of a saved monitor with the same result mean the same panel. */
-export const panelOf = (monitor) =>
+export const idAndAddressOf = (monitor) =>
   monitor && `${monitor.id} ${addressOf(monitor)}`;
 
 function parseSubnet({ address, netmask }) {

@@ -80,7 +80,7 @@ const STOPS = [
   ["Discard", tap("Back"), "Keep editing"],
   ["Offer", follow(`name=${LONG}&ip=192.168.1.70`, "Discard"), "You already have"],
   ["Broken link", follow("name=Hall", "Cancel"), "incomplete or damaged"],
-  ["Stranger", openRoom("Lab 2"), "Accept this monitor"],
+  ["Another panel", openRoom("Lab 2"), "Accept this monitor"],
   ["Power On", openRoom("Attic", "Power on"), "Waking…"],
   ["Failed Power On", tap("Cancel", "Attic, change room", "Lab 1", "Power on"), "Add the MAC address"],
   ["List", fromList(), "Check all"],

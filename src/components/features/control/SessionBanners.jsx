@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import OffBanner from "@/src/components/features/control/OffBanner";
 import SubnetBanner from "@/src/components/features/editor/SubnetBanner";
 import CardBanner from "@/src/components/features/identity/CardBanner";
-import StrangerBanner from "@/src/components/features/identity/StrangerBanner";
+import OtherPanelBanner from "@/src/components/features/identity/OtherPanelBanner";
 import OfflineBanner from "@/src/components/features/notices/OfflineBanner";
 import Banner from "@/src/components/ui/Banner";
 import useWording from "@/src/hooks/app/useWording";
@@ -37,7 +37,7 @@ export default function SessionBanners({ monitor }) {
   return (
     <>
       <OfflineBanner />
-      <StrangerBanner monitor={monitor} />
+      <OtherPanelBanner monitor={monitor} />
       {failed && (
         <Banner
           message={say.problem({ code: lastError ?? "unreachable" })}

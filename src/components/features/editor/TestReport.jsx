@@ -20,12 +20,12 @@ export default function TestReport({ report, entered, owner, onAdopt }) {
     mac,
     model,
     standby = null,
-    stranger,
+    otherPanel,
   } = report;
   if (!entered) return null;
 
   const { host } = entered;
-  const isOtherMac = stranger && mac !== entered.mac;
+  const isOtherMac = otherPanel && mac !== entered.mac;
   const otherPort = port !== entered.port;
   const otherId = deviceId !== entered.deviceId;
   const found = [
@@ -67,7 +67,7 @@ export default function TestReport({ report, entered, owner, onAdopt }) {
       )}
       {!owner && isOtherMac && (
         <Banner
-          title={t("identity.stranger")}
+          title={t("identity.otherPanel")}
           message={t("test.otherMac", { mac })}
           actions={[
             {

@@ -23,8 +23,8 @@ export default function CardBanner({ monitor }) {
       session.monitor?.id === monitor.id && session.status === "connected",
   );
   // A monitor that is switched off after it has answered says nothing against its address.
-  const failed = useSessionStore(({ lastError, strangerMac }) =>
-    Boolean(strangerMac || (lastError && lastError !== "offline" && !answered)),
+  const failed = useSessionStore(({ lastError, otherMac }) =>
+    Boolean(otherMac || (lastError && lastError !== "offline" && !answered)),
   );
   const neighbour = useSavedStore(
     ({ monitors }) =>

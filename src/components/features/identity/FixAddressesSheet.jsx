@@ -7,10 +7,10 @@ import Banner from "@/src/components/ui/Banner";
 import useCancellable from "@/src/hooks/work/useCancellable";
 import { followMoves } from "@/src/store/identityActions";
 
-/** The moves that are known. With a `strangerMac`, it first looks who has taken that panel's saved address. */
-export default function FixAddressesSheet({ strangerMac, onClose }) {
+/** The moves that are known. With a `otherMac`, it first looks who has taken that panel's saved address. */
+export default function FixAddressesSheet({ otherMac, onClose }) {
   const { t } = useTranslation();
-  const [mac] = useState(strangerMac);
+  const [mac] = useState(otherMac);
   const { run, ...search } = useCancellable();
 
   useEffect(() => {

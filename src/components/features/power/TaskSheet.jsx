@@ -31,7 +31,7 @@ import { formatElapsed } from "@/src/utils/time/format";
 const QUIET_MS = 700;
 
 // Nothing has gone wrong in these: the task waits for the user's word.
-const QUESTIONS = ["interrupted", "maybeStranger"];
+const QUESTIONS = ["interrupted", "maybeOtherPanel"];
 const WAKE_FAILURES = ["noWake", "wakeNotSent"];
 
 /** The progress of Power On or a preset, or why it stopped and what to do about that. */
@@ -83,8 +83,8 @@ export default function TaskSheet() {
   const remedy = {
     noMac: { text: t("editor.edit"), onPress: addMac },
     interrupted: { text: t("power.finish"), onPress: again },
-    maybeStranger: { text: t("power.startAnyway"), onPress: startAnyway },
-    strangerStarted: {
+    maybeOtherPanel: { text: t("power.startAnyway"), onPress: startAnyway },
+    otherPanelStarted: {
       text: t("power.offAgain"),
       onPress: switchOtherPanelOff,
     },

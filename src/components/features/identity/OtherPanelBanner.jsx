@@ -11,11 +11,11 @@ import { useSessionStore } from "@/src/store/sessionStore";
 import { haveSame, otherWithSame } from "@/src/utils/monitors/matching";
 
 /** Says whose panel has answered at the active monitor's address, and asks which of the two moved. */
-export default function StrangerBanner({ monitor }) {
+export default function OtherPanelBanner({ monitor }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [sheet, setSheet] = useState(null);
-  const mac = useSessionStore((session) => session.strangerMac);
+  const mac = useSessionStore((session) => session.otherMac);
   const owner = useSavedStore(
     ({ monitors }) =>
       mac && otherWithSame("mac", { id: monitor.id, mac }, monitors),
@@ -48,8 +48,8 @@ export default function StrangerBanner({ monitor }) {
     <>
       {mac && !owner && (
         <Banner
-          title={t("identity.stranger")}
-          message={t("identity.strangerHelp", names)}
+          title={t("identity.otherPanel")}
+          message={t("identity.otherPanelHelp", names)}
           actions={[edit, accept]}
         />
       )}
@@ -63,9 +63,7 @@ export default function StrangerBanner({ monitor }) {
           actions={[isOwnersAddress ? edit : fix, carried]}
         />
       )}
-      {sheet === "fix" && (
-        <FixAddressesSheet strangerMac={mac} onClose={close} />
-      )}
+      {sheet === "fix" && <FixAddressesSheet otherMac={mac} onClose={close} />}
       {sheet === "carried" && owner && (
         <ConfirmSheet
           title={t("identity.carriedQuestion", names)}
