@@ -3,6 +3,7 @@ import { Keyboard, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { GAP, GUTTER } from "@/constants/metrics";
+import Deferred from "@/src/components/layout/Deferred";
 import Footer from "@/src/components/layout/Footer";
 
 // By default FlashList holds on to a visible row, and so hides new rows above it.
@@ -23,24 +24,26 @@ export default function ListPage({
   return (
     <View style={styles.page}>
       {header}
-      <FlashList
-        keyboardShouldPersistTaps="handled"
-        // Not keyboardDismissMode: in a browser, a search's own scroll to the top would end the typing.
-        onScrollBeginDrag={Keyboard.dismiss}
-        maintainVisibleContentPosition={FROM_THE_TOP}
-        contentContainerStyle={{
-          paddingHorizontal: GUTTER,
-          paddingBottom: footer ? 0 : bottom + clearance,
-        }}
-        ListHeaderComponent={
-          <View style={styles.intro}>
-            {intro}
-            <View />
-          </View>
-        }
-        {...list}
-      />
-      {footer && <Footer>{footer}</Footer>}
+      <Deferred>
+        <FlashList
+          keyboardShouldPersistTaps="handled"
+          // Not keyboardDismissMode: in a browser, a search's own scroll to the top would end the typing.
+          onScrollBeginDrag={Keyboard.dismiss}
+          maintainVisibleContentPosition={FROM_THE_TOP}
+          contentContainerStyle={{
+            paddingHorizontal: GUTTER,
+            paddingBottom: footer ? 0 : bottom + clearance,
+          }}
+          ListHeaderComponent={
+            <View style={styles.intro}>
+              {intro}
+              <View />
+            </View>
+          }
+          {...list}
+        />
+        {footer && <Footer>{footer}</Footer>}
+      </Deferred>
     </View>
   );
 }

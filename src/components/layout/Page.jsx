@@ -6,6 +6,7 @@ import {
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { GAP, GUTTER, READING_WIDTH } from "@/constants/metrics";
+import Deferred from "@/src/components/layout/Deferred";
 import Footer from "@/src/components/layout/Footer";
 import PinnedBar, { BAR_OVERLAP } from "@/src/components/layout/PinnedBar";
 
@@ -34,28 +35,30 @@ export default function Page({
   return (
     <View style={styles.page}>
       {header}
-      <Scroller
-        ref={ref}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.scrolled}
-        {...(footer && KEYBOARD_AWARE)}
-      >
-        <View
-          style={[
-            styles.column,
-            !fullWidth && styles.narrow,
-            { paddingBottom: GUTTER + clearance },
-          ]}
+      <Deferred>
+        <Scroller
+          ref={ref}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.scrolled}
+          {...(footer && KEYBOARD_AWARE)}
         >
-          {children}
-        </View>
-      </Scroller>
-      {pinned && <PinnedBar>{pinned}</PinnedBar>}
-      {footer && (
-        <KeyboardStickyView offset={{ opened: bottom }}>
-          <Footer>{footer}</Footer>
-        </KeyboardStickyView>
-      )}
+          <View
+            style={[
+              styles.column,
+              !fullWidth && styles.narrow,
+              { paddingBottom: GUTTER + clearance },
+            ]}
+          >
+            {children}
+          </View>
+        </Scroller>
+        {pinned && <PinnedBar>{pinned}</PinnedBar>}
+        {footer && (
+          <KeyboardStickyView offset={{ opened: bottom }}>
+            <Footer>{footer}</Footer>
+          </KeyboardStickyView>
+        )}
+      </Deferred>
     </View>
   );
 }

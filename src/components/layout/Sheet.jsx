@@ -6,6 +6,7 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { CARD_RADIUS, GUTTER, READING_WIDTH } from "@/constants/metrics";
+import Deferred from "@/src/components/layout/Deferred";
 import SheetFailure from "@/src/components/layout/SheetFailure";
 import RoundButton from "@/src/components/ui/RoundButton";
 import TapShield, {
@@ -60,49 +61,51 @@ export default function Sheet({
             onClose();
           }}
         />
-        <BottomSheet
-          // The library would call the sheet, its handle and its background sliders.
-          accessible={false}
-          accessibilityRole={null}
-          accessibilityLabel={null}
-          backgroundComponent={null}
-          handleComponent={Handle}
-          animationConfigs={SLIDE_IN}
-          enablePanDownToClose={Boolean(title)}
-          enableContentPanningGesture={false}
-          enableOverDrag={false}
-          // Or it keeps room for that under the sheet, which a focused button scrolls to.
-          overDragResistanceFactor={0}
-          topInset={top + GUTTER}
-          onClose={onClose}
-          style={[styles.sheet, { marginHorizontal: margin }]}
-          {...(tall && FULL_HEIGHT)}
-        >
-          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-            <View style={[styles.content, { paddingBottom: bottom + 20 }]}>
-              {title && (
-                <View style={styles.heading}>
-                  <Words
-                    role="heading"
-                    aria-level={1}
-                    size="heading"
-                    weight="bold"
-                    style={styles.title}
-                  >
-                    {title}
-                  </Words>
-                  <RoundButton
-                    icon="close"
-                    label={t("common.close")}
-                    onPress={onClose}
-                  />
-                </View>
-              )}
-              {children}
-              <SheetFailure />
-            </View>
-          </BottomSheetScrollView>
-        </BottomSheet>
+        <Deferred>
+          <BottomSheet
+            // The library would call the sheet, its handle and its background sliders.
+            accessible={false}
+            accessibilityRole={null}
+            accessibilityLabel={null}
+            backgroundComponent={null}
+            handleComponent={Handle}
+            animationConfigs={SLIDE_IN}
+            enablePanDownToClose={Boolean(title)}
+            enableContentPanningGesture={false}
+            enableOverDrag={false}
+            // Or it keeps room for that under the sheet, which a focused button scrolls to.
+            overDragResistanceFactor={0}
+            topInset={top + GUTTER}
+            onClose={onClose}
+            style={[styles.sheet, { marginHorizontal: margin }]}
+            {...(tall && FULL_HEIGHT)}
+          >
+            <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+              <View style={[styles.content, { paddingBottom: bottom + 20 }]}>
+                {title && (
+                  <View style={styles.heading}>
+                    <Words
+                      role="heading"
+                      aria-level={1}
+                      size="heading"
+                      weight="bold"
+                      style={styles.title}
+                    >
+                      {title}
+                    </Words>
+                    <RoundButton
+                      icon="close"
+                      label={t("common.close")}
+                      onPress={onClose}
+                    />
+                  </View>
+                )}
+                {children}
+                <SheetFailure />
+              </View>
+            </BottomSheetScrollView>
+          </BottomSheet>
+        </Deferred>
         <TapShield />
       </GestureHandlerRootView>
     </Modal>

@@ -1,8 +1,8 @@
 import { memo } from "react";
-import { Text } from "react-native";
+import { StyleSheet, Text } from "react-native";
 
 import { FONTS, TEXT_SIZES } from "@/constants/metrics";
-import usePalette from "@/src/hooks/theme/usePalette";
+import useTones from "@/src/hooks/theme/useTones";
 
 /** All text. `tone` is a key of the palette. */
 export default memo(function Words({
@@ -13,13 +13,29 @@ export default memo(function Words({
   style,
   ...rest
 }) {
-  const look = {
-    color: usePalette()[tone],
-    fontFamily: FONTS[weight],
-    fontSize: TEXT_SIZES[size],
-    textAlign: centred ? "center" : undefined,
-    // Lets a long word break where it stands in a row.
-    minWidth: 0,
-  };
-  return <Text style={[look, style]} {...rest} />;
+  const look = [useTones()[tone], weights[weight], sizes[size]];
+  return (
+    <Text
+      style={[styles.text, look, centred && styles.centred, style]}
+      {...rest}
+    />
+  );
+});
+
+const stylesFor = (property, values) =>
+  StyleSheet.create(
+    Object.fromEntries(
+      Object.entries(values).map(([key, value]) => [
+        key,
+        { [property]: value },
+      ]),
+    ),
+  );
+
+const weights = stylesFor("fontFamily", FONTS);
+const sizes = stylesFor("fontSize", TEXT_SIZES);
+const styles = StyleSheet.create({
+  // Lets a long word break where it stands in a row.
+  text: { minWidth: 0 },
+  centred: { textAlign: "center" },
 });

@@ -56,7 +56,7 @@ export const endpointOf = ({ host, port }) => `${host}:${port}`;
 export const addressOf = (monitor) =>
   `${endpointOf(monitor)} ${monitor.deviceId}`;
 
-/** Two versions of a saved monitor with the same result mean the same panel. */
+/** Stays the same through a monitor's edits, unless one sends it to another address. */
 export const idAndAddressOf = (monitor) =>
   monitor && `${monitor.id} ${addressOf(monitor)}`;
 

@@ -28,10 +28,11 @@ export default memo(function ControlPage({ monitor }) {
 
   const column = [styles.column, twoColumns && styles.half];
 
+  // The keys close any sheet of the last room. Drawing the whole page anew would delay the next one's values.
   return (
     <Page
       fullWidth
-      header={<ControlHeader monitor={monitor} />}
+      header={<ControlHeader key={monitor.id} monitor={monitor} />}
       pinned={!twoColumns && <FreezeRow />}
     >
       <View style={[styles.column, twoColumns && styles.sideBySide]}>
@@ -39,7 +40,7 @@ export default memo(function ControlPage({ monitor }) {
           <PresetButtons />
           <PowerCard monitor={monitor} />
           {/* Banners go under the buttons that still work while they show, so those never move. */}
-          <SessionBanners monitor={monitor} />
+          <SessionBanners key={monitor.id} monitor={monitor} />
           {!twoPanes && <StorageBanner />}
           <InputCard monitor={monitor} />
         </View>
@@ -50,7 +51,7 @@ export default memo(function ControlPage({ monitor }) {
             name="brightness"
             under={twoColumns && <FreezeRow />}
           />
-          <ControlLinks />
+          <ControlLinks key={monitor.id} />
         </View>
       </View>
       <RoomCheck monitor={monitor} />

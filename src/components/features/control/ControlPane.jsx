@@ -13,9 +13,7 @@ export default function ControlPane({ monitor }) {
   const { twoPanes } = usePanes();
   const selecting = useListStore((list) => twoPanes && list.selected !== null);
 
-  // The key ends a drag or an open sheet with its monitor.
-  if (monitor && !selecting)
-    return <ControlPage key={monitor.id} monitor={monitor} />;
+  if (monitor && !selecting) return <ControlPage monitor={monitor} />;
   return (
     <Page>
       <EmptyState
