@@ -50,6 +50,9 @@ export const EMPTY_MAC = "00:00:00:00:00:00";
 
 export const BROADCAST_MAC = "FF:FF:FF:FF:FF:FF";
 
+/** Reaches the phone's own subnet, and no other. */
+export const LOCAL_BROADCAST = "255.255.255.255";
+
 export const endpointOf = ({ host, port }) => `${host}:${port}`;
 
 /** Where a panel is reached. Panels on one serial line differ only in their device ID. */
@@ -91,4 +94,22 @@ export function isSubnetBroadcast(host, phone) {
     subnet !== null &&
     IPv4.broadcastAddressFromCIDR(subnet.join("/")).toString() === host
   );
+}
+
+const numberOf = (address) =>
+  address.split(".").reduce((sum, part) => sum * 256 + Number(part), 0);
+
+// Subnets run from a /30 to a /8.
+const [SMALLEST_SUBNET, LARGEST_SUBNET] = [2 ** 2, 2 ** 24];
+
+/** Whether a wake address is `host` itself, or can be the broadcast of a subnet that holds it. */
+export function wakeAddressReaches(wakeAddress, host) {
+  if (wakeAddress === host) return true;
+  if (!wakeAddress) return false;
+  // A broadcast is its subnet's last address, and a subnet ends at a multiple of its size.
+  const end = numberOf(wakeAddress) + 1;
+  let size = LARGEST_SUBNET;
+  while (end % size > 0) size /= 2;
+  const distance = end - numberOf(host);
+  return size >= SMALLEST_SUBNET && distance > 0 && distance < size;
 }
