@@ -58,9 +58,7 @@ export function noteDetails({ id }, facts) {
   redraw.run(publishFindings);
 }
 
-/** Drops what was found of monitors whose address or MAC has been edited. */
-export function forgetFindings(ids) {
-  const blanks = Object.fromEntries(ids.map((id) => [id, undefined]));
-  useFindingStore.setState(blanks);
-  useDetailsStore.setState(blanks);
-}
+const blanksFor = (ids) => Object.fromEntries(ids.map((id) => [id, undefined]));
+
+export const forgetFindings = (ids) => useFindingStore.setState(blanksFor(ids));
+export const forgetDetails = (ids) => useDetailsStore.setState(blanksFor(ids));

@@ -2,11 +2,12 @@ import { create } from "zustand";
 
 import { noteDetails, REDRAW_MS } from "@/src/store/findingStore";
 import { saveLearnt } from "@/src/store/learning";
-import { runOnMany, runOnOne } from "@/src/store/longWork";
+import { runOnMany } from "@/src/store/longWork";
 import { obstacle } from "@/src/store/phoneStore";
 import { runtime } from "@/src/store/runtime";
 import { useSavedStore } from "@/src/store/savedStore";
 import Throttle from "@/src/utils/async/Throttle";
+import { nextFrame } from "@/src/utils/async/waits";
 import { inListOrder } from "@/src/utils/monitors/listing";
 
 // `results` has `{ outcome, error }` by id. Once a run has ended, every monitor has one.
@@ -32,6 +33,7 @@ export const cancelRun = () => controller?.abort();
 async function run(store, action, monitors, earlier = {}) {
   cancelRun();
   controller = new AbortController();
+  const { signal } = controller;
   const results = { ...earlier };
   const redraw = new Throttle(REDRAW_MS);
   const publish = (changes) => {
@@ -47,11 +49,13 @@ async function run(store, action, monitors, earlier = {}) {
     startedAt: Date.now(),
   });
 
+  // Setting out on thousands of monitors takes a slow phone a while.
+  await nextFrame();
   const remaining = monitors.filter(({ id }) => !earlier[id]);
   for (const monitor of remaining)
     runtime.registry.stateOf(monitor).startAfresh();
   const stoppedBy = await runOnMany(remaining, action, {
-    signal: controller.signal,
+    signal,
     onProgress: (monitor, { facts }) => facts && noteDetails(monitor, facts),
     onResult({ id }, result) {
       results[id] = result;
@@ -72,18 +76,22 @@ export async function checkAll() {
   );
 }
 
-/** Looks at one monitor as Check all does, and resolves once its finding is there. */
-export async function checkMonitor(monitor, signal) {
-  await runOnOne(monitor, { type: "check" }, { signal });
+/** Looks at some monitors as Check all does, and resolves once their findings are there. */
+export async function checkMonitors(monitors, signal) {
+  await runOnMany(monitors, { type: "check" }, { signal, onResult() {} });
   await saveLearnt();
 }
 
-export function runOnGroup(action, ids, earlier) {
+export function runOnGroup(action, ids, earlier = {}) {
   const chosen = new Set(ids);
   const monitors = useSavedStore
     .getState()
     .monitors.filter(({ id }) => chosen.has(id));
-  return run(useGroupRunStore, action, inListOrder(monitors), earlier);
+  // Those that a retry is about come first, where the user can watch them.
+  const ordered = inListOrder(monitors).sort(
+    (a, b) => (a.id in earlier) - (b.id in earlier),
+  );
+  return run(useGroupRunStore, action, ordered, earlier);
 }
 
 /** Runs the action again on those where it came to nothing, as they are saved now. */

@@ -1,7 +1,7 @@
 import { findingOf, useFindingStore } from "@/src/store/findingStore";
-import { checkMonitor } from "@/src/store/groupStore";
+import { checkMonitors } from "@/src/store/groupStore";
 import { tell } from "@/src/store/noticeStore";
-import { save, useSavedStore } from "@/src/store/savedStore";
+import { findMonitor, save, useSavedStore } from "@/src/store/savedStore";
 import { withSame } from "@/src/utils/monitors/matching";
 import { applyMoves, findMoves, withPanelIn } from "@/src/utils/monitors/moves";
 
@@ -18,7 +18,7 @@ export async function followMoves(otherMac, signal) {
   for (const mac of macs) {
     const [owner] = withSame("mac", { mac }, useSavedStore.getState().monitors);
     if (!owner || signal.aborted) return;
-    await checkMonitor(owner, signal);
+    await checkMonitors([owner], signal);
     macs.add(findingFor(owner)?.otherMac);
   }
 }
@@ -27,7 +27,10 @@ export async function fixAddresses(moves) {
   const outcome = await save(({ monitors }) => ({
     monitors: applyMoves(moves, monitors),
   }));
-  if (!outcome.errors) tell("identity.fixed", { count: moves.length });
+  if (outcome.errors) return outcome;
+  tell("identity.fixed", { count: moves.length });
+  const moved = moves.flatMap(({ monitor }) => findMonitor(monitor.id) ?? []);
+  checkMonitors(moved, new AbortController().signal);
   return outcome;
 }
 

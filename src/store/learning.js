@@ -78,14 +78,17 @@ export async function learnMac(monitor, mac) {
 /** Unlearns what an edit has made untrue. A new MAC is the user's word on which panel is there. */
 export function unlearnEdited(monitors, before) {
   const earlier = new Map(before.map((monitor) => [monitor.id, monitor]));
-  const edited = [];
+  const [edited, replaced] = [[], []];
   for (const monitor of monitors) {
     const old = earlier.get(monitor.id);
     if (!old || old === monitor) continue;
     const hasNewMac = old.mac && old.mac !== monitor.mac;
     if (hasNewMac) runtime.registry.stateOf(monitor).forgetIdentity();
-    if (hasNewMac || idAndAddressOf(old) !== idAndAddressOf(monitor))
-      edited.push(monitor.id);
+    const hasMoved = idAndAddressOf(old) !== idAndAddressOf(monitor);
+    if (hasNewMac || hasMoved) edited.push(monitor.id);
+    // Its MAC shows that a monitor at a new address is still the same panel.
+    if (hasNewMac || (hasMoved && !old.mac)) replaced.push(monitor.id);
   }
   if (edited.length > 0) forgetFindings(edited);
+  if (replaced.length > 0) forgetDetails(replaced);
 }

@@ -49,8 +49,11 @@ export async function runOnMany(monitors, action, options) {
         signal,
         prefs: useSavedStore.getState().prefs,
         phone: usePhoneStore.getState(),
-        onResult: (monitor, { outcome, error }) =>
-          options.onResult(monitor, { outcome, error: explain(error) }),
+        onResult: (monitor, result) =>
+          options.onResult(monitor, {
+            ...result,
+            error: explain(result.error),
+          }),
       }),
   );
   return stoppedBy;

@@ -13,3 +13,5 @@ export const tellFailure = (key, values) =>
 export const problemKey = (code) => [`problem.${code}`, "problem.unexpected"];
 
 export const tellProblem = (code) => tellFailure(problemKey(code));
+
+export const dismissNotice = () => useNoticeStore.setState({ notice: null });

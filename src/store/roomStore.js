@@ -2,10 +2,12 @@ import { create } from "zustand";
 
 import { stopSelecting } from "@/src/store/listStore";
 import { markUsed } from "@/src/store/monitorActions";
-import { useSavedStore } from "@/src/store/savedStore";
+import { remember, useSavedStore } from "@/src/store/savedStore";
 import { activate, reconnect, useSessionStore } from "@/src/store/sessionStore";
 
 const AWAY_MS = 30 * 60_000;
+// Marking a monitor as used rewrites the whole list, which must not hold up its values.
+const MARK_AFTER_MS = 1000;
 
 /**
  * Whether the user may have moved on from the active monitor's room, and when they were
@@ -16,10 +18,19 @@ export const useRoomStore = create(() => ({ inDoubt: false, presentAt: null }));
 
 const activeMonitor = () => useSessionStore.getState().monitor;
 
+const notePresence = () =>
+  useRoomStore.setState({ inDoubt: false, presentAt: Date.now() });
+
+let markTimer = null;
+
 /** The user is in the active monitor's room. */
 export function confirmRoom() {
-  useRoomStore.setState({ inDoubt: false, presentAt: Date.now() });
-  markUsed(activeMonitor()?.id);
+  notePresence();
+  clearTimeout(markTimer);
+  const id = activeMonitor()?.id;
+  if (!id) return;
+  remember(({ prefs }) => ({ prefs: { ...prefs, activeMonitorId: id } }));
+  markTimer = setTimeout(() => markUsed(id), MARK_AFTER_MS);
 }
 
 /** The user has picked this monitor. */
@@ -48,5 +59,8 @@ export function reconsiderRoom() {
 
 /** Time away is counted from leaving the app. */
 export function leaveRoom() {
-  if (activeMonitor() && !useRoomStore.getState().inDoubt) confirmRoom();
+  if (!activeMonitor() || useRoomStore.getState().inDoubt) return;
+  notePresence();
+  clearTimeout(markTimer);
+  markUsed(activeMonitor().id);
 }

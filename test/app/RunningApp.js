@@ -150,8 +150,8 @@ export default class RunningApp {
         links: { initial: async () => null, subscribe: () => () => {} },
       }),
       watchKeys(CONTROL_KEYS),
-      useNoticeStore.subscribe(({ notice }) =>
-        this.notices.push([notice.key].flat()[0]),
+      useNoticeStore.subscribe(
+        ({ notice }) => notice && this.notices.push([notice.key].flat()[0]),
       ),
       () => AppState.addEventListener.mockClear(),
     ];

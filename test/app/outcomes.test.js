@@ -179,18 +179,20 @@ test("Power On with no network sends nothing", () =>
     expect([...app.lan.datagrams, ...app.lan.dials]).toEqual([]);
   }));
 
-test("a monitor on another subnet gets three more packets, unless it has a wake address", () =>
+test("a monitor on another subnet gets three more packets, unless its wake address reaches it", () =>
   RunningApp.with(
     [
       { host: "192.168.1.40" },
       { host: "192.168.7.40" },
       { host: "192.168.8.40", saved: { wakeAddress: "192.168.8.255" } },
+      { host: "192.168.9.40", saved: { wakeAddress: "192.168.8.255" } },
     ],
     async (app) => {
       await app.runOnAll(ON);
       expect(app.lan.datagrams.map(({ address }) => address).sort()).toEqual([
         ...times(3, "192.168.7.40"),
-        ...times(3, "192.168.8.255"),
+        ...times(6, "192.168.8.255"),
+        ...times(3, "192.168.9.40"),
         ...times(6, "255.255.255.255"),
       ]);
     },

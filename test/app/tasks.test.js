@@ -1,9 +1,11 @@
 import { commandLogOf } from "@/src/store/commandLog";
+import { useDetailsStore } from "@/src/store/findingStore";
 import { checkAll } from "@/src/store/groupStore";
+import { fixAddresses, knownMoves } from "@/src/store/identityActions";
 import { setValue } from "@/src/store/sessionStore";
 import { startTask } from "@/src/store/taskStore";
 
-import { DEAD } from "../monitor/building";
+import { DEAD, times } from "../monitor/building";
 import { finish, until, wait } from "../monitor/clock";
 import { changesOf, LESSON, PRESET } from "../monitor/support";
 import RunningApp from "./RunningApp";
@@ -165,6 +167,32 @@ test("a panel that was seen to go off stays switched off through a restart, unti
     panel.change({ power: "eco" });
     await finish(checkAll());
     expect(app.finding(0).status).toBe("noAnswer");
+  }));
+
+test.each([1, 64])(
+  "of %d that were switched off, one that does not wake has no answer",
+  (count) =>
+    RunningApp.with(times(count), async (app, unplugged) => {
+      await app.runOnAll({ type: "powerOff" });
+      app.lan.remove(unplugged);
+      await wait(60_000);
+      await app.runOnAll(ON);
+      expect(app.finding().status).toBe("noAnswer");
+    }),
+);
+
+test("Fix addresses leaves the moved monitors checked, with their details", () =>
+  RunningApp.with([{}, { power: "sleep" }], async (app, one, other) => {
+    await app.runOnAll({ type: "details" });
+    [one.host, other.host] = [other.host, one.host];
+    await finish(checkAll());
+    await fixAddresses(knownMoves([app.monitor(0), app.monitor(1)]));
+    await wait(2000);
+    expect([app.finding(0).status, app.finding(1).status]).toEqual([
+      "on",
+      "asleep",
+    ]);
+    expect(useDetailsStore.getState()[app.ids[0]].serial).toBe(one.serial);
   }));
 
 test("the log names the panel and its habits, folds polls, and keeps a failure", () =>

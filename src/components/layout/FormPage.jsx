@@ -35,6 +35,7 @@ export default function FormPage({
         <PillButton
           text={submitText ?? t("common.save")}
           look="filled"
+          icon={form.saving ? "timer-sand" : undefined}
           disabled={disabled}
           onPress={form.submit}
         />

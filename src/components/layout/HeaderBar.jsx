@@ -5,7 +5,9 @@ import { View } from "react-native";
 import { GAP, GUTTER, HEADER_HEIGHT } from "@/constants/metrics";
 import HeaderTitle from "@/src/components/layout/HeaderTitle";
 import RoundButton from "@/src/components/ui/RoundButton";
+import usePanes from "@/src/hooks/navigation/usePanes";
 import themedStyles from "@/src/hooks/theme/themedStyles";
+import { useNoticeStore } from "@/src/store/noticeStore";
 
 /**
  * The floating pill on top of a screen. `start` replaces the Back button, or with false
@@ -22,6 +24,11 @@ export default function HeaderBar({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const styles = useStyles();
+  const { twoPanes } = usePanes();
+  // A toast leaves room for a Back button, where a title without one would show its first letters.
+  const halfCovered = useNoticeStore(
+    ({ notice }) => Boolean(notice) && start === false && !twoPanes,
+  );
   return (
     <View style={styles.bar}>
       {start ?? (
@@ -31,7 +38,13 @@ export default function HeaderBar({
           onPress={navigation.goBack}
         />
       )}
-      <View style={[styles.middle, start === false && styles.inset]}>
+      <View
+        style={[
+          styles.middle,
+          start === false && styles.inset,
+          halfCovered && styles.hidden,
+        ]}
+      >
         {children ?? <HeaderTitle title={title} subtitle={subtitle} />}
         {status}
       </View>
@@ -62,5 +75,6 @@ const useStyles = themedStyles((palette) => ({
     justifyContent: "space-between",
     columnGap: 4,
   },
+  hidden: { opacity: 0 },
   inset: { marginLeft: 18 },
 }));

@@ -11,6 +11,6 @@ export default function SheetFailure() {
   const [earlier] = useState(notice);
   return (
     notice !== earlier &&
-    notice.failed && <Banner message={t(notice.key, notice.values)} />
+    notice?.failed && <Banner message={t(notice.key, notice.values)} />
   );
 }

@@ -84,14 +84,21 @@ function wording(t, locale) {
       : t("finding.offEarlier", { time: moment(offAt) });
   }
 
-  function outcome({ outcome: name, error }, action) {
+  function outcome({ outcome: name, error, woken }, action) {
     const tone = outcomeTone(name, action);
     if (isOffOrUnplugged(name, action))
       return { tone, text: t("outcome.offOrUnplugged") };
     if (name === "noAnswer") return { tone, text: briefProblem(error) };
-    const word = t(`outcome.${name}`);
-    const hasCause = error && error.code !== "cancelled";
-    return { tone, text: hasCause ? `${word} · ${briefProblem(error)}` : word };
+    // A monitor that refuses or ignores connections is not off, so the wake is not what failed.
+    const cause = ["noWake", "noMac"].includes(error?.code)
+      ? error.cause
+      : error;
+    const parts = [
+      t(`outcome.${name}`),
+      cause && cause.code !== "cancelled" && briefProblem(cause),
+      woken && name === "skipped" && t("outcome.wakeSent"),
+    ];
+    return { tone, text: parts.filter(Boolean).join(" · ") };
   }
 
   return {

@@ -1,5 +1,7 @@
 import { useState } from "react";
 
+import { nextFrame } from "@/src/utils/async/waits";
+
 /** A draft and its errors. `store(draft)` resolves to `{ errors }` by field if it saved nothing. */
 export default function useForm(initialDraft, store) {
   const [initial] = useState(initialDraft);
@@ -28,6 +30,7 @@ export default function useForm(initialDraft, store) {
   async function finish(work) {
     if (stage !== "editing") return;
     setStage("saving");
+    await nextFrame();
     const result = await work();
     setOutcome(result);
     setStage(result.errors ? "editing" : "saved");
@@ -39,6 +42,7 @@ export default function useForm(initialDraft, store) {
     draft,
     errors,
     outcome,
+    saving: stage === "saving",
     saved: stage === "saved",
     unsaved:
       stage === "editing" &&

@@ -95,6 +95,11 @@ export default class PowerState {
     }
   }
 
+  /** Being switched off no longer explains its silence, once a wake has had its time. */
+  noteWakeOver() {
+    this.offAt = null;
+  }
+
   /** The panel that holds a shared address may have left, with this one still lit behind it. */
   forgetShutdown() {
     if (this.phase === "stopping") this.offAt = null;

@@ -1,6 +1,7 @@
 import { hasCode, isLinkFailure } from "@/src/monitor/MonitorError";
 
-// A result is `{ outcome, error }`. docs/protocol.md says what each outcome rests on.
+// A result is `{ outcome, error }`, with `woken` if wake packets went out before the error.
+// docs/protocol.md says what each outcome rests on.
 
 export const isDone = ({ outcome }) =>
   ["done", "alreadyOn", "alreadyOff"].includes(outcome);

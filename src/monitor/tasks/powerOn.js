@@ -98,9 +98,12 @@ class PowerOn {
     const startedAt = now();
     const attemptAt = (time) => Math.floor((time - startedAt) / ATTEMPT_MS) + 1;
     for (let number = 1; ;) {
-      const seen = await this.#look();
-      // In a large group a look waits for its turn, so it counts as the attempt in which it began.
-      const made = Math.max(number, attemptAt(seen.beganAt));
+      let made;
+      const seen = await this.#look(() => {
+        // In a large group a look waits for its turn, so it counts as the attempt in which it begins.
+        made = Math.max(number, attemptAt(now()));
+        if (made >= WAKE_ATTEMPTS) this.#remote.panel.power.noteWakeOver();
+      });
       if (made > 1) this.#wasOn = false;
       if (seen.answered) return seen;
       // After a change of Wi-Fi, Android sends no UDP until a TCP connect has been tried.
@@ -131,10 +134,11 @@ class PowerOn {
   }
 
   /** Gives when it `beganAt`, whether the monitor `answered`, and `ready` or the link's `error`. */
-  async #look() {
+  async #look(onBegin) {
     const seen = { answered: false };
     const looking = this.#task.inTurn(async () => {
       seen.beganAt = now();
+      onBegin?.();
       const power = await this.#remote.read("power");
       seen.answered = true;
       this.#task.onProgress({ stage: "starting" });

@@ -5,7 +5,11 @@ import Remote from "@/src/monitor/Remote";
 import { ACTIONS } from "@/src/monitor/tasks/actions";
 import { outcomeOf } from "@/src/monitor/tasks/outcomes";
 import { onAbort } from "@/src/utils/async/signals";
-import { isOnOtherSubnet } from "@/src/utils/network/address";
+import {
+  isOnOtherSubnet,
+  LOCAL_BROADCAST,
+  wakeAddressReaches,
+} from "@/src/utils/network/address";
 
 // With Control's socket, which never waits for a turn, that is 64.
 const SOCKET_LIMIT = 63;
@@ -31,11 +35,15 @@ function takingTurns(registry, remote, limit) {
 
 /** Resolves if packets could be sent to any of the addresses that may reach the monitor. */
 async function wake(registry, { mac, host, wakeAddress }, { prefs, phone }) {
-  const addresses = [wakeAddress ?? prefs.wolBroadcast];
-  // No broadcast crosses a router, but one that remembers the monitor passes this on.
-  if (!wakeAddress && isOnOtherSubnet(host, phone)) addresses.push(host);
+  const address = wakeAddress ?? prefs.wolBroadcast;
+  const reaches =
+    address === LOCAL_BROADCAST
+      ? !isOnOtherSubnet(host, phone)
+      : wakeAddressReaches(address, host);
+  // A router that still remembers the monitor passes on a packet to its own address.
+  const addresses = reaches ? [address] : [address, host];
   const sends = await Promise.allSettled(
-    addresses.map((address) => registry.wake(mac, address, prefs.wolPort)),
+    addresses.map((to) => registry.wake(mac, to, prefs.wolPort)),
   );
   if (sends.every(({ reason }) => reason)) throw sends[0].reason;
 }
@@ -66,7 +74,11 @@ async function runOn(registry, remote, action, limit, options) {
       ? thrown
       : new MonitorError("unexpected", { cause: thrown });
     const mayHaveActed = sent.packets || remote.changesSent > 0;
-    return { outcome: outcomeOf(error, mayHaveActed), error };
+    return {
+      outcome: outcomeOf(error, mayHaveActed),
+      error,
+      woken: sent.packets,
+    };
   }
 }
 

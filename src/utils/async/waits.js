@@ -21,3 +21,7 @@ export function within(ms, promise, late) {
   });
   return Promise.race([promise, limit]).finally(() => clearTimeout(timer));
 }
+
+/** Waits until what has been drawn so far is on the screen. */
+export const nextFrame = () =>
+  new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));

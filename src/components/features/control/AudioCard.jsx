@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
@@ -7,7 +8,7 @@ import Tile from "@/src/components/ui/Tile";
 import useControlLayout from "@/src/hooks/control/useControlLayout";
 import useSwitch from "@/src/hooks/control/useSwitch";
 
-export default function AudioCard() {
+export default memo(function AudioCard() {
   const { t } = useTranslation();
   const { twoColumns, large } = useControlLayout();
   const mute = { icon: "volume-off", ...useSwitch("mute") };
@@ -22,7 +23,7 @@ export default function AudioCard() {
       under={twoColumns && <PillButton large={large} {...mute} />}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   small: { minWidth: 68, minHeight: 68 },

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 
 import ButtonRow from "@/src/components/ui/ButtonRow";
@@ -7,7 +8,7 @@ import useSwitch from "@/src/hooks/control/useSwitch";
 import { setValue } from "@/src/store/sessionStore";
 
 /** Freeze cannot be read, so its switch may be wrong. Unfreeze sends whatever that shows. */
-export default function FreezeRow() {
+export default memo(function FreezeRow() {
   const { t } = useTranslation();
   const { large, spacing } = useControlLayout();
   const freeze = useSwitch("freeze");
@@ -36,4 +37,4 @@ export default function FreezeRow() {
       />
     </ButtonRow>
   );
-}
+});

@@ -1,9 +1,9 @@
-import { useEffect, useState } from "react";
+import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 
 import Toast from "@/src/components/layout/Toast";
 import { feelFailure } from "@/src/components/ui/haptics";
-import { useNoticeStore } from "@/src/store/noticeStore";
+import { dismissNotice, useNoticeStore } from "@/src/store/noticeStore";
 
 const BRIEF_MS = 3000;
 // A failure takes longer to read, and a button to reach.
@@ -12,18 +12,13 @@ const LONG_MS = 8000;
 /** Shows the stores' passing messages. Each replaces the last. */
 export default function Toasts() {
   const { t } = useTranslation();
-  const [notice, setNotice] = useState(null);
-
-  useEffect(
-    () => useNoticeStore.subscribe((state) => setNotice(state.notice)),
-    [],
-  );
+  const { notice } = useNoticeStore();
 
   useEffect(() => {
     if (!notice) return undefined;
     if (notice.failed) feelFailure();
     const timer = setTimeout(
-      () => setNotice(null),
+      dismissNotice,
       notice.failed || notice.action ? LONG_MS : BRIEF_MS,
     );
     return () => clearTimeout(timer);
@@ -32,7 +27,7 @@ export default function Toasts() {
   if (!notice) return null;
   const { key, values, failed, action } = notice;
   const act = () => {
-    setNotice(null);
+    dismissNotice();
     action.onPress();
   };
   return (

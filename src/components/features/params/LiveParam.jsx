@@ -1,10 +1,11 @@
+import { memo } from "react";
 import { PARAMS } from "@/constants/params";
 import ParamControl from "@/src/components/features/params/ParamControl";
 import useParam from "@/src/hooks/control/useParam";
 import { useSessionStore } from "@/src/store/sessionStore";
 
 /** The control for one of the active monitor's parameters. */
-export default function LiveParam({ name, ...look }) {
+export default memo(function LiveParam({ name, ...look }) {
   const unset = useSessionStore(
     ({ chosen }) => !PARAMS[name].readable && !chosen[name],
   );
@@ -16,4 +17,4 @@ export default function LiveParam({ name, ...look }) {
       {...look}
     />
   );
-}
+});

@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { memo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet } from "react-native";
 
@@ -14,7 +14,7 @@ import useTaskButton from "@/src/hooks/control/useTaskButton";
 import { useSavedStore } from "@/src/store/savedStore";
 
 /** A button for each preset: a row of chips, or in two columns a card of their own. */
-export default function PresetButtons() {
+export default memo(function PresetButtons() {
   const { t } = useTranslation();
   const { twoColumns, large } = useControlLayout();
   const [managing, setManaging] = useState(false);
@@ -67,7 +67,7 @@ export default function PresetButtons() {
       </ScrollView>
     )
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { flexDirection: "row", alignItems: "center", gap: GAP },
