@@ -1,5 +1,6 @@
 import {
   findingOf,
+  forgetDetails,
   forgetFindings,
   noteFinding,
   publishFindings,

@@ -105,7 +105,6 @@ function wording(t, locale) {
     value,
     lastUsed,
     totals: joined,
-    moment,
     /** A finding and a run's result, each as `{ tone, text }`. */
     status: (finding, monitor) => ({
       tone: STATUS_TONES[finding.status],

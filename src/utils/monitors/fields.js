@@ -16,13 +16,18 @@ export const DEFAULT_PORT = 23;
 
 const SURROGATES = /([\uD800-\uDBFF][\uDC00-\uDFFF])|[\uD800-\uDFFF]/g;
 
+// Most text is ASCII with single spaces, and an import asks about every cell.
+const MAY_BE_UNTIDY = /[^ -~]|^ | $| {2}/;
+
 /** One line of text, without stray spaces, control characters or half an emoji, which no file can hold. */
 export const tidy = (text) =>
-  text
-    .replace(SURROGATES, "$1")
-    .normalize("NFC")
-    .replace(/[\s\u0000-\u001F\u007F\u200B]+/g, " ")
-    .trim();
+  !MAY_BE_UNTIDY.test(text)
+    ? text
+    : text
+        .replace(SURROGATES, "$1")
+        .normalize("NFC")
+        .replace(/[\s\u0000-\u001F\u007F\u200B]+/g, " ")
+        .trim();
 
 /** Names are the same when their keys are. */
 export const nameKey = (name) => tidy(name).toLowerCase();
