@@ -5,7 +5,7 @@ import { MAX_BYTES, MAX_ROWS } from "@/src/utils/inventory/limits";
 import { readLink } from "@/src/utils/inventory/link";
 import { openFile } from "@/src/utils/inventory/openFile";
 import { canBeTicked } from "@/src/utils/inventory/previewImport";
-import { importing } from "@/src/locales/en/inventory.json";
+import { importing } from "@/src/locales/en.json";
 import { draftOf, readDraft } from "@/src/utils/monitors/draft";
 import { nameKey } from "@/src/utils/monitors/fields";
 

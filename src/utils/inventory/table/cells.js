@@ -6,7 +6,7 @@ import {
   MAX_COLUMNS,
 } from "@/src/utils/inventory/limits";
 import { tidy } from "@/src/utils/monitors/fields";
-import { parseMac, squeeze } from "@/src/utils/network/address";
+import { macGroups, parseMac, squeeze } from "@/src/utils/network/address";
 
 // Titles and headers come on top of the rows that the limit counts.
 const SPARE_ROWS = 100;
@@ -22,6 +22,14 @@ export const looksLikeAddress = (cell = "") =>
 /** Twelve digits and nothing else are more often a serial number or a barcode. */
 export const looksLikeMac = (cell) =>
   cell.length >= 12 && /\D/.test(cell) && parseMac(cell) !== null;
+
+/** The MAC in a DHCP client ID, which is 01 for Ethernet and then the MAC. Any other cell stays as it is. */
+export function withoutClientType(cell) {
+  if (!/^01.*\D/.test(cell)) return cell;
+  return parseMac(macGroups(cell).join("").slice(2)) ?? cell;
+}
+
+export const holdsMac = (cell) => looksLikeMac(withoutClientType(cell));
 
 /** What tools and people write for a value that they don't have. */
 export const meansNothing = (cell) =>

@@ -1,4 +1,5 @@
 import {
+  holdsMac,
   looksLikeAddress,
   looksLikeMac,
 } from "@/src/utils/inventory/table/cells";
@@ -62,7 +63,9 @@ const isWireless = ({ heading = "" }) =>
   /wi-?fi|wlan|wireless|bluetooth/i.test(heading);
 
 function macColumns(columns) {
-  const all = columns.filter((column) => holdsMostly(column, looksLikeMac));
+  const holding = (test) =>
+    columns.filter((column) => holdsMostly(column, test));
+  const all = orElse(holding(looksLikeMac), holding(holdsMac));
   const found = decideByHeading("mac", leaders(all, countDistinct), columns);
   return found.every(isWireless) ? [null, ...found] : found;
 }
@@ -93,9 +96,9 @@ function portColumns(columns) {
 
 const couldBeName = (value) =>
   !looksLikeAddress(value) &&
-  !looksLikeMac(value) &&
+  !holdsMac(value) &&
   !looksLikeTime(value) &&
-  !/^([\da-f]{2}[:-]){5}|^\d+ ?ms$/i.test(value);
+  !/^([\da-f]{2}[:-]){5}|^\d+ ?ms$|\d{4} \d\d?:\d\d/i.test(value);
 
 /** With no heading to go by, names are the text that differs from monitor to monitor. */
 function nameColumns(columns, { host }) {

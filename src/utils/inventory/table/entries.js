@@ -1,9 +1,16 @@
-import { looksLikeMac, meansNothing } from "@/src/utils/inventory/table/cells";
+import {
+  looksLikeMac,
+  meansNothing,
+  withoutClientType,
+} from "@/src/utils/inventory/table/cells";
 import { skipOlderLeases } from "@/src/utils/inventory/table/leases";
 
 const FREE_TEXT = ["name", "group", "note"];
 const PREFIX_OR_MASK = / ?\/ ?(\d\d?|255[\d.]+)$/;
 const HOST_NAME = /^([\w-]+)((?:\.[a-z][\w-]*)*\.[a-z]{2,})\.?$/i;
+const TOTAL =
+  /^((sub|grand )?tota(l|ux)|(gesamt|zwischen)?summe|(ins)?gesamt|anzahl|count|suma?)\b/i;
+const PART_OF_ADDRESS = /\b\d{1,3}(\.\d{1,3}){2}\b/;
 
 function draftFrom(cells, fields, isOurs) {
   const draft = {};
@@ -13,17 +20,22 @@ function draftFrom(cells, fields, isOurs) {
     if (text && (isLiteral || !meansNothing(text))) draft[field] = text;
   }
   if (draft.host) draft.host = draft.host.replace(PREFIX_OR_MASK, "");
+  if (draft.mac && !isOurs) draft.mac = withoutClientType(draft.mac);
   return draft;
 }
 
-/** Titles, remarks and repeated headers, as opposed to monitors with something wrong. */
-function isNoMonitor({ line, cells }, draft, { header, start }) {
+/** Titles, remarks, totals and repeated headers, as opposed to monitors with something wrong. */
+function isNoMonitor({ line, cells, remark }, draft, { header, start, span }) {
+  if (remark) return true;
   if (header?.cells.every((heading, at) => heading === (cells[at] ?? "")))
     return true;
   // A row with the wrong separator has its address in the middle of a cell.
   const isOfDevice = (cell) => /\d(\.\d+){3}/.test(cell) || looksLikeMac(cell);
   if (/\d\.\d/.test(draft.host) || cells.some(isOfDevice)) return false;
-  return line < start || Object.keys(draft).length === 0;
+  if (line < start || Object.keys(draft).length === 0) return true;
+  const isOutside = line < span[0] || line > span[1];
+  const isPlainLine = cells.length === 1 && !PART_OF_ADDRESS.test(cells[0]);
+  return (isOutside && isPlainLine) || TOTAL.test(cells.find(Boolean));
 }
 
 function problemOf({ line, cells, broken }, { header }) {

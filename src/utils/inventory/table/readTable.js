@@ -21,9 +21,11 @@ const countFilled = ({ cells }) => cells.filter(Boolean).length;
  * Of several such rows it is the fullest, as a title fills few cells.
  */
 function findHeader(rows, first) {
+  const aboveAddress = (cells) =>
+    cells.filter((_, at) => looksLikeAddress(first.cells[at]));
   function couldBeHeader(row) {
     const { line, cells } = row;
-    const above = cells.filter((_, at) => looksLikeAddress(first.cells[at]));
+    const above = aboveAddress(cells);
     // Sorting a sheet can put its header among the monitors.
     if (above.some(namesAddress)) return true;
     if (line > first.line || countFilled(row) * 2 <= countFilled(first))
@@ -34,7 +36,9 @@ function findHeader(rows, first) {
         !cells.some((cell) => /\d/.test(cell)))
     );
   }
-  const isNamed = ({ cells }) => Number(cells.some(namesAddress));
+  const isNamed = ({ cells }) =>
+    Number(cells.some(namesAddress)) +
+    Number(aboveAddress(cells).some(namesAddress));
   return rows
     .slice(0, HEADER_CANDIDATES)
     .filter(couldBeHeader)
@@ -67,12 +71,15 @@ function isInUsualOrder([names, hosts = [], ports = [], macs = []]) {
 /**
  * Finds the header and the columns of some rows, or gives null if none has an address.
  * A column is `{ index, heading, ranks, values }`, with the `ranks` of the fields that its
- * heading names and a sample of its `values`. The body begins on line `start`.
+ * heading names and a sample of its `values`. The body begins on line `start`, and `span`
+ * has the first and the last line with an address.
  */
 export function readTable(rows) {
   const [monitors, others] = [[], []];
   for (const row of rows)
-    (row.cells.some(looksLikeAddress) ? monitors : others).push(row);
+    (!row.remark && row.cells.some(looksLikeAddress) ? monitors : others).push(
+      row,
+    );
   if (monitors.length === 0) return null;
   checkRowCount(monitors.length);
 
@@ -93,6 +100,7 @@ export function readTable(rows) {
   return {
     header,
     start: (header ?? monitors[0]).line,
+    span: [monitors[0].line, monitors.at(-1).line],
     size: monitors.length,
     isOurs,
     rows: rows.filter((row) => row !== header),

@@ -1,16 +1,17 @@
 import {
   collectRows,
   hasWords,
+  holdsMac,
   looksLikeAddress,
-  looksLikeMac,
 } from "@/src/utils/inventory/table/cells";
 
 const ADDRESS = /\d{1,4}(?:\.\d{1,4}){3}(?:[:/]\d{1,5})?/;
 // A MAC, or an identifier that is written like one, such as a DHCP client's.
 const HEX =
-  /[\da-f]{1,2}(?:[:-][\da-f]{1,2}){4,20}|[\da-f]{4}(?:[.-]?[\da-f]{4}){2}/;
+  /[\da-f]{1,2}(?:[:-][\da-f]{1,2}){4,20}|[\da-f]{4}(?:[.-]?[\da-f]{4}){2}(?:\.?[\da-f]{2})?/;
+// dnsmasq ends a line with a star where the client has no ID.
 const DIVIDER = new RegExp(
-  `(?<![^\\s("'])(${ADDRESS.source}|${HEX.source})(?![^\\s)",;:])|\\t|\\s\\s`,
+  `(?<![^\\s("'])(${ADDRESS.source}|${HEX.source})(?![^\\s)",;:])|\\t|\\s\\s| \\*$`,
   "i",
 );
 const PUNCTUATION_AT_THE_ENDS = /^[\s",;:|)*•–—-]{1,5}|[\s",;:|(=–—-]{1,5}$/g;
@@ -24,7 +25,7 @@ export const spacedCells = (line) =>
 
 function kindOf(cell) {
   if (looksLikeAddress(cell)) return "address";
-  return looksLikeMac(cell) ? "mac" : "text";
+  return holdsMac(cell) ? "mac" : "text";
 }
 
 const countKnown = (kinds) => kinds.filter((kind) => kind !== "text").length;
@@ -51,6 +52,15 @@ function asHeader({ cells }, columns) {
   return [cells, text.split(" ")].find(fits) ?? [text];
 }
 
+const SENTENCE = /^(\S+ ){4}/;
+
+/** A tool's own words about an address, such as its scope, above or below rows that begin with no words. */
+const isRemark = ({ cells, kinds }, columns) =>
+  columns[0] !== "text" &&
+  kinds[0] === "text" &&
+  !kinds.includes("mac") &&
+  (SENTENCE.test(cells[0]) || kinds.join() === "text,address,text");
+
 function* recordsOf(lines) {
   for (const [index, line] of lines.entries()) {
     if (hasWords(line)) yield { line: index + 1, cells: spacedCells(line) };
@@ -66,8 +76,9 @@ export function spacedRows(lines) {
   const [fullest] = [...rows].sort(
     (a, b) => b.known - a.known || b.kinds.length - a.kinds.length,
   );
-  return rows.map((row) => ({
-    line: row.line,
-    cells: (row.known > 0 ? align : asHeader)(row, fullest.kinds),
-  }));
+  return rows.map((row) => {
+    const remark = isRemark(row, fullest.kinds);
+    const arrange = row.known > 0 && !remark ? align : asHeader;
+    return { line: row.line, cells: arrange(row, fullest.kinds), remark };
+  });
 }
