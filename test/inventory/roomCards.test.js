@@ -9,7 +9,7 @@ jest.mock("qrcode", () => jest.requireActual("qrcode/lib/browser"));
 const words = { title: "<Cards>", help: "Scan & <go>", language: "fr" };
 const monitors = [
   { name: "<b>Lab</b>", host: "10.0.5.1", port: 23 },
-  { name: "é".repeat(40), host: "10.0.5.2", port: 4023, group: "North" },
+  { name: "é".repeat(40), host: "10.0.5.2", port: 4023, group: "North & <b>" },
 ];
 
 test("each card's QR code is its monitor's link", async () => {
@@ -23,10 +23,11 @@ test("each card's QR code is its monitor's link", async () => {
   expect(scanCards(html)).toEqual(school.map(monitorLink));
 });
 
-test("shows the name and help as text, and not the address", async () => {
+test("shows the name, group and help as text, and not the address", async () => {
   const html = await roomCardsHtml(monitors, words);
   expect(html).toContain('lang="fr"');
   expect(html).toContain("&#60;b&#62;Lab");
+  expect(html).toContain(">North &#38; ");
   expect(html).not.toContain("10.0.5.");
   expect(html).toContain("Scan &#38;");
   expect(html).not.toMatch(/<(b|go|Cards)>/);

@@ -36,9 +36,12 @@ async function card(monitor, help) {
     color: { dark: PAPER.ink, light: PAPER.ground },
   });
   const size = monitor.name.length > LONG_NAME ? ' class="long"' : "";
+  const group = monitor.group
+    ? `<p dir="auto">${escapeHtml(monitor.group)}</p>`
+    : "";
   return `<article>
 <h2 dir="auto"${size}>${escapeHtml(monitor.name)}</h2>
-${code}<p>${escapeHtml(help)}</p>
+${group}${code}<p>${escapeHtml(help)}</p>
 </article>`;
 }
 
