@@ -85,7 +85,7 @@ test("the serials of sixty are collected in eight taps or fewer", async ({
     serial,
     firmware: "C01.07",
     hours: "1284",
-    temperature: "41",
+    "temperature (°C)": "41",
     "standby mode": "Eco",
     DHCP: "Off",
     note: "",

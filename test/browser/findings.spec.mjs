@@ -85,12 +85,12 @@ test("To look at gives each reason, and leads to the remedy", async ({
   await expect(app.row(".*")).toHaveText([
     /Library.*Last answered 12 days ago/,
     /Lab 2.*Can’t be woken: no MAC/,
-    /Annex.*Can’t be woken: Eco on another subnet/,
+    /Annex.*May not wake: Eco on another subnet/,
   ]);
 
   await app.tap("Select", "Select all", "Power off");
   await app.expectText(
-    "2 could not be woken again",
+    "2 may not wake again",
     "No MAC: Lab 2",
     "On another subnet with no wake address: Annex",
   );

@@ -32,7 +32,7 @@ const STOPS = [
   ["Totals", tap("Check all"), "Checked today"],
   ["To look at", filter(/to look at/), "Edit its address"],
   ["Concerns in the menu", tap(`Options for ${LONG}`), "Remote lost"],
-  ["Power off", tap("Close", "Select", "Select all", "Power off"), "could not be woken"],
+  ["Power off", tap("Close", "Select", "Select all", "Power off"), "may not wake again"],
   ["Menu", tap("Cancel", "More actions"), "On the monitors"],
   ["Settings", tap("Change setting"), "Standby power mode"],
   ["Values", tap("Standby power mode"), "Uses the least power"],

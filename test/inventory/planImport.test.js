@@ -37,6 +37,9 @@ test.each([
     { port: 4023, mac: OTHER_MAC },
   ],
   [`ifp-7,10.0.5.9,${MAC}`, "moved", false, { host: "10.0.5.9" }],
+  ["Art,10.0.5.2", "conflict", false, { name: "Art" }],
+  ["Art,10.0.5.1", "conflict", false, { name: "Art" }],
+  ["Art,10.0.5.2:4023", "new", true, {}],
   ["Lab,10.0.5.9", "conflict", false, { host: "10.0.5.9" }],
   [`Lab,10.0.5.1,,${OTHER_MAC}`, "conflict", false, { mac: OTHER_MAC }],
   [`10.0.5.2,${OTHER_MAC}`, "conflict", false, { mac: OTHER_MAC }],
@@ -75,8 +78,8 @@ test("swapped addresses are listed first, and the monitors keep their names", ()
   expect(listed.map(({ kind }) => kind)).toEqual([
     "moved",
     "moved",
-    "wrong",
     "new",
+    "wrong",
   ]);
   for (const query of ["x", "Lab"])
     expect(searchRows(listed, query)).toMatchObject([{ saved: lab }]);
@@ -120,6 +123,7 @@ test("what was edited, added or deleted beside the preview stays so", () => {
 
 test("flags an address or MAC used twice", () => {
   const text = lines(
+    "Gym,10.0.5.2",
     "A,10.0.5.2",
     `B,10.0.5.7,,${OTHER_MAC}`,
     `C,10.0.5.7,,${OTHER_MAC}`,
@@ -129,6 +133,7 @@ test("flags an address or MAC used twice", () => {
     { code: "macTwice", name },
   ];
   expect(plan(text).rows.map(({ warnings }) => warnings)).toEqual([
+    [{ code: "addressTwice", name: "A" }],
     [{ code: "addressTwice", name: "Gym" }],
     both("C"),
     both("B"),
@@ -153,4 +158,34 @@ test("over 100 new rows start unticked, unless the file is Boardwand's", () => {
   expect(countTicked(...rooms(100))).toBe(100);
   expect(countTicked(...rooms(101))).toBe(0);
   expect(countTicked(OUR_HEADER, ...rooms(101))).toBe(101);
+});
+
+test("a new row at the address that a saved monitor has left waits for a tick", () => {
+  const { rows, ticked } = plan(lines("Gym,10.0.5.9", "Art,10.0.5.2"));
+  expect(rows).toMatchObject([{ kind: "conflict" }, { kind: "new" }]);
+  expect(ticked.size).toBe(0);
+});
+
+test("the file's names are taken on request, but never by an address alone", () => {
+  const sheet = lines("Room,MAC,IP", `101,${MAC},10.0.5.1`, "102,,10.0.5.2");
+  const namesAfter = (answers) =>
+    imported(sheet, saved, answers).map(({ name }) => name);
+  expect(plan(sheet).namesKept).toBe(1);
+  expect(namesAfter({})).toEqual(["Lab", "Gym"]);
+  expect(namesAfter({ takesNames: true })).toEqual(["101", "Gym"]);
+});
+
+test("among mostly saved monitors, another tool's new rows start unticked and its wrong rows come last", () => {
+  const rows = [
+    "Lab,10.0.5.1",
+    "Gym,10.0.5.2",
+    "iPhone,10.0.5.7",
+    "iPhone,10.0.5.8",
+  ];
+  const { listed, ticked } = plan(lines(...rows));
+  expect(listed.map(({ kind }) => kind).join()).toBe(
+    "new,unchanged,unchanged,wrong",
+  );
+  expect(ticked.size).toBe(0);
+  expect(plan(lines(OUR_HEADER, ...rows)).ticked.size).toBe(1);
 });

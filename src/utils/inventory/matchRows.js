@@ -43,13 +43,46 @@ export function withGroupsInNames(rows, savedMonitors) {
   });
 }
 
-/** The saved monitor that one of a source's `givens` is about, and whether that is `certain`. */
-export function findSaved(given, savedMonitors, givens) {
-  const { same, namesake, neighbour } = matchRow(given, savedMonitors);
-  if (namesake) return { saved: namesake, certain: false };
-  if (!same) return { saved: given.name ? null : neighbour, certain: false };
+function findByMacOrName(given, savedMonitors, givens) {
+  const { same, namesake } = matchRow(given, savedMonitors);
+  if (!same || namesake) return { saved: namesake, certain: false };
   // When a panel is carried to another room, its old room has a row of its own.
   const wasCarried =
     !haveSame("name", same, given) && withSame("name", same, givens).length > 0;
   return { saved: wasCarried ? null : same, certain: true };
+}
+
+/** Makes a search for the monitors at a row's address. A port or device ID that the row leaves out fits any. */
+function addressSearch(monitors) {
+  const byHost = {};
+  for (const monitor of monitors) (byHost[monitor.host] ??= []).push(monitor);
+  return (given) =>
+    (byHost[given.host] ?? []).filter((monitor) =>
+      haveSame("address", monitor, { ...monitor, ...given }),
+    );
+}
+
+/**
+ * Maps each of a source's `givens` to the `saved` monitor that it is about, whether that is
+ * `certain`, and whether it is `atSavedAddress`. An address alone points to a monitor only if
+ * no row has that monitor's MAC or name.
+ */
+export function findSaved(givens, savedMonitors) {
+  const matches = givens.map((given) =>
+    findByMacOrName(given, savedMonitors, givens),
+  );
+  const claimed = new Set(matches.map(({ saved }) => saved));
+  const savedAt = addressSearch(savedMonitors);
+  return new Map(
+    givens.map((given, index) => {
+      const here = savedAt(given);
+      const { saved, certain } = matches[index].saved
+        ? matches[index]
+        : {
+            saved: here.find((each) => !claimed.has(each)) ?? null,
+            certain: false,
+          };
+      return [given, { saved, certain, atSavedAddress: here.length > 0 }];
+    }),
+  );
 }

@@ -12,34 +12,36 @@ import {
 } from "@/src/utils/monitors/matching";
 import { MONITOR_DEFAULTS } from "@/src/utils/monitors/record";
 
-// The saved fields that each origin leaves alone. Another tool knows only host names, and a
-// link may be old and has room for only some input names.
-const KEPT = { boardwand: [], otherTool: ["name"], links: ["name", "inputs"] };
-
 const SHOWN_LENGTH = 80;
 
-function kindOf(changed, { saved, certain }, values) {
+function kindOf(changed, { saved, certain }, values, takesNames) {
   if (changed.length === 0) return "unchanged";
   const isOtherPanel = changed.includes("mac") && (saved.mac || !certain);
-  if (isOtherPanel || !haveSame("name", saved, values)) return "conflict";
+  const isOtherRoom =
+    !haveSame("name", saved, values) && !(certain && takesNames);
+  if (isOtherPanel || isOtherRoom) return "conflict";
   if (changed.includes("host")) return certain ? "moved" : "conflict";
   return "changed";
 }
 
-function compare(given, match, origin) {
-  const { saved } = match;
+function compare(given, match, origin, takesNames) {
+  const { saved, certain } = match;
   if (!saved) {
     const values = { ...MONITOR_DEFAULTS, name: given.host, ...given };
     return { kind: "new", values, saved, changed: [] };
   }
   const values = { ...saved, ...given };
-  for (const field of KEPT[origin]) {
-    if (!agreeOn(field, saved, MONITOR_DEFAULTS)) values[field] = saved[field];
-  }
+  // Another tool may know only host names, and a link may be old and lack some input names.
+  const isKnown = certain || haveSame("name", saved, given);
+  if (origin !== "boardwand" && isKnown && !takesNames)
+    values.name = saved.name;
+  if (origin === "links" && !agreeOn("inputs", saved, MONITOR_DEFAULTS))
+    values.inputs = saved.inputs;
   const changed = PORTABLE_FIELDS.filter(
     (field) => !agreeOn(field, saved, values),
   );
-  return { kind: kindOf(changed, match, values), values, saved, changed };
+  const kind = kindOf(changed, match, values, takesNames);
+  return { kind, values, saved, changed };
 }
 
 /** A row that imports nothing. Its `values` are only to show it and to search it by. */
@@ -95,15 +97,17 @@ function withWarnings(rows, savedMonitors) {
 
 /**
  * What importing a source's entries would do: for each, a row of `{ line, kind, values, saved,
- * changed, problems, warnings }`. `values` is the monitor as it would be saved, and `changed`
- * the fields in which that differs from the `saved` one.
+ * changed, atSavedAddress, problems, warnings }`. `values` is the monitor as it would be saved,
+ * and `changed` the fields in which that differs from the `saved` one. With `takesNames`, the
+ * user has asked for the source's names in place of the saved ones.
  */
-export function planImport({ entries, origin }, savedMonitors) {
+export function planImport({ entries, origin }, savedMonitors, takesNames) {
   const read = withGroupsInNames(entries.map(readEntry), savedMonitors);
-  const givens = givensOf(read);
+  const matches = findSaved(givensOf(read), savedMonitors);
   const rows = read.map(({ entry, given, problems, warnings }) => {
+    const match = matches.get(given);
     const { kind, values, saved, changed } = given
-      ? compare(given, findSaved(given, savedMonitors, givens), origin)
+      ? compare(given, match, origin, takesNames)
       : refused(entry);
     const { line } = entry;
     return {
@@ -114,6 +118,7 @@ export function planImport({ entries, origin }, savedMonitors) {
       values,
       saved,
       changed,
+      atSavedAddress: match?.atSavedAddress,
       problems,
       warnings,
     };

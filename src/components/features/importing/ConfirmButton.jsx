@@ -2,8 +2,15 @@ import { useTranslation } from "react-i18next";
 
 import Banner from "@/src/components/ui/Banner";
 import PillButton from "@/src/components/ui/PillButton";
+import Words from "@/src/components/ui/Words";
 import { useSavedStore } from "@/src/store/savedStore";
+import { canBeTicked } from "@/src/utils/inventory/previewImport";
 import { MAX_MONITORS } from "@/src/utils/monitors/record";
+
+function whyNoneIsTicked({ isMixed, rows, settings }) {
+  if (isMixed) return "mixed";
+  return [...rows, ...settings].some(canBeTicked) ? "waiting" : "nothing";
+}
 
 /** Saves what is ticked, or says what stands in the way. */
 export default function ConfirmButton({ preview, ticked, onConfirm }) {
@@ -20,15 +27,22 @@ export default function ConfirmButton({ preview, ticked, onConfirm }) {
     return <Banner tone="busy" message={t("importing.tooMany", values)} />;
   }
   return (
-    <PillButton
-      text={
-        ticked.size > rows.length
-          ? t("importing.confirmSetup")
-          : t("importing.confirm", { count: rows.length })
-      }
-      look="filled"
-      disabled={ticked.size === 0}
-      onPress={onConfirm}
-    />
+    <>
+      {ticked.size === 0 && (
+        <Words size="small" weight="regular" centred>
+          {t(`importing.noneTicked.${whyNoneIsTicked(preview)}`)}
+        </Words>
+      )}
+      <PillButton
+        text={
+          ticked.size > rows.length
+            ? t("importing.confirmSetup")
+            : t("importing.confirm", { count: rows.length })
+        }
+        look="filled"
+        disabled={ticked.size === 0}
+        onPress={onConfirm}
+      />
+    </>
   );
 }

@@ -7,16 +7,13 @@ import ChoiceSheet from "@/src/components/features/importing/ChoiceSheet";
 import ColumnsCard from "@/src/components/features/importing/ColumnsCard";
 import ConfirmButton from "@/src/components/features/importing/ConfirmButton";
 import ImportRow from "@/src/components/features/importing/ImportRow";
+import Offers from "@/src/components/features/importing/Offers";
 import QuestionBanner from "@/src/components/features/importing/QuestionBanner";
 import RowFinder from "@/src/components/features/importing/RowFinder";
 import SetupCard from "@/src/components/features/importing/SetupCard";
 import HeaderBar from "@/src/components/layout/HeaderBar";
 import ListPage from "@/src/components/layout/ListPage";
-import Banner from "@/src/components/ui/Banner";
 import { searchRows } from "@/src/utils/inventory/previewImport";
-
-// These replace what is saved, so they wait for a tick.
-const KINDS_TO_ACCEPT = ["moved", "conflict"];
 
 /** What an import would do. `ticked` is the set of rows that it will save. */
 export default function ImportPreview({
@@ -52,24 +49,6 @@ export default function ImportPreview({
       )}
     </>
   );
-  const offers = KINDS_TO_ACCEPT.map((kind) => {
-    const rows = found.filter((row) => row.kind === kind);
-    const values = { count: rows.length };
-    const tickThem = {
-      text: t(`importing.accept.${kind}`, values),
-      onPress: () => onTick({ on: rows }),
-    };
-    return (
-      rows.length > 0 && (
-        <Banner
-          key={kind}
-          tone="accent"
-          message={t(`importing.explain.${kind}`, values)}
-          actions={[tickThem]}
-        />
-      )
-    );
-  });
 
   return (
     <>
@@ -88,7 +67,14 @@ export default function ImportPreview({
               onChangeQuery={setQuery}
               onTick={onTick}
             />
-            {!isTyping && offers}
+            {!isTyping && (
+              <Offers
+                preview={preview}
+                found={found}
+                onAnswer={onAnswer}
+                onTick={onTick}
+              />
+            )}
           </>
         }
         footer={
