@@ -1,4 +1,4 @@
-import { tell, tellFailure } from "@/src/store/noticeStore";
+import { tell, tellFailure, useNoticeStore } from "@/src/store/noticeStore";
 import {
   findMonitor,
   remember,
@@ -77,6 +77,23 @@ async function restoreMonitors(deleted, activeMonitorId) {
   else if (renamed) tell("undo.renamed", { name: renamed.name });
 }
 
+/** An offer that still shows is taken into the new one, so that deletes add up. */
+function offerUndo(deleted, activeMonitorId) {
+  const { notice } = useNoticeStore.getState();
+  const earlier = notice?.key === "undo.deleted" ? notice : null;
+  const count = deleted.length + (earlier?.values.count ?? 0);
+  let undoing;
+  const onPress = () =>
+    (undoing ??= restoreMonitors(deleted, activeMonitorId).then(
+      earlier?.action.onPress,
+    ));
+  tell(
+    "undo.deleted",
+    { count, name: deleted[0]?.name },
+    { key: "undo.undo", onPress },
+  );
+}
+
 /** Deletes monitors, and offers to undo that. */
 export async function deleteMonitors(ids) {
   const chosen = new Set(ids);
@@ -94,16 +111,7 @@ export async function deleteMonitors(ids) {
   if (outcome.errors) return outcome;
 
   const deleted = before.monitors.filter(({ id }) => chosen.has(id));
-  let undoing;
-  tell(
-    "undo.deleted",
-    { count: deleted.length, name: deleted[0]?.name },
-    {
-      key: "undo.undo",
-      onPress: () =>
-        (undoing ??= restoreMonitors(deleted, before.prefs.activeMonitorId)),
-    },
-  );
+  offerUndo(deleted, before.prefs.activeMonitorId);
   return outcome;
 }
 

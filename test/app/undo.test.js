@@ -1,5 +1,5 @@
 import { deleteMonitors, saveMonitor } from "@/src/store/monitorActions";
-import { useNoticeStore } from "@/src/store/noticeStore";
+import { dismissNotice, useNoticeStore } from "@/src/store/noticeStore";
 import { savePrefs, useSavedStore } from "@/src/store/savedStore";
 import { MAX_MONITORS, newMonitor } from "@/src/utils/monitors/record";
 
@@ -20,6 +20,8 @@ async function deleteWithUndo(...monitors) {
   await deleteMonitors(monitors.map(({ id }) => id));
   return notice().action.onPress;
 }
+
+beforeEach(() => dismissNotice());
 
 test("Undo puts back the monitors and the active one, once however often it is pressed", async () => {
   await launchWithMonitors([HALL, LAB]);
@@ -78,4 +80,17 @@ test("Undo is refused once the list has been filled", async () => {
   await undo();
   expect(saved().monitors).toHaveLength(MAX_MONITORS);
   expect(notice().key).toBe("storage.full");
+});
+
+test("deletes add up while the offer shows, and no longer", async () => {
+  const gym = newMonitor({ name: "Gym", host: "10.0.0.6" });
+  await launchWithMonitors([gym, HALL, LAB]);
+  await deleteWithUndo(gym);
+  dismissNotice();
+  await deleteWithUndo(HALL);
+  const undo = await deleteWithUndo(LAB);
+  expect(notice().values.count).toBe(2);
+
+  await undo();
+  expect(saved().monitors).toEqual([LAB, HALL]);
 });
