@@ -13,8 +13,8 @@ import { countsOf, totalsOf } from "@/src/utils/monitors/totals";
 
 // prettier-ignore
 const TOTALS = [
-  "concern", "on", "asleep", "starting", "restarting", "stopping",
-  "standby", "switchedOff", "noAnswer", "failed", "otherPanel", "unchecked",
+  "concern", "on", "standby", "switchedOff", "noAnswer", "failed", "otherPanel",
+  "asleep", "starting", "restarting", "stopping", "unchecked",
 ];
 const TONES = { ...STATUS_TONES, concern: "busy", unchecked: "muted" };
 
@@ -22,6 +22,7 @@ const TONES = { ...STATUS_TONES, concern: "busy", unchecked: "muted" };
 export default function StatusCard({ site, found }) {
   const filter = useListStore((list) => list.filter);
   const searching = useListStore((list) => Boolean(list.query));
+  const checking = useCheckStore((check) => check.running);
   const checked = useCheckStore((check) => check.action && !check.running);
   const counts = useFindingStore(
     useShallow((findings) =>
@@ -32,8 +33,9 @@ export default function StatusCard({ site, found }) {
       ),
     ),
   );
-  // "60 not checked" under "60 monitors" would tell nothing.
-  const unchecked = counts.unchecked === found.length ? 0 : counts.unchecked;
+  // "60 not checked" under "60 monitors" would tell nothing, until a check counts it down.
+  const unchecked =
+    checking || counts.unchecked < found.length ? counts.unchecked : 0;
   const telling = { ...counts, unchecked };
 
   // Check all gives way to a search, as the keyboard leaves little room for rows.
@@ -48,6 +50,7 @@ export default function StatusCard({ site, found }) {
         counts={telling}
         section="totals"
         chosen={filter}
+        counting={checking}
         settled={checked && !searching}
         onChoose={setFilter}
       />

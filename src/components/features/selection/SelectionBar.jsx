@@ -17,7 +17,7 @@ export default function SelectionBar() {
   const [action, setAction] = useState(null);
   const busy = useGroupRunStore((group) => group.running);
   const count = monitors.length;
-  const button = { compact: true, disabled: count === 0 || busy };
+  const button = { compact: true, snug: true, disabled: count === 0 || busy };
 
   function ask(chosen) {
     setMenuOpen(false);
@@ -43,7 +43,6 @@ export default function SelectionBar() {
           {...button}
           text={t("selection.more")}
           label={t("selection.moreActions")}
-          icon="dots-horizontal"
           onPress={() => setMenuOpen(true)}
         />
       </ButtonRow>
