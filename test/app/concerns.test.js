@@ -4,6 +4,7 @@ import {
   wakeObstacle,
 } from "@/src/utils/monitors/concerns";
 import { newMonitor } from "@/src/utils/monitors/record";
+import { wakeAddressReaches } from "@/src/utils/network/address";
 import { DAY_MS } from "@/src/utils/time/format";
 
 const HALL = newMonitor({
@@ -44,7 +45,25 @@ test.each([
     { status: "on", standbyMode: "eco" },
     [],
   ],
-  [{}, { status: "standby", otherMac: HALL.mac }, ["otherPanel"]],
+  [
+    { host: "192.168.30.4", wakeAddress: "192.168.20.255" },
+    null,
+    ["wrongWakeAddress"],
+  ],
+  [{ wakeAddress: "192.168.20.255" }, null, ["wrongWakeAddress"]],
+  [{ wakeAddress: "192.168.20.255" }, { status: "standby" }, []],
+  [
+    { wakeAddress: "255.255.255.255" },
+    { status: "on", standbyMode: "eco" },
+    [],
+  ],
+  [
+    { ...ELSEWHERE, wakeAddress: "255.255.255.255" },
+    { status: "on", standbyMode: "eco" },
+    ["otherSubnet"],
+  ],
+  [{}, { status: "standby", otherMac: HALL.mac }, ["savedPanel"]],
+  [{}, { status: "otherPanel", otherMac: "02:00:5E:00:00:77" }, ["otherPanel"]],
   [{ host: HALL.host }, null, ["sameAddress"]],
   [{ host: HALL.host, deviceId: 2 }, null, []],
   [
@@ -70,4 +89,20 @@ test("before Power off, an unknown standby mode counts as Eco", () => {
   expect(wakeObstacle(room(ELSEWHERE), null, { onOtherSubnet })).toBe(
     "otherSubnet",
   );
+});
+
+test.each([
+  ["192.168.20.255", "192.168.20.4", true],
+  ["192.168.20.255", "192.168.30.4", false],
+  ["192.168.20.255", "192.168.19.4", false],
+  ["192.168.23.255", "192.168.20.4", true],
+  ["192.168.20.127", "192.168.20.4", true],
+  ["192.168.20.127", "192.168.20.130", false],
+  ["10.255.255.255", "10.1.2.3", true],
+  ["192.168.20.4", "192.168.20.4", true],
+  ["192.168.20.5", "192.168.20.4", false],
+  ["255.255.255.255", "192.168.20.4", false],
+  [null, "192.168.20.4", false],
+])("the wake address %s reaches %s: %s", (wakeAddress, host, reaches) => {
+  expect(wakeAddressReaches(wakeAddress, host)).toBe(reaches);
 });

@@ -7,16 +7,20 @@ import useOpenMonitor from "@/src/hooks/navigation/useOpenMonitor";
 import { findingOf, useFindingStore } from "@/src/store/findingStore";
 import { concernsOf } from "@/src/utils/monitors/concerns";
 
-// The editor's field that mends a concern. The others are mended from Control.
+// The editor's field that mends a concern. Most others are mended from Control.
 const FIELD_TO_EDIT = {
   noMac: "mac",
   sameMac: "mac",
   sameAddress: "host",
   otherSubnet: "wakeAddress",
+  wrongWakeAddress: "wakeAddress",
 };
 
-/** A monitor's concerns, each as its `reason` and a card row that leads to the `remedy`. */
-export default function useConcerns(monitor, onLeave) {
+/**
+ * A monitor's concerns, each as its `reason` and a card row that leads to the `remedy`.
+ * `onFix` gets the MAC of a saved monitor that has its address, to open Fix addresses with.
+ */
+export default function useConcerns(monitor, { onLeave, onFix } = {}) {
   const { t } = useTranslation();
   const { age } = useListWording();
   const navigation = useNavigation();
@@ -24,7 +28,8 @@ export default function useConcerns(monitor, onLeave) {
   const finding = useFindingStore((findings) => findingOf(findings, monitor));
   const { id } = monitor;
 
-  function mend(code) {
+  function mend(code, other) {
+    if (code === "savedPanel") return onFix(other.mac);
     const focus = FIELD_TO_EDIT[code];
     onLeave?.();
     if (focus) navigation.navigate("Editor", { id, focus });
@@ -34,7 +39,7 @@ export default function useConcerns(monitor, onLeave) {
   return concernsOf(monitor, finding, useSite()).map(
     ({ code, other, answeredAt }) => ({
       reason: t(`concern.${code}.reason`, {
-        context: other || answeredAt ? "known" : undefined,
+        context: answeredAt ? "known" : undefined,
         name: other?.name,
         age: answeredAt && age(answeredAt),
       }),
@@ -42,7 +47,7 @@ export default function useConcerns(monitor, onLeave) {
         icon: "wrench-outline",
         title: t(`concern.${code}.remedy`),
         detail: t(`concern.${code}.help`),
-        onPress: () => mend(code),
+        onPress: () => mend(code, other),
       },
     }),
   );

@@ -1,5 +1,9 @@
 import { otherWithSame } from "@/src/utils/monitors/matching";
-import { isOnOtherSubnet } from "@/src/utils/network/address";
+import {
+  isOnOtherSubnet,
+  LOCAL_BROADCAST,
+  wakeAddressReaches,
+} from "@/src/utils/network/address";
 import { DAY_MS } from "@/src/utils/time/format";
 
 const WEEK_MS = 7 * DAY_MS;
@@ -14,13 +18,14 @@ export function otherSubnetTest(network) {
 export const standbyModeOf = (finding) =>
   finding?.status === "standby" ? "active" : finding?.standbyMode;
 
-/** Why a monitor could not be started once it is off: "noMac", "otherSubnet" or null. */
+/** Why a monitor may not start once it is off: "noMac", "wrongWakeAddress", "otherSubnet" or null. */
 export function wakeObstacle(monitor, finding, { onOtherSubnet }) {
   if (standbyModeOf(finding) === "active") return null;
   if (!monitor.mac) return "noMac";
-  return !monitor.wakeAddress && onOtherSubnet(monitor.host)
-    ? "otherSubnet"
-    : null;
+  const { host, wakeAddress } = monitor;
+  if (wakeAddress && wakeAddress !== LOCAL_BROADCAST)
+    return wakeAddressReaches(wakeAddress, host) ? null : "wrongWakeAddress";
+  return onOtherSubnet(host) ? "otherSubnet" : null;
 }
 
 /**
@@ -36,7 +41,7 @@ export function concernsOf(monitor, finding, site) {
       { mac: finding.otherMac },
       site.monitors,
     );
-    concerns.push({ code: "otherPanel", other });
+    concerns.push({ code: other ? "savedPanel" : "otherPanel", other });
   }
   const silentFrom = finding?.answeredAt ?? finding?.silentSince;
   if (silentFrom && finding.at - silentFrom >= WEEK_MS)
@@ -49,7 +54,10 @@ export function concernsOf(monitor, finding, site) {
 
   // A phone is often on another subnet than all the monitors, so that alone marks none of them.
   const obstacle = wakeObstacle(monitor, finding, site);
-  if (obstacle === "noMac" || (obstacle && standbyModeOf(finding) === "eco"))
+  if (
+    obstacle &&
+    (obstacle !== "otherSubnet" || standbyModeOf(finding) === "eco")
+  )
     concerns.push({ code: obstacle });
   return concerns;
 }

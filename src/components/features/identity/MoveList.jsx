@@ -15,7 +15,7 @@ import { findClashes } from "@/src/utils/monitors/moves";
 const ROWS_AT_A_TIME = 60;
 const CLASHES_NAMED = 5;
 
-/** Each move with its tick, what the ticked ones would leave on one address, and the confirmation. */
+/** What the moves would leave on one address, the confirmation, and then each move with its tick, as they may be many. */
 export default function MoveList({ onClose }) {
   const { t } = useTranslation();
   const monitors = useSavedStore((saved) => saved.monitors);
@@ -51,25 +51,6 @@ export default function MoveList({ onClose }) {
   return (
     <>
       <Paragraph>{t("identity.fixHelp")}</Paragraph>
-      <Card ruled>
-        {moves.slice(0, rows).map((move) => (
-          <CardRow
-            key={move.monitor.id}
-            role="checkbox"
-            title={move.monitor.name}
-            detail={detailOf(move)}
-            danger={arrivals.has(move.monitor.id)}
-            checked={!unticked[move.monitor.id]}
-            onPress={() => toggle(move.monitor)}
-          />
-        ))}
-        {moves.length > rows && (
-          <CardRow
-            title={t("identity.more", { number: moves.length - rows })}
-            onPress={() => setRows(rows + ROWS_AT_A_TIME)}
-          />
-        )}
-      </Card>
       {clashes.length > 0 && (
         <Banner
           tone="busy"
@@ -95,6 +76,25 @@ export default function MoveList({ onClose }) {
           onPress={confirm}
         />
       </ButtonRow>
+      <Card ruled>
+        {moves.slice(0, rows).map((move) => (
+          <CardRow
+            key={move.monitor.id}
+            role="checkbox"
+            title={move.monitor.name}
+            detail={detailOf(move)}
+            danger={arrivals.has(move.monitor.id)}
+            checked={!unticked[move.monitor.id]}
+            onPress={() => toggle(move.monitor)}
+          />
+        ))}
+        {moves.length > rows && (
+          <CardRow
+            title={t("identity.more", { number: moves.length - rows })}
+            onPress={() => setRows(rows + ROWS_AT_A_TIME)}
+          />
+        )}
+      </Card>
     </>
   );
 }

@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import FixAddressesSheet from "@/src/components/features/identity/FixAddressesSheet";
 import DeleteSheet from "@/src/components/features/list/DeleteSheet";
 import ShareSheet from "@/src/components/features/sharing/ShareSheet";
 import Sheet from "@/src/components/layout/Sheet";
@@ -15,13 +16,19 @@ import { reviseMonitors } from "@/src/store/monitorActions";
 export default function MonitorMenu({ monitor, several, onClose }) {
   const { t } = useTranslation();
   const [step, setStep] = useState("menu");
-  const concerns = useConcerns(monitor, onClose);
+  const [otherMac, setOtherMac] = useState(null);
+  const concerns = useConcerns(monitor, {
+    onLeave: onClose,
+    onFix: setOtherMac,
+  });
   const links = useMonitorLinks(monitor.id, {
     onLeave: onClose,
     onShare: () => setStep("share"),
   });
   const { id, name, note, starred } = monitor;
 
+  if (otherMac)
+    return <FixAddressesSheet otherMac={otherMac} onClose={onClose} />;
   if (step === "share")
     return <ShareSheet monitor={monitor} onClose={onClose} />;
   if (step === "delete")

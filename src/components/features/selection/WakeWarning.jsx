@@ -6,9 +6,9 @@ import useSite from "@/src/hooks/list/useSite";
 import { findingOf, useFindingStore } from "@/src/store/findingStore";
 import { wakeObstacle } from "@/src/utils/monitors/concerns";
 
-const OBSTACLES = ["noMac", "otherSubnet"];
+const OBSTACLES = ["noMac", "wrongWakeAddress", "otherSubnet"];
 
-/** Names those of `monitors` that could not be started again once they are off. */
+/** Names those of `monitors` that may not start again once they are off. */
 export default function WakeWarning({ monitors }) {
   const { t } = useTranslation();
   const { names } = useListWording();
