@@ -4,7 +4,9 @@ const { IPv4 } = ipaddr;
 
 const INVISIBLE = /[\u200B-\u200F\u202A-\u202E\u2060]/g;
 
-const visible = (text) => text.normalize("NFKC").replace(INVISIBLE, "");
+// Most text is ASCII, and an import asks about every cell.
+const visible = (text) =>
+  /[^ -~]/.test(text) ? text.normalize("NFKC").replace(INVISIBLE, "") : text;
 
 /** Drops spaces and the invisible marks that come along with pasted text. */
 export const squeeze = (text) => visible(text).replace(/\s/g, "");
