@@ -15,13 +15,11 @@ test("the preview says why nothing is ticked, and one tap takes the file's names
     `Art,${two.host},${two.mac}\nMusic,${four.host},${four.mac}\nlaptop,192.168.1.200,02005e770001`,
   );
   await app.expectText("so none is ticked", "1 new row starts unticked");
-  await page.screenshot({ path: "/tmp/mender-shots/5.png" });
   expect(await axeFindings(page)).toEqual([]);
   expect(await overflowing(app.surface)).toEqual([]);
 
   await app.tap("Use the file’s names", "Keep the saved names");
   await expect(app.button("Import 0 monitors")).toBeDisabled();
-  await page.screenshot({ path: "/tmp/mender-shots/6.png" });
   await app.tap("Use the file’s names", "Import 2 monitors");
   await expect(app.row(".*")).toHaveText([/Art/, /Music/]);
 });

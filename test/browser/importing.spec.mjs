@@ -26,16 +26,16 @@ Annex;Room 4;192.168.1.40;moved
 ;Gym;192.168.1.300;
 ;Attic;192.168.1.71;`);
   await app.expectText(
-    "1 wrong · 1 conflict · 1 changed · 2 new · 1 unchanged · 1 skipped · 2 with no MAC",
+    "1 wrong · 2 conflicts · 1 changed · 1 new · 1 unchanged · 1 skipped · 1 with no MAC",
     "Skipped · line 1",
     "Wrong · line 7",
     "IP address “192.168.1.300”: Invalid IP address",
-    "Room 2 has this address too.",
+    "Name: from Room 2 to Hall",
     "Group: from Main building to Annex",
   );
   await expect(app.checkbox(/^Lab 1/)).not.toBeChecked();
   await app.checkbox(/^Lab 1/).click();
-  await app.checkbox(/^Hall/).click();
+  await app.checkbox(/^Attic/).click();
   expect((await phone.stored()).monitors).toEqual(before);
 
   await app.tap("Import 3 monitors");

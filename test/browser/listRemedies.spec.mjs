@@ -39,7 +39,6 @@ test("a wake address is set only where it can reach, and the others are named", 
   await app.fill({ "Wake address": "192.168.20.255" });
   await app.expectText("cannot reach 1 monitor", "Left unchanged: Gym");
   expect(await axeFindings(page)).toEqual([]);
-  await page.screenshot({ path: "/tmp/mender-shots/1.png" });
   await app.tap("Set for 1 monitor");
   await app.expectText("Wake address changed for 1 monitor");
   expect((await phone.stored()).monitors).toMatchObject([
@@ -80,7 +79,6 @@ test("many totals and the selection's buttons keep to one row each in German, an
   const buttons = app.button(/./).filter({ hasText: /schalten|Mehr/ });
   await expect(buttons).toHaveCount(3);
   expect(await topsOf(buttons)).toHaveLength(1);
-  await page.screenshot({ path: "/tmp/mender-shots/2.png" });
   expect(await axeFindings(page)).toEqual([]);
   expect(await overflowing(app.surface)).toEqual([]);
 });
@@ -123,7 +121,6 @@ test("To look at leads to Fix addresses, whose button is in sight above many mov
   await app.text("Gives each room the address").first().click();
   await expect(app.button("Change 11 addresses")).toBeInViewport({ ratio: 1 });
   expect(await axeFindings(page)).toEqual([]);
-  await page.screenshot({ path: "/tmp/mender-shots/3.png" });
   await app.tap("Change 11 addresses");
   await expect(app.switch("0 to look at")).toBeChecked();
 });
@@ -138,7 +135,6 @@ test("a run's results offer Fix addresses, and the retried rows stay first", asy
   await app.tap("Select", "Select all", "Power off", "Power off");
   await app.expectText("1 of 12 done", "11 monitors answered");
   expect(await axeFindings(page)).toEqual([]);
-  await page.screenshot({ path: "/tmp/mender-shots/4.png" });
   await app.tap("Fix addresses", "Change 11 addresses", "Retry failed");
   await app.expectText("12 of 12 done");
   await expect(app.button(/^Room/).first()).toContainText("Room 2");
@@ -155,6 +151,6 @@ test("one Undo brings back two deletes", async ({ app, phone }) => {
     "Delete",
   );
   await app.expectText("2 monitors deleted.");
-  await app.tap("Undo");
+  await page.getByRole("button", { name: "Undo" }).click();
   await expect(app.row(".*")).toHaveCount(3);
 });
