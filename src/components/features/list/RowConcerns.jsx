@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 
 import Glyph from "@/src/components/ui/Glyph";
@@ -5,7 +6,7 @@ import Words from "@/src/components/ui/Words";
 import useConcerns from "@/src/hooks/list/useConcerns";
 
 /** Why a monitor is among those to look at. */
-export default function RowConcerns({ monitor }) {
+export default memo(function RowConcerns({ monitor }) {
   return useConcerns(monitor).map(({ reason }) => (
     <View key={reason} style={styles.line}>
       <Glyph name="alert-outline" size={15} tone="busy" />
@@ -14,7 +15,7 @@ export default function RowConcerns({ monitor }) {
       </Words>
     </View>
   ));
-}
+});
 
 const styles = StyleSheet.create({
   line: { flexDirection: "row", alignItems: "center", gap: 4 },

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -15,7 +16,7 @@ import { MINUTE_MS } from "@/src/utils/time/format";
 const FRESH_MS = 15 * MINUTE_MS;
 
 /** The active monitor's connection, and what was last found of one of `several`, or else when it was last used. */
-export default function RowStatus({ monitor, several }) {
+export default memo(function RowStatus({ monitor, several }) {
   const { t } = useTranslation();
   const say = useWording();
   const { age } = useListWording();
@@ -55,7 +56,7 @@ export default function RowStatus({ monitor, several }) {
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   line: { flexDirection: "row", flexWrap: "wrap", columnGap: 10, rowGap: 2 },
