@@ -1,15 +1,13 @@
 import { getStringAsync } from "expo-clipboard";
 import { useState } from "react";
 
+import { reportBug } from "@/src/store/bugStore";
 import { pickFile, saveImport } from "@/src/store/inventoryActions";
-import { tellProblem } from "@/src/store/noticeStore";
 import { useSavedStore } from "@/src/store/savedStore";
+import { nextFrame } from "@/src/utils/async/waits";
 import InventoryError from "@/src/utils/inventory/InventoryError";
 import { openFile } from "@/src/utils/inventory/openFile";
 import { previewImport } from "@/src/utils/inventory/previewImport";
-
-const nextFrame = () =>
-  new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
 
 /** A fresh preview. A row that does what it did in the `earlier` one keeps the tick that it had. */
 function previewOf(source, answers = {}, earlier = null) {
@@ -41,10 +39,8 @@ export default function useImport() {
       await nextFrame();
       setState(await work());
     } catch (error) {
-      if (error instanceof InventoryError)
-        return setState({ problem: error.problem });
-      tellProblem("unexpected");
-      throw error;
+      if (error instanceof InventoryError) setState({ problem: error.problem });
+      else reportBug(error);
     } finally {
       setBusy(false);
     }

@@ -1,5 +1,7 @@
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
+import { GAP } from "@/constants/metrics";
 import Banner from "@/src/components/ui/Banner";
 import PillButton from "@/src/components/ui/PillButton";
 import Words from "@/src/components/ui/Words";
@@ -8,8 +10,11 @@ import { canBeTicked } from "@/src/utils/inventory/previewImport";
 import { MAX_MONITORS } from "@/src/utils/monitors/record";
 
 function whyNoneIsTicked({ isMixed, rows, settings }) {
-  if (isMixed) return "mixed";
-  return [...rows, ...settings].some(canBeTicked) ? "waiting" : "nothing";
+  const offered = [...rows, ...settings].filter(canBeTicked);
+  if (offered.length === 0) return "nothing";
+  return isMixed && offered.every(({ kind }) => kind === "new")
+    ? "mixed"
+    : "waiting";
 }
 
 /** Saves what is ticked, or says what stands in the way. */
@@ -29,7 +34,7 @@ export default function ConfirmButton({ preview, ticked, onConfirm }) {
   return (
     <>
       {ticked.size === 0 && (
-        <Words size="small" weight="regular" centred>
+        <Words size="small" weight="regular" centred style={styles.reason}>
           {t(`importing.noneTicked.${whyNoneIsTicked(preview)}`)}
         </Words>
       )}
@@ -46,3 +51,5 @@ export default function ConfirmButton({ preview, ticked, onConfirm }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({ reason: { marginBottom: GAP } });
