@@ -140,7 +140,7 @@ test("a run's results offer Fix addresses, and the retried rows stay first", asy
   await expect(app.button(/^Room/).first()).toContainText("Room 2");
 });
 
-test("one Undo brings back two deletes", async ({ app, phone }) => {
+test("one Undo brings back two deletes", async ({ app, page, phone }) => {
   await phone.open({ monitors: ["Room 1", "Room 2", "Room 3"] });
   await app.tap(
     "Options for Room 1",
