@@ -119,11 +119,11 @@ test("input names are copied, and a wake address is set and taken away, for the 
 
   await forScience("Set wake address", "Set for 2 monitors");
   await app.expectText("Invalid IP address.");
-  await app.fill({ "Wake address": "192.168.020.255" });
+  await app.fill({ "Wake address": "192.168.001.255" });
   await app.tap("Set for 2 monitors");
   await expect
     .poll(() => stored("wakeAddress"))
-    .toEqual([null, null, "192.168.20.255", "192.168.20.255"]);
+    .toEqual([null, null, "192.168.1.255", "192.168.1.255"]);
 
   await forScience("Set wake address", "Leave 2 monitors with no wake address");
   await expect.poll(() => stored("wakeAddress")).toEqual(Array(4).fill(null));
