@@ -100,8 +100,8 @@ export default function Sheet({
                     />
                   </View>
                 )}
-                {children}
                 <SheetFailure />
+                {children}
               </View>
             </BottomSheetScrollView>
           </BottomSheet>

@@ -29,10 +29,18 @@ function cached(read) {
   };
 }
 
-const sortKeysOf = cached(({ name, group }) => ({
-  name: sortKey(name),
-  // Monitors with no group come last.
-  group: group ? `0${sortKey(group)}` : "1",
+// Many monitors share a group. Those with none come last.
+const groupKeys = new Map([[null, "1"]]);
+
+function groupKey(group = null) {
+  if (!groupKeys.has(group)) groupKeys.set(group, `0${sortKey(group)}`);
+  return groupKeys.get(group);
+}
+
+const sortKeysOf = cached((monitor) => ({
+  monitor,
+  name: sortKey(monitor.name),
+  group: groupKey(monitor.group),
 }));
 
 const indexOf = cached(({ name, group, note, mac }) => {
@@ -46,10 +54,10 @@ const indexOf = cached(({ name, group, note, mac }) => {
 
 /** By group, then by name. */
 export const inListOrder = (monitors) =>
-  [...monitors].sort((first, second) => {
-    const [a, b] = [sortKeysOf(first), sortKeysOf(second)];
-    return compare(a.group, b.group) || compare(a.name, b.name);
-  });
+  monitors
+    .map(sortKeysOf)
+    .sort((a, b) => compare(a.group, b.group) || compare(a.name, b.name))
+    .map(({ monitor }) => monitor);
 
 /** The starred first, then the most recently used, then those never used in list order. */
 export const inRecentOrder = (monitors) =>
