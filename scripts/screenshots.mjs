@@ -22,7 +22,7 @@ const check = { taps: ["Check all"], shows: "Checked" };
 const PICTURES = {
   phone: [
     lesson,
-    { active: "Library", taps: ["Power on"], shows: "attempt 3 of 20" },
+    { active: "Library", shows: "seems to be off" },
     { ...lesson, appearance: "light", taps: ["More settings"] },
     check,
   ],

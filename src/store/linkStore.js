@@ -20,6 +20,9 @@ export const noteAnswer = () =>
     opened: { ...opened, answered: true },
   }));
 
+/** A newer link may have come since, and its question stays. */
+export const noteOpened = () => useLinkStore.setState({ savedId: null });
+
 export const forgetCard = () => useLinkStore.setState({ opened: null });
 
 function follow(card) {

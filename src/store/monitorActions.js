@@ -115,16 +115,18 @@ export async function deleteMonitors(ids) {
   return outcome;
 }
 
-export function markUsed(id) {
-  const lastUsedAt = new Date().toISOString();
-  return remember((data) =>
+export const markActive = (id) =>
+  remember((data) =>
     findMonitor(id, data)
-      ? {
-          monitors: data.monitors.map((each) =>
-            each.id === id ? { ...each, lastUsedAt } : each,
-          ),
-          prefs: { ...data.prefs, activeMonitorId: id },
-        }
+      ? { prefs: { ...data.prefs, activeMonitorId: id } }
       : {},
   );
+
+export function markUsed(id, time) {
+  const lastUsedAt = new Date(time).toISOString();
+  return remember(({ monitors }) => ({
+    monitors: monitors.map((each) =>
+      each.id === id ? { ...each, lastUsedAt } : each,
+    ),
+  }));
 }

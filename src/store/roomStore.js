@@ -18,19 +18,12 @@ export const useRoomStore = create(() => ({ inDoubt: false, presentAt: null }));
 
 const activeMonitor = () => useSessionStore.getState().monitor;
 
-const notePresence = () =>
-  useRoomStore.setState({ inDoubt: false, presentAt: Date.now() });
-
-let markTimer = null;
-
 /** The user is in the active monitor's room. */
 export function confirmRoom() {
-  notePresence();
-  clearTimeout(markTimer);
-  const id = activeMonitor()?.id;
-  if (!id) return;
-  remember(({ prefs }) => ({ prefs: { ...prefs, activeMonitorId: id } }));
-  markTimer = setTimeout(() => markUsed(id), MARK_AFTER_MS);
+  const [id, presentAt] = [activeMonitor()?.id, Date.now()];
+  useRoomStore.setState({ inDoubt: false, presentAt });
+  markActive(id);
+  setTimeout(() => markUsed(id, presentAt), MARK_AFTER_MS);
 }
 
 /** The user has picked this monitor. */
@@ -60,7 +53,6 @@ export function reconsiderRoom() {
 /** Time away is counted from leaving the app. */
 export function leaveRoom() {
   if (!activeMonitor() || useRoomStore.getState().inDoubt) return;
-  notePresence();
-  clearTimeout(markTimer);
-  markUsed(activeMonitor().id);
+  useRoomStore.setState({ presentAt: Date.now() });
+  markUsed(activeMonitor().id, Date.now());
 }

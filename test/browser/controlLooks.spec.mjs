@@ -106,7 +106,7 @@ for (const language of ["en", "de", "fr", "es"])
   }) => {
     const { common, control, inputs, keys, presets, settings } = createRequire(
       import.meta.url,
-    )(`../../src/locales/${language}/control.json`);
+    )(`../../src/locales/${language}.json`);
     await page.setViewportSize(SIZES.small);
     await phone.open({ active: "Room 4", prefs: { language } });
     await app.expectText(/^70$/);

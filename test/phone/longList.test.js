@@ -20,7 +20,7 @@ jest.mock("@/src/components/features/list/RowStatus", () => {
   const real = jest.requireActual("@/src/components/features/list/RowStatus");
   return function WatchedRowStatus(props) {
     mockDrawn.add(props.monitor.id);
-    return real.default(props);
+    return real.default.type(props);
   };
 });
 

@@ -5,7 +5,7 @@ import OfferSheet from "@/src/components/features/sharing/OfferSheet";
 import Sheet from "@/src/components/layout/Sheet";
 import Banner from "@/src/components/ui/Banner";
 import useOpenMonitor from "@/src/hooks/navigation/useOpenMonitor";
-import { dismissLink, useLinkStore } from "@/src/store/linkStore";
+import { dismissLink, noteOpened, useLinkStore } from "@/src/store/linkStore";
 import { monitorLink } from "@/src/utils/inventory/link";
 
 /** Acts on the link that the app was opened with. */
@@ -16,7 +16,7 @@ export default function IncomingLink() {
 
   useEffect(() => {
     if (!savedId) return;
-    dismissLink();
+    noteOpened();
     open(savedId);
   }, [savedId, open]);
 
