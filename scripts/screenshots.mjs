@@ -17,7 +17,7 @@ const PRESETS = [
 ].map((preset) => ({ id: preset.name, inputName: null, ...preset }));
 
 const lesson = { active: "Room 4", shows: "Connected" };
-const check = { taps: ["Check all"], shows: "Checked" };
+const check = { taps: ["Check all"], shows: "Checked today" };
 
 const PICTURES = {
   phone: [

@@ -1,8 +1,8 @@
 import { create } from "zustand";
 
 import { stopSelecting } from "@/src/store/listStore";
-import { markUsed } from "@/src/store/monitorActions";
-import { remember, useSavedStore } from "@/src/store/savedStore";
+import { markActive, markUsed } from "@/src/store/monitorActions";
+import { useSavedStore } from "@/src/store/savedStore";
 import { activate, reconnect, useSessionStore } from "@/src/store/sessionStore";
 
 const AWAY_MS = 30 * 60_000;
