@@ -21,7 +21,7 @@ import {
   refreshSession,
   useSessionStore,
 } from "@/src/store/sessionStore";
-import { cancelTask, resumeTask } from "@/src/store/taskStore";
+import { cancelTaskOfOtherRoom, resumeTask } from "@/src/store/taskStore";
 import { idAndAddressOf } from "@/src/utils/network/address";
 
 /** Calls each reaction with the new and the old value, when what `pick` gives of a store changes. */
@@ -51,7 +51,7 @@ export function startReactions({ services, registry }) {
   return [
     onChange(useSavedStore, ({ monitors }) => monitors, refreshSession, unlearnEdited, fitListModes),
 
-    onChange(useSessionStore, ({ monitor }) => idAndAddressOf(monitor), cancelTask),
+    onChange(useSessionStore, ({ monitor }) => idAndAddressOf(monitor), cancelTaskOfOtherRoom),
     // Leaving a Wi-Fi that has no internet fires no event.
     onTrue(useSessionStore, ({ lastError }) => lastError === "offline", refreshNetwork),
 

@@ -10,6 +10,7 @@ import { enterRoom, reconsiderRoom } from "@/src/store/roomStore";
 import { runtime } from "@/src/store/runtime";
 import { useSavedStore } from "@/src/store/savedStore";
 import { activate } from "@/src/store/sessionStore";
+import { cancelTaskOfOtherRoom } from "@/src/store/taskStore";
 import SavedData from "@/src/utils/storage/SavedData";
 
 /** Loads what is saved and connects to the last monitor. Resolves to a function that stops it all. */
@@ -30,6 +31,7 @@ export async function startApp(services) {
   const { savedId } = useLinkStore.getState();
   if (savedId) enterRoom(savedId);
   else activate(useSavedStore.getState().prefs.activeMonitorId);
+  cancelTaskOfOtherRoom();
   reconsiderRoom();
 
   // Nothing reacts to opening and closing the session here, so a task outlives a recreated activity.

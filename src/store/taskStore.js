@@ -7,6 +7,7 @@ import { obstacle, refreshNetwork } from "@/src/store/phoneStore";
 import { runtime } from "@/src/store/runtime";
 import { useSessionStore } from "@/src/store/sessionStore";
 import { now } from "@/src/utils/async/clock";
+import { idAndAddressOf } from "@/src/utils/network/address";
 
 // Any later, the lesson may have begun.
 const RESUME_WITHIN_MS = 90_000;
@@ -15,6 +16,8 @@ const wasStoppedByPhone = hasCode("interrupted", "networkLost", "offline");
 
 const NO_TASK = {
   action: null,
+  // The id and address of the monitor that was active at the tap.
+  room: null,
   startedAt: null,
   progress: null,
   // What has gone out so far, which the runner notes and a resumed run goes on from.
@@ -30,10 +33,15 @@ export const isUnderWay = ({ action, error }) => action !== null && !error;
 let controller = null;
 
 const activeMonitor = () => useSessionStore.getState().monitor;
+const activeRoom = () => idAndAddressOf(activeMonitor());
 
 export function cancelTask() {
   controller?.abort();
   useTaskStore.setState(NO_TASK);
+}
+
+export function cancelTaskOfOtherRoom() {
+  if (useTaskStore.getState().room !== activeRoom()) cancelTask();
 }
 
 async function run() {
@@ -58,7 +66,8 @@ async function run() {
 }
 
 export function startTask(action) {
-  useTaskStore.setState({ ...NO_TASK, action, startedAt: now(), sent: {} });
+  const task = { action, room: activeRoom(), startedAt: now(), sent: {} };
+  useTaskStore.setState({ ...NO_TASK, ...task });
   return run();
 }
 

@@ -8,6 +8,7 @@ import {
   runOnGroup,
   useGroupRunStore,
 } from "@/src/store/groupStore";
+import { markActive } from "@/src/store/monitorActions";
 import { useNoticeStore } from "@/src/store/noticeStore";
 import { findMonitor } from "@/src/store/savedStore";
 import { activate, useSessionStore, watchKeys } from "@/src/store/sessionStore";
@@ -85,6 +86,7 @@ export default class RunningApp {
   }
 
   async open(index = 0, thenMs = 1000) {
+    markActive(this.ids[index]);
     activate(this.ids[index]);
     if (thenMs) await wait(thenMs);
   }

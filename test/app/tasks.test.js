@@ -2,6 +2,7 @@ import { commandLogOf } from "@/src/store/commandLog";
 import { useDetailsStore } from "@/src/store/findingStore";
 import { checkAll } from "@/src/store/groupStore";
 import { fixAddresses, knownMoves } from "@/src/store/identityActions";
+import { markActive } from "@/src/store/monitorActions";
 import { setValue } from "@/src/store/sessionStore";
 import { startTask } from "@/src/store/taskStore";
 
@@ -120,6 +121,21 @@ describe("a preset on a pocketed phone", () => {
         expect(panel.values).toMatchObject(LESSON);
       }),
   );
+
+  test("is dropped when the recreated activity opens on another room", () =>
+    RunningApp.with([BOOTING, {}], async (app) => {
+      await app.open();
+      startTask(PRESET);
+      await wait(1000);
+      app.background();
+      markActive(app.ids[1]);
+      await wait(10_000);
+      await app.restart();
+      await wait(30_000);
+      expect(app.control.monitor.id).toBe(app.ids[1]);
+      expect(changesOf(app.panels[1])).toEqual([]);
+      expect(app.task.action).toBeNull();
+    }));
 
   test("only offers to on a later one", () =>
     pocketed(64_000, (app, panel) => {
