@@ -1,24 +1,15 @@
 import { checkAll } from "@/src/store/groupStore";
 import { runOnOne } from "@/src/store/longWork";
-import { reconnect, setValue, useSessionStore } from "@/src/store/sessionStore";
+import { reconnect, setValue } from "@/src/store/sessionStore";
 
 import { finish, until, wait } from "../monitor/clock";
 import { changesOf, forAWhile, truthOf, whenSent } from "../monitor/support";
 import RunningApp from "./RunningApp";
+import shownDuring from "./shownDuring";
 
 const OTHER_MAC = "AA:BB:CC:DD:EE:00";
 
 const untilConnected = (app) => until(() => app.control.status === "connected");
-
-/** Each value in turn that `pick` gives of Control, while `work` runs. */
-async function shownDuring(pick, work) {
-  const shown = [pick(useSessionStore.getState())];
-  const stop = useSessionStore.subscribe((control) => {
-    if (pick(control) !== shown.at(-1)) shown.push(pick(control));
-  });
-  await work().finally(stop);
-  return shown;
-}
 
 describe.each([0, 1300, 2900, 4700, 200_000])("with no tap, %d ms on", (ms) => {
   const connectsWithin = (limitMs, room, end) =>
@@ -64,6 +55,18 @@ test("looks at a device that takes the connection and fails come 5, 10, 20, then
     expect(times.map((ms) => Math.round(ms / 1000))).toEqual([
       0, 0, 5, 15, 35, 65, 95,
     ]);
+  }));
+
+test("after a failure in mid-read, Control's values are read before those that nobody sees", () =>
+  RunningApp.with([{}], async (app, panel) => {
+    let failures = 1;
+    whenSent(panel, "~00125 1", () => {
+      if (failures-- > 0) forAWhile(panel, 6000, { silent: true });
+    });
+    await app.open(0, 5000);
+    expect(app.control.values.input).toBeNull();
+    await until(() => app.control.values.input !== null);
+    expect(app.control.values.contrast).toBeNull();
   }));
 
 test("Wi-Fi that returns before it carries traffic connects within 6 s of that", () =>
@@ -198,61 +201,4 @@ describe("a query that is missed twice", () => {
         expect(changesOf(panel)).toEqual([]);
       },
     ));
-});
-
-describe("only the true value, or none, is shown", () => {
-  const values = { volume: 35, brightness: 10, contrast: 35, input: "android" };
-
-  const expectOnlyTruth = (room, disturb) =>
-    RunningApp.with([{ values, ...room }], async (app, panel) => {
-      disturb?.(panel);
-      const truth = truthOf(panel);
-      const untruths = await shownDuring(
-        (control) =>
-          Object.keys(truth)
-            .filter((key) => ![null, truth[key]].includes(control.values[key]))
-            .map((key) => `${key} ${control.values[key]}`)
-            .join(),
-        () => app.open(0, 60_000),
-      );
-      expect(untruths).toEqual([""]);
-      expect(app.control.values).toMatchObject(truth);
-    });
-
-  test.each(
-    [124, 121, 120, 356, 125, 363, 555, 126].flatMap((opcode) =>
-      [1550, 1700, 2500].map((ms) => [opcode, ms]),
-    ),
-  )(
-    "when the reply to %d takes %d ms and lands on the next socket",
-    (opcode, lateMs) =>
-      expectOnlyTruth({ faults: { lateReplies: true } }, (panel) => {
-        let delays = 1;
-        whenSent(panel, `~00${opcode} 1`, () => {
-          if (delays-- > 0) panel.replyMs = lateMs;
-          setTimeout(() => (panel.replyMs = 30));
-        });
-      }),
-  );
-
-  test.each([
-    { duplicate: true },
-    { duplicate: true, ending: "none" },
-    { duplicate: true, duplicateMs: 5 },
-    { duplicate: true, duplicateMs: 25 },
-    { duplicate: true, duplicateMs: 150 },
-    { ending: "none", splitMs: 150 },
-    { ending: "none", splitMs: 600 },
-    { ending: "none", splitMs: 400, numbers: "padded" },
-  ])("with %j", (faults) => expectOnlyTruth({ faults }));
-
-  test.each([150, 400, 1000])(
-    "when only OK3 and 5 come %d ms apart, with no line ending",
-    (splitMs) =>
-      expectOnlyTruth({ faults: { ending: "none" } }, (panel) =>
-        panel.on("command", ({ opcode }) =>
-          panel.setFaults({ splitMs: opcode === "121" ? splitMs : 0 }),
-        ),
-      ),
-  );
 });

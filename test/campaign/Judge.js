@@ -139,7 +139,10 @@ export default class Judge {
 
   /** Whether something other than a fault may still keep Control from the truth. */
   get isChanging() {
-    return this.#running > 0 || Date.now() - this.#changedAt < 15_000;
+    const [first, second] = this.#app.panels;
+    // A panel that goes off behind another's address takes connections and is silent, like a faulty one.
+    const settleMs = first.host === second.host ? 35_000 : 15_000;
+    return this.#running > 0 || Date.now() - this.#changedAt < settleMs;
   }
 
   /** What Control should show now, but for a query that the panel has never answered. */

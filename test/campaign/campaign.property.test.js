@@ -6,6 +6,9 @@ import { seeded } from "../monitor/properties";
 import Judge from "./Judge";
 import { rooms, steps } from "./scripts";
 
+// Control's values after a failure are each read more than once before they are believed.
+const REPLIES_TO_CATCH_UP = 25;
+
 async function play(app, script) {
   const judge = new Judge(app);
   try {
@@ -16,7 +19,8 @@ async function play(app, script) {
     judge.recover();
     judge.setWifi(true);
     await judge.setInFront(true);
-    await wait(35_000);
+    const replyMs = Math.max(...app.panels.map((panel) => panel.replyMs));
+    await wait(35_000 + REPLIES_TO_CATCH_UP * replyMs);
     await until(() => !judge.isChanging, 300_000);
 
     expect([...new Set(judge.untruths)]).toEqual([]);

@@ -69,7 +69,7 @@ export default class ReadSchedule {
     const mayRead = (key) =>
       key === "power" ||
       (!power.isOff && (!isOtherPanel || IDENTITY_KEYS.includes(key)));
-    const unread = [...this.#unread].find(mayRead);
+    const unread = this.#unreadKey(mayRead);
     if (unread) return { key: unread, at: 0, poll: false };
 
     this.#round = this.#round.filter(mayRead);
@@ -86,6 +86,14 @@ export default class ReadSchedule {
     this.#lastKey = key;
     this.#unread.delete(key);
     this.#round = this.#round.filter((other) => other !== key);
+  }
+
+  /** A value that is missing on screen does not wait for those that nobody sees. */
+  #unreadKey(mayRead) {
+    const unread = [...this.#unread].filter(mayRead);
+    const isMissed = (key) =>
+      this.#watched.includes(key) && !(key in this.#panel.values.read);
+    return unread.find(isMissed) ?? unread[0];
   }
 
   #planRound(mayRead) {
