@@ -1,9 +1,7 @@
-import SavedData from "@/src/utils/storage/SavedData";
-
 import RELEASE_1_0_0 from "./fixtures/stored-1.0.0.json";
+import RELEASE_1_1_0 from "./fixtures/stored-1.1.0.json";
+import { MONITORS, phoneWith, PREFS, rewriting } from "./storedDocuments";
 
-const MONITORS = "boardwand.monitors";
-const PREFS = "boardwand.prefs";
 const [SALLE, ROOM_4] = RELEASE_1_0_0[MONITORS].monitors.map((monitor) => ({
   ...monitor,
   note: null,
@@ -11,49 +9,10 @@ const [SALLE, ROOM_4] = RELEASE_1_0_0[MONITORS].monitors.map((monitor) => ({
   finding: null,
 }));
 
-/** A phone whose storage holds these documents, or raw text, and can be made to fail. */
-function phoneWith(documents) {
-  const phone = { state: {}, writes: 0, failing: null, items: {} };
-  for (const [key, value] of Object.entries(documents)) {
-    phone.items[key] =
-      typeof value === "string" ? value : JSON.stringify(value);
-  }
-  const storage = {
-    async getItem(key) {
-      if (phone.failing === "reads") throw new Error("database is locked");
-      return phone.items[key] ?? null;
-    },
-    async multiSet(entries) {
-      if (phone.failing === "writes") throw new Error("disk is full");
-      phone.writes += 1;
-      Object.assign(phone.items, Object.fromEntries(entries));
-    },
-  };
-  phone.data = new SavedData(storage, (state) =>
-    Object.assign(phone.state, state),
-  );
-  phone.stored = (key) => JSON.parse(phone.items[key]);
-  phone.afterRestart = async () => {
-    const restarted = phoneWith(phone.items);
-    await restarted.data.load();
-    return restarted.state;
-  };
-  phone.setAside = () =>
-    Object.keys(phone.items)
-      .filter((key) => key.includes(".damaged."))
-      .map((key) => phone.items[key]);
-  return phone;
-}
-
 const listOf = (...monitors) => ({ [MONITORS]: { version: 1, monitors } });
 const adding =
   (monitor) =>
   ({ monitors }) => ({ monitors: [...monitors, monitor] });
-const rewriting = ({ monitors, prefs }) => ({
-  monitors: [...monitors],
-  prefs: { ...prefs },
-});
-
 test("what 1.0.0 stored opens whole, also once it is written back in one transaction", async () => {
   const phone = phoneWith(RELEASE_1_0_0);
   await phone.data.load();
@@ -68,6 +27,19 @@ test("what 1.0.0 stored opens whole, also once it is written back in one transac
   await phone.data.update(rewriting);
   expect(await phone.afterRestart()).toEqual(whole);
   expect(phone.writes).toBe(1);
+});
+
+test("what 1.1.0 stored opens whole, and is written back as it was", async () => {
+  const phone = phoneWith(RELEASE_1_1_0);
+  await phone.data.load();
+  const { version, ...prefs } = RELEASE_1_1_0[PREFS];
+  const { monitors } = RELEASE_1_1_0[MONITORS];
+  expect(phone.state).toMatchObject({ monitors, prefs, trouble: null });
+
+  await phone.data.update(rewriting);
+  expect(phone.writes).toBe(1);
+  for (const key of [MONITORS, PREFS])
+    expect(phone.stored(key)).toEqual(RELEASE_1_1_0[key]);
 });
 
 test("defaults are left out", async () => {
