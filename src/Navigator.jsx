@@ -5,6 +5,7 @@ import { useState } from "react";
 import MonitorList from "@/src/components/features/list/MonitorList";
 import Interruptions from "@/src/components/features/notices/Interruptions";
 import Panes from "@/src/components/layout/Panes";
+import { shieldOpening } from "@/src/components/ui/TapShield";
 import AddScreen from "@/src/screens/AddScreen";
 import AdvancedScreen from "@/src/screens/AdvancedScreen";
 import ControlScreen from "@/src/screens/ControlScreen";
@@ -78,7 +79,10 @@ export default function Navigator() {
       theme={THEME}
       initialState={initialState}
       documentTitle={{ enabled: false }}
-      onStateChange={noteResults}
+      onStateChange={(state) => {
+        shieldOpening();
+        noteResults(state);
+      }}
       onReady={() => setReady(true)}
     >
       <Panes side={<MonitorList beside />}>

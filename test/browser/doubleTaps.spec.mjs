@@ -64,3 +64,45 @@ test("a slow and inexact double tap presses nothing in the sheet that it opened"
   });
   await expect(app.radio("Classroom")).toBeChecked();
 });
+
+test("a double tap on Blank leaves the screen blank", async ({
+  app,
+  page,
+  phone,
+  school,
+}) => {
+  await phone.open({ active: "Room 4", clock: true });
+  await expect(app.switch("Blank")).toBeEnabled();
+  const place = await centreOf(app.switch("Blank"));
+  await phone.withTimeStopped(() => page.mouse.dblclick(...place));
+  await app.radio("VGA").click();
+  await expect
+    .poll(() => changesTo(school.panel("Room 4")))
+    .toEqual(["~0013 1", "~0012 5"]);
+});
+
+test("a tap for the foot of a sheet that has just closed presses nothing under it", async ({
+  app,
+  page,
+  phone,
+  school,
+}) => {
+  await phone.open({
+    active: "Room 4",
+    monitors: ["Room 4", "Lab 1"],
+    clock: true,
+  });
+  await expect(app.switch("Blank")).toBeEnabled();
+  const place = await centreOf(app.switch("Blank"));
+  await app.tap("Room 4, change room");
+  await app.button("Close").hover();
+  await phone.withTimeStopped(async () => {
+    await page.keyboard.press("Escape");
+    await expect(page.getByRole("dialog")).toHaveCount(0);
+    await page.mouse.click(...place);
+  });
+  await app.radio("VGA").click();
+  await expect
+    .poll(() => changesTo(school.panel("Room 4")))
+    .toEqual(["~0012 5"]);
+});

@@ -11,7 +11,8 @@ import SheetFailure from "@/src/components/layout/SheetFailure";
 import RoundButton from "@/src/components/ui/RoundButton";
 import TapShield, {
   noteTap,
-  shieldSheet,
+  shieldClosing,
+  shieldOpening,
   shieldTap,
 } from "@/src/components/ui/TapShield";
 import Words from "@/src/components/ui/Words";
@@ -41,7 +42,10 @@ export default function Sheet({
     right,
     (useWindowDimensions().width - READING_WIDTH) / 2,
   );
-  useLayoutEffect(shieldSheet, []);
+  useLayoutEffect(() => {
+    shieldOpening();
+    return shieldClosing;
+  }, []);
 
   return (
     <Modal

@@ -14,7 +14,7 @@ export default function Tappable({
   checked,
   // Android enables a view again only when told false.
   disabled = false,
-  repeatable = role === "switch" || role === "checkbox",
+  repeatable = role === "checkbox",
   onPress,
   style,
   ...rest

@@ -57,7 +57,6 @@ export default function Totals({
           <Tappable
             key={key}
             role="switch"
-            repeatable={false}
             label={nameOf(total)}
             checked={checked}
             style={[styles.total, checked && styles.lit]}
