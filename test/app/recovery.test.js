@@ -202,3 +202,19 @@ describe("a query that is missed twice", () => {
       },
     ));
 });
+
+test.each([
+  [1, true],
+  [16, false],
+])("after %d h in a pocket, Freeze shows %s", (hours, freeze) =>
+  RunningApp.with([{}], async (app) => {
+    await app.open();
+    setValue("freeze", true);
+    await wait(1000);
+    app.background();
+    jest.setSystemTime(Date.now() + hours * 3_600_000);
+    app.foreground();
+    await wait(1000);
+    expect(app.control.values).toMatchObject({ power: "on", freeze });
+  }),
+);

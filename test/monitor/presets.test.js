@@ -92,13 +92,13 @@ describe("a preset", () => {
     );
     expect(changesOf(panel)).toEqual([
       "~0012 27",
+      "~0004 0",
       "~0081 35",
       "~0080 1",
       "~0021 90",
-      "~0004 0",
     ]);
     expect(progress.filter(({ stage }) => stage === "setting")).toMatchObject(
-      [...Object.keys(LESSON), "freeze"].map((key, index) => ({
+      ["input", "freeze", "volume", "mute", "brightness"].map((key, index) => ({
         key,
         share: index / 5,
       })),

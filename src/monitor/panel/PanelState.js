@@ -7,6 +7,9 @@ import PanelValues from "@/src/monitor/panel/PanelValues";
 import PowerState from "@/src/monitor/panel/PowerState";
 import QueryHistory from "@/src/monitor/panel/QueryHistory";
 
+// No picture stays frozen for this long, and a panel has most likely been off meanwhile.
+const OVERNIGHT_MS = 6 * 3_600_000;
+
 /**
  * All that the app believes about the panel with one address and device ID. It does no I/O:
  * it is told what happened. Emits "change", "overheating", and "outdated" when its values
@@ -48,6 +51,8 @@ export default class PanelState extends EventEmitter {
   noteReply(command, { value, problem }) {
     this.#update(() => {
       this.link.noteAnswer();
+      if (Date.now() - this.answeredAt > OVERNIGHT_MS)
+        this.values.notePowerCycle();
       this.answeredAt = Date.now();
       this.silentSince = null;
       if (command.type === "query") this.#noteAnswer(command.key, value);

@@ -40,9 +40,13 @@ export async function applyPreset(task, { preset }) {
   const { remote, inTurn, onProgress } = task;
   const started = await powerOn(task);
   const steps = presetSteps(preset, remote.monitor);
-  const results = await inTurn(() =>
-    applySteps(remote, [...steps, UNFREEZE], onProgress),
-  );
+  // Unfreezing any sooner would show the class the input that is being left.
+  const ordered = [
+    ...steps.filter(({ key }) => key === "input"),
+    UNFREEZE,
+    ...steps.filter(({ key }) => key !== "input"),
+  ];
+  const results = await inTurn(() => applySteps(remote, ordered, onProgress));
 
   const keys = [...results.keys()].filter((key) => results.get(key).error);
   if (keys.length > 0) {
