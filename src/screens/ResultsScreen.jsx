@@ -10,6 +10,7 @@ import HeaderBar from "@/src/components/layout/HeaderBar";
 import LeaveGuard from "@/src/components/layout/LeaveGuard";
 import ListPage from "@/src/components/layout/ListPage";
 import StayAwake from "@/src/components/ui/StayAwake";
+import useWording from "@/src/hooks/app/useWording";
 import useListWording from "@/src/hooks/list/useListWording";
 import { useRunMonitors } from "@/src/hooks/list/useRunResults";
 import { cancelRun, useGroupRunStore } from "@/src/store/groupStore";
@@ -18,6 +19,7 @@ const renderRow = ({ item }) => <ResultRow monitor={item} />;
 
 export default function ResultsScreen() {
   const { t } = useTranslation();
+  const say = useWording();
   const { actionName } = useListWording();
   const focused = useIsFocused();
   const [action, running, startedAt] = useGroupRunStore(
@@ -27,6 +29,9 @@ export default function ResultsScreen() {
   const [chosen, setChosen] = useState(null);
   const filter = chosen?.startedAt === startedAt ? chosen.total : null;
   const monitors = useRunMonitors(filter);
+  const subtitle = [action.subject, say.moment(startedAt)]
+    .filter(Boolean)
+    .join(" · ");
 
   return (
     <>
@@ -34,9 +39,7 @@ export default function ResultsScreen() {
       {focused && (
         <ListPage
           key={startedAt}
-          header={
-            <HeaderBar title={actionName(action)} subtitle={action.subject} />
-          }
+          header={<HeaderBar title={actionName(action)} subtitle={subtitle} />}
           intro={
             <RunSummary
               filter={filter}

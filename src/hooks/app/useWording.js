@@ -35,7 +35,7 @@ const OUTCOME_TONES = {
 };
 
 /** What does not answer a Power off is neither done nor failed. */
-const isOffOrUnplugged = (outcome, action) =>
+export const isOffOrUnplugged = (outcome, action) =>
   outcome === "noAnswer" && action.type === "powerOff";
 
 export const outcomeTone = (outcome, action) =>
@@ -116,6 +116,7 @@ function wording(t, locale) {
       t(problemKey(error.code), {
         steps: steps(error),
       }),
+    moment,
     briefProblem,
     preset: ({ values, inputName }) =>
       Object.entries(values)

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import ButtonRow from "@/src/components/ui/ButtonRow";
 import PillButton from "@/src/components/ui/PillButton";
+import { isOffOrUnplugged } from "@/src/hooks/app/useWording";
 import useReport from "@/src/hooks/list/useReport";
 import { useRunCounts } from "@/src/hooks/list/useRunResults";
 import { retryFailed, useGroupRunStore } from "@/src/store/groupStore";
@@ -12,9 +13,10 @@ export default function RunButtons() {
   const navigation = useNavigation();
   const exportReport = useReport();
   const run = useGroupRunStore();
-  const { done = 0, accepted = 0 } = useRunCounts();
+  const { done = 0, accepted = 0, noAnswer = 0 } = useRunCounts();
   const { action, monitors, running } = run;
-  const canRetry = !running && done + accepted < monitors.length;
+  const open = monitors.length - done - accepted;
+  const failures = open - (isOffOrUnplugged("noAnswer", action) ? noAnswer : 0);
   const forReport = action.type === "details";
 
   return (
@@ -30,10 +32,10 @@ export default function RunButtons() {
           onPress={() => exportReport(monitors, run)}
         />
       )}
-      {canRetry && (
+      {!running && open > 0 && (
         <PillButton
-          text={t("results.retry")}
-          look={forReport ? "plain" : "filled"}
+          text={t(failures > 0 ? "results.retry" : "common.retry")}
+          look={failures > 0 && !forReport ? "filled" : "plain"}
           onPress={retryFailed}
         />
       )}
