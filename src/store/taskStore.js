@@ -60,7 +60,10 @@ async function run() {
   if (signal.aborted) return;
   useTaskStore.setState(error ? { error } : NO_TASK);
   if (action.preset && !error)
-    tell("presets.done", { name: action.preset.name });
+    tell("presets.done", {
+      name: action.preset.name,
+      room: activeMonitor().name,
+    });
   // Timers stop in the background, so a run that was interrupted may end only after the return.
   resumeTask();
 }

@@ -1,11 +1,11 @@
 import { useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { GUTTER, TEXT_SIZES } from "@/constants/metrics";
+import { GAP, GUTTER, HEADER_HEIGHT, TEXT_SIZES } from "@/constants/metrics";
 import usePanes from "@/src/hooks/navigation/usePanes";
 
 // The least room that each layout needs, with text at its normal size.
-const CAPTIONS = { width: 0, height: 630 };
+const CAPTIONS = { width: 0, height: 700 };
 const TWO_COLUMNS = { width: 640, height: 480 };
 const INPUTS_IN_PAIRS = { width: 640, height: 640 };
 const LARGE_IN_TWO_COLUMNS = { width: 790, height: 690 };
@@ -18,7 +18,7 @@ const spacingIn = (width) =>
 
 /**
  * How Control fills its pane: in one column or two, and with `large` targets or usual ones.
- * A short pane has no `captions`, which keeps the volume in sight.
+ * A short pane has no `captions`, which keeps the volume in sight under three rows of inputs.
  * `spacing` is "tight", "usual" or "wide": how much room a row of three buttons has for icons.
  */
 export default function useControlLayout() {
@@ -39,6 +39,7 @@ export default function useControlLayout() {
     large,
     captions: fits(CAPTIONS),
     columnWidth,
+    columnHeight: paneHeight - HEADER_HEIGHT - 2 * GAP - GUTTER,
     inputColumns: twoColumns && fits(INPUTS_IN_PAIRS) ? 2 : 4,
     spacing: spacingIn(columnWidth / textScale),
   };

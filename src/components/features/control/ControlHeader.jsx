@@ -23,7 +23,7 @@ export default function ControlHeader({ monitor }) {
   };
   const listButton = (
     <RoundButton
-      icon={listHidden ? "dock-left" : "arrow-expand-left"}
+      icon="dock-left"
       label={t(listHidden ? "control.showList" : "control.hideList")}
       onPress={toggleList}
     />

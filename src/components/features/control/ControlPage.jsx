@@ -17,20 +17,27 @@ import PresetButtons from "@/src/components/features/presets/PresetButtons";
 import RoomCheck from "@/src/components/features/rooms/RoomCheck";
 import Page from "@/src/components/layout/Page";
 import useControlLayout from "@/src/hooks/control/useControlLayout";
+import useScrollToPower from "@/src/hooks/control/useScrollToPower";
 import useWatchedKeys from "@/src/hooks/control/useWatchedKeys";
 import usePanes from "@/src/hooks/navigation/usePanes";
 
 export default memo(function ControlPage({ monitor }) {
   const { t } = useTranslation();
   const { twoPanes } = usePanes();
-  const { twoColumns } = useControlLayout();
+  const { twoColumns, columnHeight } = useControlLayout();
+  const page = useScrollToPower();
   useWatchedKeys(CONTROL_KEYS);
 
-  const column = [styles.column, twoColumns && styles.half];
+  // Each column fills the window by itself, so that a long one pushes nothing of the other out of sight.
+  const column = [
+    styles.column,
+    twoColumns && [styles.half, { minHeight: columnHeight }],
+  ];
 
   // The keys close any sheet of the last room. Drawing the whole page anew would delay the next one's values.
   return (
     <Page
+      ref={page}
       fullWidth
       header={<ControlHeader key={monitor.id} monitor={monitor} />}
       pinned={!twoColumns && <FreezeRow />}
@@ -61,6 +68,6 @@ export default memo(function ControlPage({ monitor }) {
 
 const styles = StyleSheet.create({
   column: { flexGrow: 1, gap: GAP },
-  sideBySide: { flexDirection: "row", gap: GUTTER },
+  sideBySide: { flexDirection: "row", alignItems: "flex-start", gap: GUTTER },
   half: { flex: 1 },
 });

@@ -13,29 +13,32 @@ import useControlLayout from "@/src/hooks/control/useControlLayout";
 import useTaskButton from "@/src/hooks/control/useTaskButton";
 import { useSavedStore } from "@/src/store/savedStore";
 
+// More large buttons would push the inputs out of sight.
+const MOST_LARGE = 2;
+
 /** A button for each preset: a row of chips, or in two columns a card of their own. */
 export default memo(function PresetButtons() {
   const { t } = useTranslation();
-  const { twoColumns, large } = useControlLayout();
+  const { twoColumns, large, captions } = useControlLayout();
   const [managing, setManaging] = useState(false);
   const taskButton = useTaskButton();
-  const buttons = useSavedStore((saved) => saved.prefs.presets).map(
-    (preset) => (
-      <PillButton
-        key={preset.id}
-        text={preset.name}
-        icon="play-outline"
-        large={large}
-        compact={!large}
-        style={!twoColumns && styles.chip}
-        {...taskButton({ type: "preset", preset })}
-      />
-    ),
-  );
+  const presets = useSavedStore((saved) => saved.prefs.presets);
+  const largeButtons = large && presets.length <= MOST_LARGE;
+  const buttons = presets.map((preset) => (
+    <PillButton
+      key={preset.id}
+      text={preset.name}
+      icon="play-outline"
+      large={largeButtons}
+      compact={!largeButtons}
+      style={!twoColumns && styles.chip}
+      {...taskButton({ type: "preset", preset })}
+    />
+  ));
 
   if (twoColumns) {
     return (
-      <Card caption={t("presets.title")} style={styles.card}>
+      <Card caption={captions && t("presets.title")} style={styles.card}>
         {buttons.length > 0 ? (
           <ButtonRow style={styles.fill}>{buttons}</ButtonRow>
         ) : (
