@@ -14,6 +14,8 @@ import {
   whenSent,
 } from "./support";
 
+const STEPS = ["input", "freeze", "volume", "mute", "brightness"];
+
 describe("a preset", () => {
   describe.each(["on", "sleep", "standby", "eco"])("from %s", (power) => {
     test.each([
@@ -98,7 +100,7 @@ describe("a preset", () => {
       "~0021 90",
     ]);
     expect(progress.filter(({ stage }) => stage === "setting")).toMatchObject(
-      ["input", "freeze", "volume", "mute", "brightness"].map((key, index) => ({
+      STEPS.map((key, index) => ({
         key,
         share: index / 5,
       })),
@@ -120,7 +122,7 @@ describe("a preset", () => {
     whenSent(panel, "~0080 1", () => lan.remove(panel));
     const { outcome, error } = await finish(run(PRESET));
     expect(outcome).toBe("notConfirmed");
-    expect(error.details.keys).toEqual([...Object.keys(LESSON), "freeze"]);
+    expect(error.details.keys).toEqual(STEPS);
   });
 
   test("ends with a moving picture, though the app never saw it frozen", async () => {
@@ -134,7 +136,7 @@ describe("a preset", () => {
     whenSent(panel, "~0081 35", cancel);
     expect((await finish(run(PRESET))).code).toBe("cancelled");
     await expectNothingLeft(lan);
-    expect(changesOf(panel)).toEqual(["~0012 15", "~0081 35"]);
+    expect(changesOf(panel)).toEqual(["~0012 15", "~0004 0", "~0081 35"]);
   });
 });
 
@@ -144,6 +146,6 @@ test("a preset that starts in the middle of a poll has no read between its steps
   const before = panel.lines.length;
   await finish(run(PRESET));
   expect(
-    panel.lines.slice(before, before + 6).map((line) => line.split(" ")[0]),
-  ).toEqual(["~00124", "~00363", "~0012", "~0081", "~0080", "~0021"]);
+    panel.lines.slice(before, before + 7).map((line) => line.split(" ")[0]),
+  ).toEqual(["~00124", "~00363", "~0012", "~0004", "~0081", "~0080", "~0021"]);
 });

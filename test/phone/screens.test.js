@@ -40,7 +40,7 @@ describe.each([
     await tap("Room 4, change room");
     await tap("Lab 1");
     await tap("Start lesson");
-    await see("“Start lesson” is set");
+    await see("“Start lesson” is set in Lab 1");
     expect(panel("Lab 1").values.input).toBe("vga");
   });
 
