@@ -11,9 +11,9 @@ import {
   useListStore,
 } from "@/src/store/listStore";
 
-export default function GroupHeading({ heading: { group, starred, members } }) {
+export default function GroupHeading({ heading, selecting }) {
+  const { group, starred, members } = heading;
   const { t } = useTranslation();
-  const selecting = useListStore((list) => list.selected !== null);
   const checked = useListStore(allSelected(members));
   const name = group ?? t(starred ? "list.myRooms" : "list.noGroup");
 

@@ -1,5 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
-import { useCallback, useEffect, useMemo, useRef, useState } from "react";
+import {
+  useCallback,
+  useDeferredValue,
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+} from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -37,7 +44,10 @@ export default function MonitorList({ beside = false }) {
   const count = useSavedStore((saved) => saved.monitors.length);
   const query = useListStore((list) => list.query ?? "");
   const filter = useListStore((list) => list.filter);
-  const selecting = useListStore((list) => list.selected !== null);
+  // The header changes first, as redrawing every row would hold up the tap on a slow phone.
+  const selecting = useDeferredValue(
+    useListStore((list) => list.selected !== null),
+  );
   const [menuFor, setMenuFor] = useState(null);
   const [firstRow] = useState(() => useListStore.getState().topRow);
   const list = useRef(null);
@@ -54,17 +64,18 @@ export default function MonitorList({ beside = false }) {
   const renderItem = useCallback(
     ({ item }) =>
       item.members ? (
-        <GroupHeading heading={item} />
+        <GroupHeading heading={item} selecting={selecting} />
       ) : (
         <MonitorRow
           monitor={item}
           beside={beside}
           several={several}
+          selecting={selecting}
           onOpen={open}
           onMenu={setMenuFor}
         />
       ),
-    [beside, several, open],
+    [beside, several, selecting, open],
   );
 
   if (count === 0) return <NoMonitors />;

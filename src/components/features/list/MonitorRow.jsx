@@ -21,6 +21,7 @@ export default memo(function MonitorRow({
   monitor,
   beside,
   several,
+  selecting,
   onOpen,
   onMenu,
 }) {
@@ -28,18 +29,16 @@ export default memo(function MonitorRow({
   const styles = useStyles();
   const { id, name, note, starred } = monitor;
   const active = useSessionStore((session) => session.monitor?.id === id);
-  const checked = useListStore((list) => list.selected?.has(id));
+  const checked = useListStore((list) => Boolean(list.selected?.has(id)));
   const searching = useListStore((list) => Boolean(note && list.query));
   const mending = useListStore((list) => list.filter === "concern");
-  const selecting = checked !== undefined;
+  const outlined = selecting ? checked : active && beside;
   const control = selecting
     ? { role: "checkbox", checked, onPress: () => toggleSelected([id]) }
     : { onPress: () => onOpen(id), onLongPress: () => onMenu(monitor) };
 
   return (
-    <View
-      style={[styles.row, (checked ?? (active && beside)) && styles.outlined]}
-    >
+    <View style={[styles.row, outlined && styles.outlined]}>
       <View style={styles.line}>
         <Tappable style={styles.main} {...control}>
           <View style={[styles.disc, active && styles.activeDisc]}>
